@@ -1,0 +1,78 @@
+import { getCrossProduct, getDirection, getDotProduct, type Point } from './point';
+import { sumValues } from './scalar';
+import { doSegmentsIntersect, getSegmentLength, type Segment } from './segment';
+
+const REVERSAL_COSINE = -1 + 1e-12;
+
+/** Edge edgeIndex runs from that corner to the next; the last edge returns to corner 0. */
+export function getEdge(corners: readonly Point[], edgeIndex: number): Segment {
+  if (edgeIndex < 0 || edgeIndex >= corners.length) {
+    throw new RangeError(`edgeIndex ${edgeIndex} is out of range for ${corners.length} corners`);
+  }
+  return { start: corners[edgeIndex], end: corners[(edgeIndex + 1) % corners.length] };
+}
+
+export function getEdges(corners: readonly Point[], isClosed: boolean): Segment[] {
+  const edges = corners.map((_, edgeIndex) => getEdge(corners, edgeIndex));
+  return isClosed ? edges : edges.slice(0, -1);
+}
+
+/** Shoelace formula. The result is positive when corners run clockwise on the plan (y down). */
+export function getSignedArea(corners: readonly Point[]): number {
+  return (
+    sumValues(getEdges(corners, true).map(({ start, end }) => getCrossProduct(start, end))) / 2
+  );
+}
+
+export function getArea(corners: readonly Point[]): number {
+  return Math.abs(getSignedArea(corners));
+}
+
+export function getPerimeter(corners: readonly Point[], isClosed: boolean): number {
+  return sumValues(getEdges(corners, isClosed).map(getSegmentLength));
+}
+
+/** Returns each edge's unit normal that points out of the polygon, for either winding. */
+export function getOutwardNormals(corners: readonly Point[]): Point[] {
+  const winding = getSignedArea(corners) >= 0 ? 1 : -1;
+  return getEdges(corners, true).map(({ start, end }) => {
+    const direction = getDirection(start, end);
+    return { x: direction.y * winding, y: -direction.x * winding };
+  });
+}
+
+/** Even-odd ray casting. The result for a point exactly on an edge is unspecified. */
+export function isPointInPolygon(point: Point, corners: readonly Point[]): boolean {
+  let isInside = false;
+  let start = corners[corners.length - 1];
+  for (const end of corners) {
+    const spansRay = start.y > point.y !== end.y > point.y;
+    if (spansRay) {
+      const crossingX = start.x + ((end.x - start.x) * (point.y - start.y)) / (end.y - start.y);
+      if (point.x < crossingX) isInside = !isInside;
+    }
+    start = end;
+  }
+  return isInside;
+}
+
+function areAntiparallel(a: Segment, b: Segment): boolean {
+  const cosine = getDotProduct(getDirection(a.start, a.end), getDirection(b.start, b.end));
+  return cosine <= REVERSAL_COSINE;
+}
+
+/** True when non-adjacent edges cross or touch, or an edge reverses onto the adjacent one. */
+export function hasSelfIntersection(corners: readonly Point[], isClosed: boolean): boolean {
+  const edges = getEdges(corners, isClosed);
+  for (let index = 0; index < edges.length; index++) {
+    for (let otherIndex = index + 1; otherIndex < edges.length; otherIndex++) {
+      const areAdjacent =
+        otherIndex === index + 1 || (isClosed && index === 0 && otherIndex === edges.length - 1);
+      const hasConflict = areAdjacent
+        ? areAntiparallel(edges[index], edges[otherIndex])
+        : doSegmentsIntersect(edges[index], edges[otherIndex]);
+      if (hasConflict) return true;
+    }
+  }
+  return false;
+}
