@@ -1,0 +1,55 @@
+import type { Point } from '@/domain/geometry/point';
+
+// Positions and radii are in the coordinate space of the drawing, with y down: plan millimetres
+// from buildDrawing, and points on a page or a screen. Stroke widths and font sizes are always
+// output points, so they do not change with the scale.
+
+export type DrawingLayer =
+  'rooms' | 'walls' | 'doors' | 'windows' | 'dimensions' | 'notes' | 'page';
+
+export interface Stroke {
+  color: string;
+  widthPt: number;
+  isDashed?: boolean;
+}
+
+export interface Contour {
+  points: Point[];
+  isClosed: boolean;
+}
+
+/** Contours are filled together with the even-odd rule. */
+export interface PathPrimitive {
+  kind: 'path';
+  layer: DrawingLayer;
+  contours: Contour[];
+  fillColor?: string;
+  stroke?: Stroke;
+}
+
+/** Angles run clockwise from the x axis. sweepRad is in (0, 2π]; 2π is a circle. */
+export interface ArcPrimitive {
+  kind: 'arc';
+  layer: DrawingLayer;
+  center: Point;
+  radius: number;
+  startAngleRad: number;
+  sweepRad: number;
+  fillColor?: string;
+  stroke?: Stroke;
+}
+
+/** One line of text. position is on the baseline; angleRad rotates clockwise about it. */
+export interface TextPrimitive {
+  kind: 'text';
+  layer: DrawingLayer;
+  text: string;
+  position: Point;
+  anchor: 'start' | 'middle' | 'end';
+  angleRad: number;
+  fontSizePt: number;
+  isBold: boolean;
+  color: string;
+}
+
+export type Primitive = PathPrimitive | ArcPrimitive | TextPrimitive;

@@ -1,0 +1,5 @@
+/** Identifies one selectable record of a plan. */
+export interface ElementRef {
+  kind: 'room' | 'dimension' | 'opening' | 'note';
+  id: string;
+}

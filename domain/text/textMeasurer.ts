@@ -1,0 +1,2 @@
+/** Returns the advance width, in points, of one line of text. */
+export type TextMeasurer = (text: string, fontSizePt: number, isBold: boolean) => number;
