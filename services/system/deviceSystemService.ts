@@ -1,0 +1,56 @@
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { Alert } from 'react-native';
+import { createRandomId } from './createRandomId';
+import type { Confirmation, HapticKind, SystemService } from './SystemService';
+
+const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
+  tap: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  snap: () => Haptics.selectionAsync(),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+/** Haptics reject without a vibrator and wake locks without an activity. Neither affects a task. */
+function ignoreRejection(promise: Promise<void>): void {
+  promise.catch(() => undefined);
+}
+
+function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+/** Each call has its own tag, so that releasing one wake lock does not release another. */
+function keepScreenAwake(): () => void {
+  const tag = createRandomId();
+  ignoreRejection(activateKeepAwakeAsync(tag));
+  return () => ignoreRejection(deactivateKeepAwake(tag));
+}
+
+export const deviceSystemService: SystemService = {
+  requestConfirmation,
+  playHaptic: (kind) => ignoreRejection(HAPTIC_PLAYERS[kind]()),
+  keepScreenAwake,
+  getRegionCode: () => getLocales()[0].regionCode,
+  getMeasurementSystem: () => getLocales()[0].measurementSystem,
+  async openUrl(url) {
+    await openURL(url);
+  },
+};
