@@ -1,0 +1,59 @@
+import type { EditResult, IdFactory } from '../edit';
+import { MAX_ROOM_COUNT } from '../limits';
+import { createAutoDimensions, createRoom, ROOM_FILL_COLORS } from '../records';
+import type { Plan, Room } from '../schema';
+import { getFreeTranslation } from './freePosition';
+import { getNumberedName } from './names';
+import { validateOutline } from './validateOutline';
+
+/** The leading entries of ROOM_FILL_COLORS, which exclude grey and white. */
+const DEFAULT_FILL_COLOR_COUNT = 5;
+
+type NewRoomFields = Pick<Room, 'levelId' | 'corners' | 'closed'> & Partial<Room>;
+
+/** Appends a room with one auto dimension for each edge. */
+export function addRoom(plan: Plan, fields: NewRoomFields, createId: IdFactory): EditResult {
+  if (plan.rooms.length >= MAX_ROOM_COUNT) return { rejection: 'roomLimit' };
+  const rejection = validateOutline(fields.corners, fields.closed);
+  if (rejection) return { rejection };
+
+  const usedNames = plan.rooms
+    .filter(({ closed }) => closed === fields.closed)
+    .map(({ name }) => name);
+  const room = createRoom(plan.project, {
+    name: getNumberedName(fields.closed ? 'Room' : 'Detail', usedNames, usedNames.length + 1),
+    fillColor: ROOM_FILL_COLORS[usedNames.length % DEFAULT_FILL_COLOR_COUNT].color,
+    ...fields,
+    id: fields.id ?? createId(),
+  });
+  return {
+    ...plan,
+    rooms: [...plan.rooms, room],
+    dimensions: [...plan.dimensions, ...createAutoDimensions(plan.project, room, createId)],
+  };
+}
+
+interface RectangleFields extends Pick<Room, 'id' | 'levelId'> {
+  widthMm: number;
+  lengthMm: number;
+}
+
+/** Appends a rectangle beside the existing rooms. Edges 0 and 1 are marked as measured. */
+export function addRectangleRoom(
+  plan: Plan,
+  { id, levelId, widthMm, lengthMm }: RectangleFields,
+  createId: IdFactory,
+): EditResult {
+  const { x, y } = getFreeTranslation(plan, levelId, [{ x: 0, y: 0 }]);
+  const corners = [
+    { x, y },
+    { x: x + widthMm, y },
+    { x: x + widthMm, y: y + lengthMm },
+    { x, y: y + lengthMm },
+  ];
+  const measuredLengths = [
+    { edgeIndex: 0, lengthMm: widthMm },
+    { edgeIndex: 1, lengthMm },
+  ];
+  return addRoom(plan, { id, levelId, corners, closed: true, measuredLengths }, createId);
+}

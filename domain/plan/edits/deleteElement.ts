@@ -1,0 +1,22 @@
+import type { ElementRef } from '../elementRef';
+import type { Plan } from '../schema';
+import { applyChanges, removeRecords } from './recordLists';
+
+/** A room is deleted with its openings and dimensions. The notes that lie in it remain. */
+export function deleteElement(plan: Plan, { kind, id }: ElementRef): Plan {
+  const hasId = (record: { id: string }): boolean => record.id === id;
+  switch (kind) {
+    case 'room':
+      return applyChanges(plan, {
+        rooms: removeRecords(plan.rooms, hasId),
+        openings: removeRecords(plan.openings, ({ roomId }) => roomId === id),
+        dimensions: removeRecords(plan.dimensions, ({ roomId }) => roomId === id),
+      });
+    case 'opening':
+      return applyChanges(plan, { openings: removeRecords(plan.openings, hasId) });
+    case 'dimension':
+      return applyChanges(plan, { dimensions: removeRecords(plan.dimensions, hasId) });
+    case 'note':
+      return applyChanges(plan, { notes: removeRecords(plan.notes, hasId) });
+  }
+}

@@ -1,0 +1,22 @@
+import { isRejected, type EditResult, type IdFactory } from '../edit';
+import type { Plan } from '../schema';
+import { copyRooms } from './copyRooms';
+import { getFreeTranslation } from './freePosition';
+import { getCopyName } from './names';
+import { getRecord } from './recordLists';
+import { transformRoom } from './transformRoom';
+
+/** Appends a copy with the id copyId beside the existing rooms. */
+export function duplicateRoom(
+  plan: Plan,
+  { roomId, copyId }: { roomId: string; copyId: string },
+  createId: IdFactory,
+): EditResult {
+  const { levelId, name, corners } = getRecord(plan.rooms, roomId);
+  const usedNames = plan.rooms.map((room) => room.name);
+  const copyFields = { id: copyId, levelId, name: getCopyName(name, usedNames) };
+  const result = copyRooms(plan, new Map([[roomId, copyFields]]), createId);
+  if (isRejected(result)) return result;
+  const translation = getFreeTranslation(plan, levelId, corners);
+  return transformRoom(result, { roomId: copyId, translation });
+}

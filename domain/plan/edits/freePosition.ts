@@ -1,0 +1,26 @@
+import { getBounds } from '@/domain/geometry/bounds';
+import { subtractPoints, type Point } from '@/domain/geometry/point';
+import { roundToIncrement } from '@/domain/geometry/scalar';
+import type { Plan } from '../schema';
+
+/** Leaves space for two exterior walls and their dimensions. */
+const ROOM_GAP_MM = 2000;
+
+function getFreeGridNode({ project, rooms }: Plan, levelId: string): Point {
+  const corners = rooms.filter((room) => room.levelId === levelId).flatMap((room) => room.corners);
+  if (corners.length === 0) return { x: 0, y: 0 };
+  const { maxX, minY } = getBounds(corners);
+  return {
+    x: roundToIncrement(maxX + ROOM_GAP_MM, project.gridSpacingMm),
+    y: roundToIncrement(minY, project.gridSpacingMm),
+  };
+}
+
+/**
+ * Returns the translation that moves the top left of the bounds of points to a grid node right of
+ * the level's rooms, or to the origin when the level is empty.
+ */
+export function getFreeTranslation(plan: Plan, levelId: string, points: readonly Point[]): Point {
+  const { minX, minY } = getBounds(points);
+  return subtractPoints(getFreeGridNode(plan, levelId), { x: minX, y: minY });
+}

@@ -1,0 +1,51 @@
+import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
+import { addPoints, rotatePoint, type Point } from '@/domain/geometry/point';
+import { isPointInPolygon } from '@/domain/geometry/polygon';
+import type { EditResult } from '../edit';
+import type { Note, Plan } from '../schema';
+import { getRecord, mapRecords, updateRecord } from './recordLists';
+import { isWithinCoordinateLimit } from './validateOutline';
+
+interface RoomTransform {
+  roomId: string;
+  /** Clockwise on the plan; applied before translation. */
+  rotationRad?: number;
+  /** The centre of rotation. The default is the centre of the room's bounds. */
+  center?: Point;
+  translation?: Point;
+}
+
+/** Moves a room rigidly, with its openings, its dimensions and the notes that lie in it. */
+export function transformRoom(plan: Plan, transform: RoomTransform): EditResult {
+  const { roomId, rotationRad = 0, translation = { x: 0, y: 0 } } = transform;
+  if (rotationRad === 0 && translation.x === 0 && translation.y === 0) return plan;
+
+  const room = getRecord(plan.rooms, roomId);
+  const center = transform.center ?? getBoundsCenter(getBounds(room.corners));
+  let isWithinLimit = true;
+  const transformPoint = (point: Point): Point => {
+    const movedPoint = addPoints(rotatePoint(point, rotationRad, center), translation);
+    isWithinLimit &&= isWithinCoordinateLimit(movedPoint);
+    return movedPoint;
+  };
+  const isInRoom = ({ levelId, position }: Note): boolean =>
+    room.closed && levelId === room.levelId && isPointInPolygon(position, room.corners);
+
+  const movedPlan = {
+    ...plan,
+    rooms: updateRecord(plan.rooms, roomId, { corners: room.corners.map(transformPoint) }),
+    dimensions: mapRecords(plan.dimensions, (dimension) =>
+      dimension.roomId === roomId
+        ? {
+            ...dimension,
+            start: transformPoint(dimension.start),
+            end: transformPoint(dimension.end),
+          }
+        : dimension,
+    ),
+    notes: mapRecords(plan.notes, (note) =>
+      isInRoom(note) ? { ...note, position: transformPoint(note.position) } : note,
+    ),
+  };
+  return isWithinLimit ? movedPlan : { rejection: 'coordinateLimit' };
+}
