@@ -1,13 +1,11 @@
 import * as MailComposer from 'expo-mail-composer';
 import * as MediaLibrary from 'expo-media-library';
-import * as Print from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
-import type { PaperDimensions } from '@/domain/units/paper';
-import { printPdfUnscaled } from '@/modules/page-printer';
 import type { FileStore } from '../files/FileStore';
 import { pickDocument, saveDocument } from './documentPicker';
-import type { PrintResult, TransferService } from './TransferService';
+import { printPdf } from './printPdf';
+import type { TransferService } from './TransferService';
 
 /** From this level, expo-media-library adds photos through MediaStore, with no permission. */
 const SCOPED_STORAGE_API_LEVEL = 30;
@@ -17,21 +15,6 @@ function shareFile(uri: string, mimeType: string): Promise<void> {
   // An iPad presents the share sheet as a popover that points at anchor.
   const anchor = { x: width / 2, y: height - 1, width: 1, height: 1 };
   return shareAsync(uri, { mimeType, anchor });
-}
-
-async function printPdf(uri: string, paper: PaperDimensions): Promise<PrintResult> {
-  if (Platform.OS === 'ios') {
-    const result = await printPdfUnscaled(uri);
-    return result.isCompleted
-      ? { status: 'printed', paper: result.paper }
-      : { status: 'cancelled' };
-  }
-  const { landscape, portrait } = Print.Orientation;
-  await Print.printAsync({
-    uri,
-    orientation: paper.widthMm > paper.heightMm ? landscape : portrait,
-  });
-  return { status: 'dialogOpened' };
 }
 
 async function requestAddOnlyPhotoAccess(): Promise<boolean> {
