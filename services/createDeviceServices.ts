@@ -6,8 +6,8 @@ import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { loadBundledFont } from './fonts/loadBundledFont';
 import { devicePhotoService } from './photos/devicePhotoService';
 import type { Services } from './Services';
+import { createDeviceSystemService } from './system/createDeviceSystemService';
 import { createRandomId } from './system/createRandomId';
-import { deviceSystemService } from './system/deviceSystemService';
 import { createDeviceTransferService } from './transfer/createDeviceTransferService';
 
 export function createDeviceServices(): Services {
@@ -19,7 +19,7 @@ export function createDeviceServices(): Services {
     cacheStore,
     keyValueStore: AsyncStorage,
     photos: devicePhotoService,
-    system: deviceSystemService,
+    system: createDeviceSystemService(),
     transfer: createDeviceTransferService(cacheStore),
     createId: createRandomId,
     loadFont: loadBundledFont,

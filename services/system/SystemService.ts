@@ -17,6 +17,9 @@ export interface SystemService {
   /** Returns the ISO 3166-1 alpha-2 code of the device's region. */
   getRegionCode(): string | null;
   getMeasurementSystem(): 'metric' | 'us' | 'uk' | null;
+  /** Overrides the color scheme of system UI, such as dialogs and the keyboard. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  hideSplashScreen(): void;
   /** Opens url in the system browser. */
   openUrl(url: string): Promise<void>;
 }

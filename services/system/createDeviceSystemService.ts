@@ -2,7 +2,8 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Alert } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { Alert, Appearance } from 'react-native';
 import { createRandomId } from './createRandomId';
 import type { Confirmation, HapticKind, SystemService } from './SystemService';
 
@@ -13,8 +14,8 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-/** Haptics reject without a vibrator and wake locks without an activity. Neither affects a task. */
-function ignoreRejection(promise: Promise<void>): void {
+/** For effects that no result depends on: haptics, wake locks and the splash screen. */
+function ignoreRejection(promise: Promise<unknown>): void {
   promise.catch(() => undefined);
 }
 
@@ -44,13 +45,22 @@ function keepScreenAwake(): () => void {
   return () => ignoreRejection(deactivateKeepAwake(tag));
 }
 
-export const deviceSystemService: SystemService = {
-  requestConfirmation,
-  playHaptic: (kind) => ignoreRejection(HAPTIC_PLAYERS[kind]()),
-  keepScreenAwake,
-  getRegionCode: () => getLocales()[0].regionCode,
-  getMeasurementSystem: () => getLocales()[0].measurementSystem,
-  async openUrl(url) {
-    await openURL(url);
-  },
-};
+/** The splash screen stays visible from this call until hideSplashScreen. */
+export function createDeviceSystemService(): SystemService {
+  ignoreRejection(SplashScreen.preventAutoHideAsync());
+
+  return {
+    requestConfirmation,
+    playHaptic: (kind) => ignoreRejection(HAPTIC_PLAYERS[kind]()),
+    keepScreenAwake,
+    getRegionCode: () => getLocales()[0].regionCode,
+    getMeasurementSystem: () => getLocales()[0].measurementSystem,
+    setAppearance(appearance) {
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+    },
+    hideSplashScreen: () => SplashScreen.hide(),
+    async openUrl(url) {
+      await openURL(url);
+    },
+  };
+}
