@@ -37,7 +37,7 @@ export interface NoisyTracker {
   trackPoint(truePoint: Vector3): Vector3;
   trackDirection(trueDirection: Vector3): Vector3;
   estimateFloorHeight(trueFloorHeightM: number): number;
-  /** Adds independent yaw and pitch errors to a unit direction. */
+  /** Adds independent sideways and pitch errors to direction, and returns a unit vector. */
   jitterAim(direction: Vector3): Vector3;
   /** Where a user would guess that an occluded corner is, in the true world. */
   guessOccludedCorner(trueCorner: Vector3): Vector3;

@@ -1,0 +1,76 @@
+import { getMagnitude, getPerpendicular, normalizeVector } from '@/domain/geometry/edgeVectors';
+import { scalePoint, type Point } from '@/domain/geometry/point';
+import { getSkew } from '@/domain/geometry/skew';
+import { CONSTRUCTION_DEVIATION_RAD } from './errorModel';
+import { MIN_EDGE_LENGTH_MM, propagateCovariance, type Gradient, type Problem } from './solver';
+
+/** The estimate of the direction in which each edge was meant to be built. */
+export interface Directions {
+  anglesRad: number[];
+  covariance: number[][];
+}
+
+export interface EdgePair {
+  edgeIndex: number;
+  referenceIndex: number;
+  /** From the reference edge to the other edge. */
+  angleRad: number;
+  angleVariance: number;
+}
+
+function getAngleGradient(edge: Point, edgeIndex: number): Gradient {
+  const normal = getPerpendicular(normalizeVector(edge));
+  const lengthMm = Math.max(getMagnitude(edge), MIN_EDGE_LENGTH_MM);
+  return [{ edgeIndex, derivative: scalePoint(normal, 1 / lengthMm) }];
+}
+
+/** edges is the solution of problem. */
+export function estimateDirections(problem: Problem, edges: readonly Point[]): Directions {
+  const covariance = propagateCovariance(problem, edges, getAngleGradient).to2DArray();
+  covariance.forEach((row, index) => (row[index] += CONSTRUCTION_DEVIATION_RAD ** 2));
+  return { anglesRad: edges.map(({ x, y }) => Math.atan2(y, x)), covariance };
+}
+
+/**
+ * Returns the pair with the highest probability density at zero skew, or null when every skew
+ * exceeds maxSkewRad. The reference is the edge that comes first in edgeIndexes.
+ */
+export function findSquarestPair(
+  { anglesRad, covariance }: Directions,
+  edgeIndexes: readonly number[],
+  maxSkewRad: number,
+): EdgePair | null {
+  let squarestPair: EdgePair | null = null;
+  let minCost = Infinity;
+  for (const edgeIndex of edgeIndexes) {
+    const row = covariance[edgeIndex];
+    for (const referenceIndex of edgeIndexes) {
+      if (referenceIndex === edgeIndex) break;
+      const angleRad = anglesRad[edgeIndex] - anglesRad[referenceIndex];
+      const skewRad = getSkew(angleRad);
+      const angleVariance =
+        row[edgeIndex] - 2 * row[referenceIndex] + covariance[referenceIndex][referenceIndex];
+      const cost = skewRad ** 2 / angleVariance + Math.log(angleVariance);
+      if (cost < minCost && Math.abs(skewRad) <= maxSkewRad) {
+        minCost = cost;
+        squarestPair = { edgeIndex, referenceIndex, angleRad, angleVariance };
+      }
+    }
+  }
+  return squarestPair;
+}
+
+/** A Kalman update, in place, of the directions at edgeIndexes, given that pair is square. */
+export function conditionDirections(
+  { anglesRad, covariance }: Directions,
+  edgeIndexes: readonly number[],
+  pair: EdgePair,
+): void {
+  const pairCovariances = covariance.map((row) => row[pair.edgeIndex] - row[pair.referenceIndex]);
+  for (const rowIndex of edgeIndexes) {
+    const gain = pairCovariances[rowIndex] / pair.angleVariance;
+    const row = covariance[rowIndex];
+    anglesRad[rowIndex] -= gain * getSkew(pair.angleRad);
+    for (const columnIndex of edgeIndexes) row[columnIndex] -= gain * pairCovariances[columnIndex];
+  }
+}

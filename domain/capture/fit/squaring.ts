@@ -1,0 +1,77 @@
+import { getMagnitude } from '@/domain/geometry/edgeVectors';
+import type { Point } from '@/domain/geometry/point';
+import { convertToRadians } from '@/domain/geometry/scalar';
+import { getSkew, RIGHT_ANGLE_RAD } from '@/domain/geometry/skew';
+import type { SquareRelation } from './constraints';
+import {
+  conditionDirections,
+  estimateDirections,
+  findSquarestPair,
+  type EdgePair,
+} from './directions';
+import { getLogLikelihood, type Misfit } from './noiseLevel';
+import type { Problem } from './solver';
+
+/** At a known noise level, a relation is accepted up to this many standard deviations of skew. */
+const MAX_STANDARD_SCORE = 3.5;
+/** Keeps a 45° wall oblique even when it is so short that any direction is within its error. */
+const MAX_SKEW_RAD = convertToRadians(40);
+
+/** A claim about which edges are square to each other. */
+export interface Hypothesis {
+  relations: SquareRelation[];
+  misfit: Misfit;
+}
+
+/** Moves the group of pair.edgeIndex into the group of pair.referenceIndex. */
+function mergeGroups({ relations, misfit }: Hypothesis, pair: EdgePair): Hypothesis {
+  const { edgeIndex, referenceIndex, angleRad, angleVariance } = pair;
+  const isPerpendicular = Math.round(angleRad / RIGHT_ANGLE_RAD) % 2 !== 0;
+  const rebasedRelations = relations.map((relation) =>
+    relation.referenceIndex === edgeIndex
+      ? {
+          ...relation,
+          referenceIndex,
+          isPerpendicular: relation.isPerpendicular !== isPerpendicular,
+        }
+      : relation,
+  );
+  return {
+    relations: [...rebasedRelations, { edgeIndex, referenceIndex, isPerpendicular }],
+    misfit: {
+      chiSquare: misfit.chiSquare + getSkew(angleRad) ** 2 / angleVariance,
+      constraintCount: misfit.constraintCount + 1,
+    },
+  };
+}
+
+function getLogPosterior({ relations, misfit }: Hypothesis): number {
+  return getLogLikelihood(misfit) + (relations.length * MAX_STANDARD_SCORE ** 2) / 2;
+}
+
+/**
+ * Each edge starts as its own group, and the two groups that are most confidently square merge
+ * until none can. A merge sharpens the remaining directions, so long walls help to decide short
+ * ones. Returns every stage, including unsquared, from the most to the least probable. Comparing
+ * whole stages distinguishes a noisy capture of a square room from an oblique room.
+ */
+export function rankHypotheses(
+  problem: Problem,
+  edges: readonly Point[],
+  unsquared: Hypothesis,
+): Hypothesis[] {
+  const directions = estimateDirections(problem, edges);
+  const hypotheses = [unsquared];
+  // Longest first, so that the reference of each group is its longest edge.
+  const referenceIndexes = [...edges.keys()].sort(
+    (a, b) => getMagnitude(edges[b]) - getMagnitude(edges[a]),
+  );
+  let pair = findSquarestPair(directions, referenceIndexes, MAX_SKEW_RAD);
+  while (pair) {
+    hypotheses.push(mergeGroups(hypotheses[hypotheses.length - 1], pair));
+    referenceIndexes.splice(referenceIndexes.indexOf(pair.edgeIndex), 1);
+    conditionDirections(directions, referenceIndexes, pair);
+    pair = findSquarestPair(directions, referenceIndexes, MAX_SKEW_RAD);
+  }
+  return hypotheses.sort((a, b) => getLogPosterior(b) - getLogPosterior(a));
+}
