@@ -2,6 +2,7 @@ import { getMagnitude } from './edgeVectors';
 import { getCrossProduct, getDotProduct, type Point } from './point';
 import { roundToIncrement, sumValues } from './scalar';
 
+export const X_AXIS: Point = { x: 1, y: 0 };
 export const RIGHT_ANGLE_RAD = Math.PI / 2;
 const MAX_SQUARE_SKEW_RAD = 1e-4;
 

@@ -1,8 +1,9 @@
 import { getMagnitude, getPerpendicular, normalizeVector } from '@/domain/geometry/edgeVectors';
 import { scalePoint, type Point } from '@/domain/geometry/point';
+import { MIN_EDGE_LENGTH_MM } from '@/domain/geometry/simpleOutline';
 import { getSkew } from '@/domain/geometry/skew';
 import { CONSTRUCTION_DEVIATION_RAD } from './errorModel';
-import { MIN_EDGE_LENGTH_MM, propagateCovariance, type Gradient, type Problem } from './solver';
+import { propagateCovariance, type Gradient, type Problem } from './solver';
 
 /** The estimate of the direction in which each edge was meant to be built. */
 export interface Directions {

@@ -1,14 +1,9 @@
 import type { RoomCapture } from '@/domain/capture/observation';
 import { convertToPlanPoint } from '@/domain/capture/worldSpace';
-import {
-  getEdgeVectors,
-  getMagnitude,
-  sumPoints,
-  traceCorners,
-} from '@/domain/geometry/edgeVectors';
+import { getEdgeVectors, sumPoints, traceCorners } from '@/domain/geometry/edgeVectors';
 import { addPoints, scalePoint, subtractPoints, type Point } from '@/domain/geometry/point';
-import { hasSelfIntersection } from '@/domain/geometry/polygon';
 import { sumValues } from '@/domain/geometry/scalar';
+import { isSimpleOutline } from '@/domain/geometry/simpleOutline';
 import {
   getClosureConstraints,
   getLengthConstraints,
@@ -19,7 +14,7 @@ import {
 import { CONSTRUCTION_DEVIATION_RAD, getEdgeCovariance } from './errorModel';
 import { estimateVarianceFactor } from './noiseLevel';
 import { createSightings, type Sighting } from './sightings';
-import { MIN_EDGE_LENGTH_MM, propagateCovariance, solveConstraints, type Problem } from './solver';
+import { propagateCovariance, solveConstraints, type Problem } from './solver';
 import { rankHypotheses, type Hypothesis } from './squaring';
 
 /** Exact in effect, but not 0, so that right angles yield to measured lengths that conflict. */
@@ -81,9 +76,9 @@ function fitOutline(problem: Problem, input: FitInput): RoomFit | null {
   for (const hypothesis of [...ranked.slice(0, MAX_HYPOTHESIS_COUNT), unsquared]) {
     const squaredProblem = addSquareConstraints(problem, hypothesis, SQUARE_TOLERANCE_RAD);
     const edges = solveConstraints(squaredProblem)?.edges;
-    if (!edges || edges.some((edge) => getMagnitude(edge) < MIN_EDGE_LENGTH_MM)) continue;
+    if (!edges) continue;
     const corners = traceCorners(edges, input.isClosed);
-    if (hasSelfIntersection(corners, input.isClosed)) continue;
+    if (!isSimpleOutline(corners, input.isClosed)) continue;
 
     const edgeUncertaintyMm = getHalfWidths(problem, hypothesis, edges);
     for (const { edgeIndex } of input.measuredLengths) edgeUncertaintyMm[edgeIndex] = 0;

@@ -2,8 +2,6 @@ import { LuDecomposition, Matrix } from 'ml-matrix';
 import { getDistance, getDotProduct, subtractPoints, type Point } from '@/domain/geometry/point';
 import { sumValues } from '@/domain/geometry/scalar';
 
-/** A shorter edge has collapsed and has no direction. */
-export const MIN_EDGE_LENGTH_MM = 1;
 const MAX_ITERATION_COUNT = 30;
 const CONVERGENCE_STEP_MM = 0.01;
 const MAX_EXACT_RESIDUAL_MM = 0.001;

@@ -1,0 +1,115 @@
+import type { CapturedOpening, CapturedRoom } from '@/domain/capture/capturedRoom';
+import { fitRoom } from '@/domain/capture/fit/fitRoom';
+import { convertToPlanPoint } from '@/domain/capture/worldSpace';
+import type { Point } from '@/domain/geometry/point';
+import { getEdge } from '@/domain/geometry/polygon';
+import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
+import { hasFloor } from '../adjacency/roomGeometry';
+import { findNearbyRooms } from '../adjacency/roomIndex';
+import { isRejected, type EditResult, type IdFactory } from '../edit';
+import { addRoom } from '../edits/addRoom';
+import { getFreeTranslation } from '../edits/freePosition';
+import { addOpening } from '../edits/openings';
+import { transformRoom } from '../edits/transformRoom';
+import { MAX_CORNER_COUNT } from '../limits';
+import type { Plan, Room } from '../schema';
+import { applyEdits } from './applyEdits';
+import { placeAfterRooms, rotateOntoGrid } from './placeCapturedOutline';
+import { getCaptureRooms, getScaleFactor } from './roomCapture';
+import { separateOutline } from './separateOutline';
+
+interface CaptureFields extends Pick<Room, 'levelId' | 'kind'> {
+  /** All observations with the same captureId are in one world frame. */
+  captureId: string;
+  rooms: CapturedRoom[];
+}
+
+/** Converts opening.positionMm from the observed edge to the fitted edge, both in the AR world. */
+function getFittedPositionMm(
+  opening: CapturedOpening,
+  { observations }: CapturedRoom,
+  fittedCorners: Point[],
+): number {
+  const observedCorners = observations.map(({ hitPoint }) => convertToPlanPoint(hitPoint));
+  const start = getPointAlong(getEdge(observedCorners, opening.edgeIndex), opening.positionMm);
+  return getDistanceAlong(getEdge(fittedCorners, opening.edgeIndex), start);
+}
+
+function addCapturedRoom(
+  plan: Plan,
+  capturedRoom: CapturedRoom,
+  { levelId, captureId, kind }: CaptureFields,
+  createId: IdFactory,
+): EditResult {
+  const { observations, closingObservation, isClosed, openings, ceilingHeightMm } = capturedRoom;
+  if (observations.length < (isClosed ? 3 : 2)) return { rejection: 'tooFewCorners' };
+  if (observations.length > MAX_CORNER_COUNT) return { rejection: 'cornerLimit' };
+
+  const earlierRooms = getCaptureRooms(plan, captureId);
+  const previousRoom = earlierRooms.at(-1);
+  const scaleFactor = previousRoom ? getScaleFactor(previousRoom) : null;
+  const fitFields = { observations, closingObservation, scaleFactor, isSquaringEnabled: true };
+  const fit = fitRoom({ ...fitFields, isClosed, measuredLengths: [] });
+  if (!fit) return { rejection: 'selfIntersection' };
+
+  const outline = { corners: fit.corners, closed: isClosed };
+  let corners = previousRoom
+    ? placeAfterRooms(outline, earlierRooms, scaleFactor ?? 1)
+    : rotateOntoGrid(outline);
+  if (isClosed && kind !== 'buildingOutline')
+    corners = separateOutline(corners, earlierRooms.filter(hasFloor));
+
+  const roomId = createId();
+  const capture = { ...fitFields, captureId, edgeUncertaintyMm: fit.edgeUncertaintyMm };
+  const result = addRoom(
+    plan,
+    {
+      id: roomId,
+      levelId,
+      kind,
+      corners,
+      closed: isClosed,
+      source: 'ar',
+      ceilingHeightMm,
+      capture,
+    },
+    createId,
+  );
+  return applyEdits(result, openings, (currentPlan, opening) => {
+    const positionMm = getFittedPositionMm(opening, capturedRoom, fit.corners);
+    return addOpening(currentPlan, { ...opening, id: createId(), roomId, positionMm });
+  });
+}
+
+function moveBesideOtherRooms(plan: Plan, { levelId, captureId }: CaptureFields): EditResult {
+  const captureRooms = getCaptureRooms(plan, captureId);
+  const otherRooms = plan.rooms.filter(({ capture }) => capture?.captureId !== captureId);
+  const corners = captureRooms.flatMap((room) => room.corners);
+  const translation = getFreeTranslation({ ...plan, rooms: otherRooms }, levelId, corners);
+  return applyEdits(plan, captureRooms, (currentPlan, { id }) =>
+    transformRoom(currentPlan, { roomId: id, translation }),
+  );
+}
+
+/**
+ * Fits and appends fields.rooms, in their true positions relative to all rooms of the same capture.
+ * The capture moves as a whole when a new room would otherwise touch a room that is not part of it.
+ */
+export function addCapturedRooms(
+  plan: Plan,
+  fields: CaptureFields,
+  createId: IdFactory,
+): EditResult {
+  if (fields.rooms.length === 0) return plan;
+  const result = applyEdits(plan, fields.rooms, (currentPlan, room) =>
+    addCapturedRoom(currentPlan, room, fields, createId),
+  );
+  if (isRejected(result)) return result;
+
+  const isNewCapture = getCaptureRooms(plan, fields.captureId).length === 0;
+  const touchesOtherRoom = result.rooms
+    .slice(plan.rooms.length)
+    .flatMap((room) => findNearbyRooms(result, room))
+    .some(({ capture }) => capture?.captureId !== fields.captureId);
+  return isNewCapture || touchesOtherRoom ? moveBesideOtherRooms(result, fields) : result;
+}

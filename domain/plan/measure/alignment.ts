@@ -1,0 +1,74 @@
+import { getEdgeVectors, getMagnitude, getMeanPoint } from '@/domain/geometry/edgeVectors';
+import {
+  addPoints,
+  getCrossProduct,
+  rotatePoint,
+  subtractPoints,
+  type Point,
+} from '@/domain/geometry/point';
+import { getEdge } from '@/domain/geometry/polygon';
+import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
+import { areSquare, findDominantIndex, getRotationBetween, X_AXIS } from '@/domain/geometry/skew';
+import { getRoomGeometry } from '../adjacency/roomGeometry';
+import { getSharedWalls } from '../adjacency/sharedWalls';
+import type { Plan, Room } from '../schema';
+
+/** Lines that cross at less than 30° have an ill-defined intersection. */
+const MIN_CROSSING_SINE = 0.5;
+
+/** Returns up to two shared walls that cross, which is as many as a translation can hold fixed. */
+export function selectFixedEdges(plan: Plan, room: Room): number[] {
+  const { edges } = getRoomGeometry(room);
+  const [firstIndex, ...otherIndexes] = getSharedWalls(plan, room).map(
+    ({ edgeIndex }) => edgeIndex,
+  );
+  const secondIndex = otherIndexes.find(
+    (index) =>
+      Math.abs(getCrossProduct(edges[firstIndex].direction, edges[index].direction)) >
+      MIN_CROSSING_SINE,
+  );
+  return [firstIndex, secondIndex].filter((index) => index !== undefined);
+}
+
+/** Returns the point that lies on the line of every fixed edge and is nearest to the centre. */
+export function getPivot(corners: readonly Point[], fixedIndexes: readonly number[]): Point {
+  const center = getMeanPoint(corners);
+  const [first, second] = fixedIndexes.map((index) => getEdge(corners, index));
+  if (!first) return center;
+  if (!second) return getPointAlong(first, getDistanceAlong(first, center));
+
+  const firstVector = subtractPoints(first.end, first.start);
+  const secondVector = subtractPoints(second.end, second.start);
+  const fraction =
+    getCrossProduct(subtractPoints(second.start, first.start), secondVector) /
+    getCrossProduct(firstVector, secondVector);
+  return getPointAlong(first, fraction * getMagnitude(firstVector));
+}
+
+/**
+ * Moves corners rigidly onto room.corners. Fixed edges stay on their lines, and a room that is
+ * parallel to the grid stays so, which a least-squares rotation would not ensure.
+ */
+export function alignOntoRoom(
+  corners: readonly Point[],
+  room: Room,
+  fixedIndexes: readonly number[],
+): Point[] {
+  const currentVectors = getEdgeVectors(room.corners, room.closed);
+  const dominantIndex = findDominantIndex(currentVectors);
+  const gridIndex = [dominantIndex, ...currentVectors.keys()].find((index) =>
+    areSquare(currentVectors[index], X_AXIS),
+  );
+  const edgeIndex = fixedIndexes.at(0) ?? gridIndex ?? dominantIndex;
+
+  const rotationRad = getRotationBetween(
+    getEdgeVectors(corners, room.closed)[edgeIndex],
+    currentVectors[edgeIndex],
+  );
+  const rotatedCorners = corners.map((corner) => rotatePoint(corner, rotationRad));
+  const translation = subtractPoints(
+    getPivot(room.corners, fixedIndexes),
+    getPivot(rotatedCorners, fixedIndexes),
+  );
+  return rotatedCorners.map((corner) => addPoints(corner, translation));
+}

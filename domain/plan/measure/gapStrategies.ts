@@ -1,0 +1,83 @@
+import { Matrix } from 'ml-matrix';
+import { getClosureConstraints, getLengthConstraints } from '@/domain/capture/fit/constraints';
+import { solveConstraints } from '@/domain/capture/fit/solver';
+import { getMagnitude, normalizeVector, sumPoints } from '@/domain/geometry/edgeVectors';
+import {
+  getCrossProduct,
+  getDotProduct,
+  offsetPoint,
+  subtractPoints,
+  type Point,
+} from '@/domain/geometry/point';
+import { convertToRadians } from '@/domain/geometry/scalar';
+import { getRotationBetween } from '@/domain/geometry/skew';
+
+/** Edges that cross at less than 20° would stretch by several times the gap. */
+const MIN_CROSSING_SINE = Math.sin(convertToRadians(20));
+
+/**
+ * Takes edge vectors whose sum is a gap instead of zero. Returns each way that it has to close the
+ * gap while only the edges at freeIndexes change length.
+ */
+type GapStrategy = (edges: Point[], freeIndexes: number[]) => Point[][];
+
+/** One edge takes up the whole gap, and turns by at most maxTurnDeg to do so. */
+function createOneEdgeStrategy(maxTurnDeg: number): GapStrategy {
+  return (edges, freeIndexes) => {
+    const gap = sumPoints(edges);
+    return freeIndexes.flatMap((index) => {
+      const edge = subtractPoints(edges[index], gap);
+      const turnRad = Math.abs(getRotationBetween(edges[index], edge));
+      return turnRad <= convertToRadians(maxTurnDeg) ? [edges.with(index, edge)] : [];
+    });
+  };
+}
+
+/** An edge and the next free edge that crosses it change length; no edge turns. */
+function stretchTwoEdges(edges: Point[], freeIndexes: number[]): Point[][] {
+  const gap = sumPoints(edges);
+  const directions = edges.map(normalizeVector);
+  const stretchEdge = (index: number, otherIndex: number): Point => {
+    const gapComponentMm =
+      getCrossProduct(gap, directions[otherIndex]) /
+      getCrossProduct(directions[index], directions[otherIndex]);
+    return offsetPoint(edges[index], directions[index], -gapComponentMm);
+  };
+
+  return freeIndexes.flatMap((firstIndex, position) => {
+    const secondIndex = [...freeIndexes.slice(position), ...freeIndexes].find(
+      (index) =>
+        Math.abs(getCrossProduct(directions[firstIndex], directions[index])) >= MIN_CROSSING_SINE,
+    );
+    if (secondIndex === undefined) return [];
+    const closedEdges = edges
+      .with(firstIndex, stretchEdge(firstIndex, secondIndex))
+      .with(secondIndex, stretchEdge(secondIndex, firstIndex));
+    const hasReversal = closedEdges.some((edge, index) => getDotProduct(edge, edges[index]) <= 0);
+    return hasReversal ? [] : [closedEdges];
+  });
+}
+
+/** Every edge may turn, and the sum of the squared changes to the edge vectors is least. */
+function adjustAllEdges(edges: Point[], freeIndexes: number[]): Point[][] {
+  const fixedLengths = edges
+    .map((edge, edgeIndex) => ({ edgeIndex, lengthMm: getMagnitude(edge) }))
+    .filter(({ edgeIndex }) => !freeIndexes.includes(edgeIndex));
+  const solution = solveConstraints({
+    observedEdges: edges,
+    covariance: Matrix.eye(2 * edges.length),
+    getConstraints: (currentEdges) => [
+      ...getClosureConstraints(currentEdges),
+      ...getLengthConstraints(currentEdges, fixedLengths),
+    ],
+  });
+  return solution ? [solution.edges] : [];
+}
+
+/** From the least to the most disruptive. A turn of up to 0.1° does not show on a plan. */
+export const GAP_STRATEGIES: GapStrategy[] = [
+  createOneEdgeStrategy(0.1),
+  stretchTwoEdges,
+  createOneEdgeStrategy(45),
+  adjustAllEdges,
+];

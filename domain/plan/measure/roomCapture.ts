@@ -1,0 +1,28 @@
+import { fitRoom } from '@/domain/capture/fit/fitRoom';
+import type { RoomCapture } from '@/domain/capture/observation';
+import type { Point } from '@/domain/geometry/point';
+import { getPerimeter } from '@/domain/geometry/polygon';
+import type { Plan, Room } from '../schema';
+
+export type RoomWithCapture = Room & { capture: RoomCapture };
+
+export function hasCapture(room: Room): room is RoomWithCapture {
+  return room.capture !== null;
+}
+
+/** Returns the rooms of one AR session, in the order of their capture. */
+export function getCaptureRooms(plan: Plan, captureId: string): RoomWithCapture[] {
+  return plan.rooms.filter(hasCapture).filter(({ capture }) => capture.captureId === captureId);
+}
+
+/** Returns the outline that room would have without any measured length, its own or another's. */
+export function getCameraOnlyCorners({ capture, closed, corners }: RoomWithCapture): Point[] {
+  const fit = fitRoom({ ...capture, isClosed: closed, measuredLengths: [], scaleFactor: null });
+  return fit?.corners ?? corners;
+}
+
+/** Returns the factor by which measured lengths have resized room, or null when none has. */
+export function getScaleFactor(room: RoomWithCapture): number | null {
+  if (room.measuredLengths.length === 0) return room.capture.scaleFactor;
+  return room.perimeterMm / getPerimeter(getCameraOnlyCorners(room), room.closed);
+}
