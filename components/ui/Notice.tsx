@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getTint, RADIUS, SPACING, type ColorName } from '@/config/theme';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+type Severity = 'info' | 'warning' | 'error';
+
+const SEVERITY_STYLES: Record<Severity, { icon: IconName; color: ColorName }> = {
+  info: { icon: 'information-circle', color: 'brand' },
+  warning: { icon: 'warning', color: 'statusWarning' },
+  error: { icon: 'alert-circle', color: 'statusError' },
+};
+
+interface NoticeProps {
+  severity?: Severity;
+  title: string;
+  message?: string;
+  /** Buttons below the text. */
+  children?: ReactNode;
+}
+
+/** An inline message on a tinted background. */
+export function Notice({ severity = 'info', title, message, children }: NoticeProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { icon, color } = SEVERITY_STYLES[severity];
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: getTint(colors[color]) }]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={color} sizePt={20} />
+        <View style={styles.texts}>
+          <Typography variant="label">{title}</Typography>
+          {message !== undefined && (
+            <Typography variant="caption" color="secondaryForeground">
+              {message}
+            </Typography>
+          )}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/config/theme';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Buttons after the title. */
+  children?: ReactNode;
+}
+
+/** The header of a stack screen, with its Back button. */
+export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { paddingHorizontal } = useContentPadding();
+  return (
+    <View style={[styles.header, { paddingHorizontal }]}>
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        variant="tinted"
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Typography role="heading" variant="title" numberOfLines={1}>
+          {title}
+        </Typography>
+        {subtitle !== undefined && (
+          <Typography variant="caption" color="secondaryForeground" numberOfLines={1}>
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  titles: { flex: 1, marginLeft: SPACING.xs },
+});

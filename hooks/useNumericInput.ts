@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { MAX_COORDINATE_MM } from '@/domain/plan/limits';
+import { formatLength } from '@/domain/units/formatLength';
+import {
+  formatExactLength,
+  validateLengthInput,
+  validateNumberInput,
+  type NumericInputResult,
+} from '@/domain/units/numericInput';
+import { useOpenPlan } from './useOpenPlan';
+
+/** The state of one NumericField. */
+export interface NumericInput {
+  initialText: string;
+  /** Null while the text is invalid. Until the user types, the unrounded initial value. */
+  value: number | null;
+  isEdited: boolean;
+  interpretation?: string;
+  error?: string;
+  /** True when valid input needs characters that a decimal keypad lacks. */
+  needsSymbols: boolean;
+  setText: (text: string) => void;
+}
+
+function useNumericInput(
+  initial: Pick<NumericInput, 'initialText' | 'value' | 'needsSymbols'>,
+  validateText: (text: string) => NumericInputResult,
+): NumericInput {
+  const [text, setText] = useState<string | null>(null);
+  if (text === null) return { ...initial, isEdited: false, setText };
+  return { ...initial, value: null, ...validateText(text), isEdited: true, setText };
+}
+
+interface LengthInputOptions {
+  /** The unit of a bare number in a metric project. In an imperial one it is always inches. */
+  metricUnit?: 'm' | 'mm';
+  minMm?: number;
+  maxMm?: number;
+}
+
+/** A length in the open project's units. A null initialMm starts the field empty. */
+export function useLengthInput(
+  initialMm: number | null,
+  { metricUnit = 'm', minMm = 1, maxMm = MAX_COORDINATE_MM }: LengthInputOptions = {},
+): NumericInput {
+  const { units, roundingIncrementMm } = useOpenPlan().project;
+  const defaultUnit = units === 'metric' ? metricUnit : 'in';
+
+  function formatInitialText(lengthMm: number): string {
+    if (metricUnit === 'mm') return formatExactLength(lengthMm, defaultUnit);
+    return formatLength(lengthMm, units, roundingIncrementMm);
+  }
+
+  return useNumericInput(
+    {
+      initialText: initialMm === null ? '' : formatInitialText(initialMm),
+      value: initialMm,
+      needsSymbols: units === 'imperial',
+    },
+    (text) => validateLengthInput(text, defaultUnit, { min: minMm, max: maxMm }),
+  );
+}
+
+interface NumberInputOptions {
+  min: number;
+  max: number;
+  isInteger?: boolean;
+}
+
+export function useNumberInput(
+  initialValue: number,
+  { min, max, isInteger = false }: NumberInputOptions,
+): NumericInput {
+  return useNumericInput(
+    {
+      initialText: String(Number(initialValue.toFixed(1))),
+      value: initialValue,
+      needsSymbols: min < 0,
+    },
+    (text) => validateNumberInput(text, { min, max }, isInteger),
+  );
+}
