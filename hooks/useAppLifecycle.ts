@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '@/contexts/ServicesContext';
+import { flushSaves } from '@/store/autosave';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { startApp } from '@/store/startApp';
+
+/** Runs start-up, applies the appearance setting to system UI, and saves on backgrounding. */
+export function useAppLifecycle(): { isReady: boolean } {
+  const dispatch = useAppDispatch();
+  const { system } = useServices();
+  const appearance = useAppSelector((state) => state.settings.appearance);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    void dispatch(startApp()).finally(() => setIsReady(true));
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (isReady) system.hideSplashScreen();
+  }, [isReady, system]);
+
+  useEffect(() => {
+    system.setAppearance(appearance);
+  }, [appearance, system]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void dispatch(flushSaves());
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+
+  return { isReady };
+}
