@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
+import { QuickMeasureScreen } from '@/app/screens/QuickMeasureScreen';
+import { SettingsScreen } from '@/app/screens/SettingsScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="QuickMeasure" component={QuickMeasureScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import appConfig from '@/app.json';
+
+export const APP_NAME = appConfig.expo.name;
+export const APP_VERSION = appConfig.expo.version;
+export const APP_TAGLINE = 'Floor plans at true scale';

@@ -1,0 +1,13 @@
+import type { SystemService } from '@/services/system/SystemService';
+
+/** Confirms every question, reports a British locale and has no other effect. */
+export const fakeSystemService: SystemService = {
+  requestConfirmation: async () => true,
+  playHaptic: () => {},
+  keepScreenAwake: () => () => {},
+  getRegionCode: () => 'GB',
+  getMeasurementSystem: () => 'uk',
+  setAppearance: () => {},
+  hideSplashScreen: () => {},
+  openUrl: async () => {},
+};
