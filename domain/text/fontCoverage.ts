@@ -1,0 +1,31 @@
+import type { FontFace } from './fontFace';
+import type { FontId } from './fontIds';
+
+const IGNORABLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+
+/** Unicode blocks for which only the listed fonts are worth loading. */
+const FONT_IDS_BY_BLOCK: [RegExp, FontId[]][] = [
+  [/^[\u0590-\u05FF\uFB1D-\uFB4F]/, ['hebrew']],
+  [/^[\u0600-\u08FF\uFB50-\uFDFF\uFE70-\uFEFC]/, ['arabic']],
+  [/^[\u0900-\u097F\uA8E0-\uA8FF]/, ['devanagari']],
+  [/^[\u0E00-\u0E7F]/, ['thai']],
+  [/^[\u1100-\u11FF\u3130-\u318F\uAC00-\uD7FF]/, ['korean']],
+  [/^[\u{1F300}-\u{1FAFF}]/u, []],
+];
+
+/** Returns the fonts that may cover grapheme, in order of preference. Only `sans` has a bold. */
+export function getCandidateFontIds(grapheme: string, isBold: boolean): FontId[] {
+  const block = FONT_IDS_BY_BLOCK.find(([pattern]) => pattern.test(grapheme));
+  return block?.[1] ?? [isBold ? 'sansBold' : 'sans', 'simplifiedChinese', 'korean'];
+}
+
+/** Removes joiners, direction marks, variation selectors and other characters with no glyph. */
+export function removeIgnorableCharacters(text: string): string {
+  return text.replace(IGNORABLE_PATTERN, '');
+}
+
+export function doesFaceCover({ font }: FontFace, grapheme: string): boolean {
+  return [...removeIgnorableCharacters(grapheme)].every((character) =>
+    font.hasGlyphForCodePoint(character.codePointAt(0)!),
+  );
+}

@@ -1,0 +1,71 @@
+import { splitBidiRuns, type BidiRun } from './bidiRuns';
+import { doesFaceCover, getCandidateFontIds, removeIgnorableCharacters } from './fontCoverage';
+import type { FontFace, ShapedGlyph } from './fontFace';
+import type { FontId } from './fontIds';
+import { replaceControlCharacters } from './replaceControlCharacters';
+import { createMissingGlyph, shapeSegment } from './shapeSegment';
+import { splitGraphemes } from './splitGraphemes';
+
+export interface ShapedLine {
+  /** In visual order, from left to right. */
+  glyphs: ShapedGlyph[];
+  /** In font units. */
+  advance: number;
+  isRightToLeft: boolean;
+}
+
+interface Segment {
+  text: string;
+  /** Null when no font covers text. */
+  face: FontFace | null;
+}
+
+function memoizeByText<T>(compute: (text: string) => T): (text: string) => T {
+  const results = new Map<string, T>();
+  return (text) => {
+    if (!results.has(text)) results.set(text, compute(text));
+    return results.get(text)!;
+  };
+}
+
+/** Arabic letters join, so they are shaped a word at a time; other scripts, a grapheme at a time. */
+function splitSegments(text: string, findFace: (grapheme: string) => FontFace | null): Segment[] {
+  const segments: Segment[] = [];
+  for (const grapheme of splitGraphemes(text)) {
+    const face = findFace(grapheme);
+    const previous = segments.at(-1);
+    if (face?.id === 'arabic' && previous?.face === face) previous.text += grapheme;
+    else if (removeIgnorableCharacters(grapheme) !== '') segments.push({ text: grapheme, face });
+  }
+  return segments;
+}
+
+/** Returns a function that shapes one line in one weight. faces must include `sans`. */
+export function createLineShaper(
+  faces: ReadonlyMap<FontId, FontFace>,
+  isBold: boolean,
+): (text: string) => ShapedLine {
+  const findFace = memoizeByText(
+    (grapheme) =>
+      getCandidateFontIds(grapheme, isBold)
+        .map((fontId) => faces.get(fontId))
+        .find((face) => face && doesFaceCover(face, grapheme)) ?? null,
+  );
+
+  function shapeRun(run: BidiRun): ShapedGlyph[] {
+    const segments = splitSegments(run.text, findFace);
+    if (run.isRightToLeft) segments.reverse();
+    return segments.flatMap(({ text, face }) =>
+      face
+        ? shapeSegment(face, text, run.isRightToLeft)
+        : createMissingGlyph(faces.get('sans')!, text),
+    );
+  }
+
+  return memoizeByText((text) => {
+    const { runs, isRightToLeft } = splitBidiRuns(replaceControlCharacters(text));
+    const glyphs = runs.flatMap(shapeRun);
+    const advance = glyphs.reduce((sum, glyph) => sum + glyph.advance, 0);
+    return { glyphs, advance, isRightToLeft };
+  });
+}
