@@ -1,8 +1,12 @@
 import type { ElementRef } from '../elementRef';
 import type { Plan } from '../schema';
+import { getCounterpart } from './openings';
 import { applyChanges, removeRecords } from './recordLists';
 
-/** A room is deleted with its openings and dimensions. The notes that lie in it remain. */
+/**
+ * A room is deleted with its openings and dimensions; the notes that lie in it remain. An opening is
+ * deleted with its counterpart.
+ */
 export function deleteElement(plan: Plan, { kind, id }: ElementRef): Plan {
   const hasId = (record: { id: string }): boolean => record.id === id;
   switch (kind) {
@@ -12,8 +16,14 @@ export function deleteElement(plan: Plan, { kind, id }: ElementRef): Plan {
         openings: removeRecords(plan.openings, ({ roomId }) => roomId === id),
         dimensions: removeRecords(plan.dimensions, ({ roomId }) => roomId === id),
       });
-    case 'opening':
-      return applyChanges(plan, { openings: removeRecords(plan.openings, hasId) });
+    case 'opening': {
+      const counterpart = getCounterpart(plan, id);
+      const openings = removeRecords(
+        plan.openings,
+        (opening) => hasId(opening) || opening === counterpart,
+      );
+      return { ...plan, openings };
+    }
     case 'dimension':
       return applyChanges(plan, { dimensions: removeRecords(plan.dimensions, hasId) });
     case 'note':

@@ -1,5 +1,6 @@
-import { isRejected, type EditResult, type IdFactory } from '../edit';
+import type { EditResult, IdFactory } from '../edit';
 import type { Plan } from '../schema';
+import { combineEdits } from './combineEdits';
 import { copyRooms } from './copyRooms';
 import { getFreeTranslation } from './freePosition';
 import { getCopyName } from './names';
@@ -15,8 +16,11 @@ export function duplicateRoom(
   const { levelId, name, corners } = getRecord(plan.rooms, roomId);
   const usedNames = plan.rooms.map((room) => room.name);
   const copyFields = { id: copyId, levelId, name: getCopyName(name, usedNames) };
-  const result = copyRooms(plan, new Map([[roomId, copyFields]]), createId);
-  if (isRejected(result)) return result;
   const translation = getFreeTranslation(plan, levelId, corners);
-  return transformRoom(result, { roomId: copyId, translation });
+  return combineEdits([
+    (draft) => copyRooms(draft, new Map([[roomId, copyFields]]), createId),
+    (draft) => transformRoom(draft, { roomId: copyId, translation }),
+    // The copy starts on top of the original, so transformRoom can move the original's notes.
+    (draft) => ({ ...draft, notes: plan.notes }),
+  ])(plan);
 }

@@ -1,6 +1,7 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { addPoints, rotatePoint, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { findRoomAtPoint } from '../adjacency/roomIndex';
 import type { EditResult } from '../edit';
 import type { Note, Plan } from '../schema';
 import { getRecord, mapRecords, updateRecord } from './recordLists';
@@ -28,8 +29,9 @@ export function transformRoom(plan: Plan, transform: RoomTransform): EditResult 
     isWithinLimit &&= isWithinCoordinateLimit(movedPoint);
     return movedPoint;
   };
+  // The first test is cheap; the second excludes other levels and smaller rooms inside this one.
   const isInRoom = ({ levelId, position }: Note): boolean =>
-    room.closed && levelId === room.levelId && isPointInPolygon(position, room.corners);
+    isPointInPolygon(position, room.corners) && findRoomAtPoint(plan, levelId, position) === room;
 
   const movedPlan = {
     ...plan,

@@ -1,0 +1,52 @@
+import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { duplicateRoom } from '@/domain/plan/edits/duplicateRoom';
+import { getCopyName } from '@/domain/plan/edits/names';
+import { appendNote, buildRectanglePlan, CAPTURE, unwrapPlan } from './fixtures';
+
+const original = buildRectanglePlan({
+  name: 'Kitchen',
+  capture: CAPTURE,
+  openings: [{ kind: 'door', edgeIndex: 0, positionMm: 2500 }],
+});
+const plan = unwrapPlan(
+  duplicateRoom(
+    appendNote(original, 1000, 1000),
+    { roomId: 'room-1', copyId: 'room-2' },
+    createIdSequence('new'),
+  ),
+);
+
+describe('duplicateRoom', () => {
+  it('adds the copy beside the existing rooms', () => {
+    expect(plan.rooms.map(({ name, corners }) => [name, corners[0].x])).toEqual([
+      ['Kitchen', 0],
+      ['Kitchen copy', 6000],
+    ]);
+  });
+
+  it('copies the openings', () => {
+    expect(plan.openings[1]).toMatchObject({ id: 'new-1', roomId: 'room-2', positionMm: 2500 });
+  });
+
+  it('copies the dimensions', () => {
+    expect(plan.dimensions[4]).toMatchObject({ roomId: 'room-2', start: { x: 6000, y: 0 } });
+  });
+
+  it('drops the capture of the copy only', () => {
+    expect(plan.rooms.map((room) => room.capture)).toEqual([CAPTURE, null]);
+  });
+
+  it('leaves the notes in the original room', () => {
+    expect(plan.notes).toMatchObject([{ position: { x: 1000, y: 1000 } }]);
+  });
+});
+
+describe('getCopyName', () => {
+  it('numbers the copy of a copy', () => {
+    expect(getCopyName('Kitchen copy', ['Kitchen', 'Kitchen copy'])).toBe('Kitchen copy 2');
+  });
+
+  it('truncates to 80 code units without splitting a surrogate pair', () => {
+    expect(getCopyName('𠮷'.repeat(40), [])).toBe(`${'𠮷'.repeat(37)} copy`);
+  });
+});
