@@ -1,0 +1,101 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { createPlanFile } from '@/domain/export/createPlanFile';
+import { createPngFiles, type PngRenderer } from '@/domain/export/createPngFiles';
+import {
+  EXPORT_FORMATS,
+  getDefaultExportOptions,
+  type ExportOptions,
+} from '@/domain/export/exportOptions';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { usePlanDocument } from '@/hooks/usePlanDocument';
+import { useSettings } from '@/hooks/useSettings';
+import { ExportDestinations } from './ExportDestinations';
+import { ExportOptionRows } from './ExportOptionRows';
+import { MissingCharactersNotice } from './MissingCharactersNotice';
+import { PageFitNotice } from './PageFitNotice';
+import { PagePreview } from './PagePreview';
+import { PageRasterizer } from './PageRasterizer';
+
+const FORMAT_CHOICES = EXPORT_FORMATS.map((format) => ({
+  value: format,
+  label: format.toUpperCase(),
+}));
+
+interface ExportSheetProps {
+  onClose: () => void;
+}
+
+export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
+  const plan = useOpenPlan();
+  const { settings, changeSettings } = useSettings();
+  const [options, setOptions] = useState(() => getDefaultExportOptions(plan));
+  const [isTilingAccepted, setIsTilingAccepted] = useState(false);
+  const rasterizer = useRef<{ renderPng: PngRenderer }>(null);
+
+  const format = settings.lastExportFormat;
+  const hasPaper = format !== 'dxf';
+  const { status, document } = usePlanDocument(plan, options, hasPaper);
+  const fitAlternatives = isTilingAccepted ? null : document?.fitAlternatives;
+
+  function changeOptions(changes: Partial<ExportOptions>): void {
+    setOptions({ ...options, ...changes });
+    if (changes.scaleDenominator || changes.paperSize || changes.orientation) {
+      setIsTilingAccepted(false);
+    }
+  }
+
+  return (
+    <Sheet title="Export" onClose={onClose}>
+      <View>
+        <PageRasterizer ref={rasterizer} />
+        <PagePreview document={document} isLoading={status === 'loading'} />
+      </View>
+      {status === 'failed' && (
+        <Notice severity="error" title="Couldn't prepare the drawing">
+          <Button label="Try again" isCompact onPress={() => changeOptions({})} />
+        </Notice>
+      )}
+      {document && fitAlternatives && (
+        <PageFitNotice
+          alternatives={fitAlternatives}
+          tileCount={document.pages.filter((page) => page.viewport).length}
+          onChange={changeOptions}
+          onAcceptTiling={() => setIsTilingAccepted(true)}
+        />
+      )}
+      {document && hasPaper && (
+        <MissingCharactersNotice characters={document.typesetter.missingCharacters} />
+      )}
+      <View>
+        <SegmentedControl
+          label="Format"
+          choices={FORMAT_CHOICES}
+          value={format}
+          onChange={(lastExportFormat) => changeSettings({ lastExportFormat })}
+        />
+        <ExportOptionRows
+          project={plan.project}
+          options={options}
+          hasPaper={hasPaper}
+          onChange={changeOptions}
+        />
+      </View>
+      <ExportDestinations
+        mailSubject={`Floor plan: ${plan.project.name}`}
+        isDisabled={status !== 'ready' || Boolean(fitAlternatives)}
+        createFile={() => createPlanFile(document!, format)}
+        printJob={
+          hasPaper ? { ...options, createPdf: () => createPlanFile(document!, 'pdf') } : undefined
+        }
+        createImages={
+          hasPaper ? () => createPngFiles(document!, rasterizer.current!.renderPng) : undefined
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { createFileName } from '../createFileName';
+import {
+  yieldToEventLoop,
+  type ByteSink,
+  type ExportFile,
+  type ProgressListener,
+} from '../exportFile';
+
+const MIME_TYPES = { eps: 'application/postscript', svg: 'image/svg+xml', dxf: 'image/vnd.dxf' };
+
+type Extension = keyof typeof MIME_TYPES;
+
+interface TextFile {
+  /** Names the file inside a zip archive, after its number. */
+  title: string;
+  formatText: () => string;
+}
+
+async function writeZip(
+  files: TextFile[],
+  extension: Extension,
+  sink: ByteSink,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [index, { title, formatText }] of files.entries()) {
+    const fileNumber = String(index + 1).padStart(String(files.length).length, '0');
+    const entry = new ZipDeflate(createFileName(`${fileNumber} ${title}`, extension), { level: 1 });
+    zip.add(entry);
+    entry.push(strToU8(formatText()), true);
+    if (index === files.length - 1) zip.end();
+    for (const chunk of chunks.splice(0)) await sink(chunk);
+    onProgress((index + 1) / files.length);
+    await yieldToEventLoop();
+  }
+}
+
+/** Returns the only file under the name title, or a zip archive when there are several. */
+export function bundleTextFiles(
+  title: string,
+  extension: Extension,
+  files: TextFile[],
+): ExportFile {
+  if (files.length === 1) {
+    return {
+      fileName: createFileName(title, extension),
+      mimeType: MIME_TYPES[extension],
+      writeContents: (sink) => sink(strToU8(files[0].formatText())),
+    };
+  }
+  return {
+    fileName: createFileName(`${title} ${extension.toUpperCase()}`, 'zip'),
+    mimeType: 'application/zip',
+    writeContents: (sink, onProgress) => writeZip(files, extension, sink, onProgress),
+  };
+}

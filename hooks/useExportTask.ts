@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { yieldToEventLoop, type ExportFile } from '@/domain/export/exportFile';
+import { writeToExportCache } from '@/services/exports/exportCache';
+import type { OutgoingFile } from '@/services/transfer/TransferService';
+import { useShowToast } from './useShowToast';
+
+/** Writes files to the cache store, in order. */
+type FilesWriter = (files: ExportFile[]) => Promise<OutgoingFile[]>;
+
+interface ExportTask {
+  /** From 0 to 1 while a task runs, and otherwise null. */
+  progress: number | null;
+  /** Does nothing while another task runs. A rejection of task shows failureMessage. */
+  runTask: (failureMessage: string, task: (writeFiles: FilesWriter) => Promise<void>) => void;
+}
+
+/** Unmounting aborts the writing, so no system dialog opens after the user has left. */
+export function useExportTask(): ExportTask {
+  const services = useServices();
+  const showToast = useShowToast();
+  const [progress, setProgress] = useState<number | null>(null);
+  const runningTask = useRef<AbortController | null>(null);
+
+  useEffect(() => () => runningTask.current?.abort(), []);
+
+  async function writeFiles(files: ExportFile[], signal: AbortSignal): Promise<OutgoingFile[]> {
+    const outgoingFiles: OutgoingFile[] = [];
+    function reportProgress(fileFraction: number): void {
+      if (signal.aborted) throw new Error('The export was aborted');
+      setProgress((outgoingFiles.length + fileFraction) / files.length);
+    }
+    for (const file of files) {
+      outgoingFiles.push(await writeToExportCache(file, services, reportProgress));
+      reportProgress(0);
+    }
+    return outgoingFiles;
+  }
+
+  const runTask: ExportTask['runTask'] = (failureMessage, task) => {
+    if (runningTask.current) return;
+    runningTask.current = new AbortController();
+    const { signal } = runningTask.current;
+    setProgress(0);
+    yieldToEventLoop()
+      .then(() => task((files) => writeFiles(files, signal)))
+      .catch(() => {
+        if (!signal.aborted) showToast(failureMessage);
+      })
+      .finally(() => {
+        runningTask.current = null;
+        setProgress(null);
+      });
+  };
+
+  return { progress, runTask };
+}
