@@ -1,4 +1,4 @@
-import type { Font } from 'fontkit';
+import type * as Fontkit from 'fontkit';
 import type { FontId, FontLoader } from './fontIds';
 
 /** The size of the coordinate grid of every bundled font, and of PDF glyph space. */
@@ -17,16 +17,17 @@ export interface ShapedGlyph {
 
 export interface FontFace {
   id: FontId;
-  font: Font;
+  font: Fontkit.Font;
   shapingCache: Map<string, ShapedGlyph[]>;
 }
 
 const facesByLoader = new WeakMap<FontLoader, Map<FontId, FontFace>>();
 
-async function parseFont(id: FontId, loadFont: FontLoader): Promise<Font> {
+async function parseFont(id: FontId, loadFont: FontLoader): Promise<Fontkit.Font> {
   // Evaluating fontkit takes about 100 ms without a JIT, so it is kept out of start-up.
-  const [fontkit, bytes] = await Promise.all([import('fontkit'), loadFont(id)]);
-  const font = fontkit.create(bytes);
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import().
+  const fontkit: typeof Fontkit = require('fontkit');
+  const font = fontkit.create(await loadFont(id));
   if (font.type !== 'TTF' || font.unitsPerEm !== UNITS_PER_EM) {
     throw new TypeError(`fontId "${id}" is not a TrueType font with unitsPerEm ${UNITS_PER_EM}`);
   }
