@@ -7,6 +7,11 @@ import type { Point } from '@/domain/geometry/point';
 export type DrawingLayer =
   'rooms' | 'walls' | 'doors' | 'windows' | 'dimensions' | 'notes' | 'page';
 
+/** The dash and gap lengths of a stroke with isDashed. */
+export const DASH_PATTERN_PT = [4, 3];
+/** The distance from the middle of a line of text down to its baseline. */
+export const BASELINE_OFFSET_EM = 0.36;
+
 export interface Stroke {
   color: string;
   widthPt: number;
@@ -18,7 +23,10 @@ export interface Contour {
   isClosed: boolean;
 }
 
-/** Contours are filled together with the even-odd rule. */
+/**
+ * Contours are filled together. Outer contours run clockwise and holes counterclockwise, so the
+ * even-odd and nonzero rules agree. Strokes have butt caps and miter joins.
+ */
 export interface PathPrimitive {
   kind: 'path';
   layer: DrawingLayer;

@@ -1,0 +1,126 @@
+import { getBoxPoint } from '@/domain/geometry/orientedBox';
+import { getEdgePoint } from '@/domain/plan/adjacency/roomGeometry';
+import { DEFAULT_DIMENSION_COLOR } from '@/domain/plan/records';
+import type { Dimension } from '@/domain/plan/schema';
+import { getLegibleColor } from '../colors';
+import { isSelected, type DrawingContext, type Region } from '../drawing';
+import type { Contour, Primitive, TextPrimitive } from '../primitives';
+import { getBackdropColor } from '../rooms/drawRooms';
+import { createBoxContour, createBoxText, createPolyline } from '../shapes';
+import { getEmMm, getLeftOffsetMm, type PlacedDimension } from './dimensionLayout';
+
+/** Half the extent of a tick, along and across the line. */
+const TICK_SIZE_EM = 0.28;
+/** How far an extension line continues beyond the dimension line. */
+export const OVERSHOOT_EM = 0.4;
+const ARROW_LENGTH_EM = 0.75;
+const ARROW_HALF_WIDTH_EM = 0.2;
+const BOX_CENTER = { x: 0, y: 0 };
+
+/** Returns an extension line and a 45° tick for each end. */
+function createEndMarks(placement: PlacedDimension, emMm: number): Contour[] {
+  const { label, lineOffsetMm, extensionOffsetMm } = placement;
+  const { edge, textDirection } = label;
+  const overshootMm = (lineOffsetMm < 0 ? -OVERSHOOT_EM : OVERSHOOT_EM) * emMm;
+  const tickX = (textDirection.x + textDirection.y) * TICK_SIZE_EM * emMm;
+  const tickY = (textDirection.y - textDirection.x) * TICK_SIZE_EM * emMm;
+  const contours: Contour[] = [];
+  for (const alongMm of [0, edge.lengthMm]) {
+    const { x, y } = getEdgePoint(edge, alongMm, lineOffsetMm);
+    contours.push(
+      createPolyline(
+        getEdgePoint(edge, alongMm, extensionOffsetMm),
+        getEdgePoint(edge, alongMm, lineOffsetMm + overshootMm),
+      ),
+      createPolyline({ x: x - tickX, y: y - tickY }, { x: x + tickX, y: y + tickY }),
+    );
+  }
+  return contours;
+}
+
+function createArrowheads({ lineBox }: PlacedDimension, emMm: number, strokeMm: number): Contour[] {
+  const lengthMm = Math.min(ARROW_LENGTH_EM * emMm + 2 * strokeMm, lineBox.halfWidth);
+  const halfWidthMm = ARROW_HALF_WIDTH_EM * emMm + strokeMm;
+  return [-1, 1].map((sign) => ({
+    points: [
+      getBoxPoint(lineBox, sign * lineBox.halfWidth, 0),
+      getBoxPoint(lineBox, sign * (lineBox.halfWidth - lengthMm), sign * halfWidthMm),
+      getBoxPoint(lineBox, sign * (lineBox.halfWidth - lengthMm), -sign * halfWidthMm),
+    ],
+    isClosed: true,
+  }));
+}
+
+export function createDimensionLine({ label: { edge }, lineOffsetMm }: PlacedDimension): Contour {
+  return createPolyline(
+    getEdgePoint(edge, 0, lineOffsetMm),
+    getEdgePoint(edge, edge.lengthMm, lineOffsetMm),
+  );
+}
+
+/** The dimensions of the selected room are highlighted, unless the user has chosen their color. */
+function getDimensionColor(context: DrawingContext, { color, roomId }: Dimension): string {
+  const isHighlighted = color === DEFAULT_DIMENSION_COLOR && isSelected(context, 'room', roomId);
+  return isHighlighted ? context.style.selectionColor : color;
+}
+
+/** Returns all lines, then all fills, then all text, so that no line crosses a text background. */
+export function drawDimensions(
+  context: DrawingContext,
+  placements: PlacedDimension[],
+): Primitive[] {
+  const { style, mmPerPt } = context;
+  const emMm = getEmMm(context);
+  const layer = 'dimensions';
+  const lines: Primitive[] = [];
+  const fills: Primitive[] = [];
+  const texts: TextPrimitive[] = [];
+
+  for (const placement of placements) {
+    const { label, labelBox, backdropRoom, needsMask } = placement;
+    const { dimension } = label;
+    const color = getDimensionColor(context, dimension);
+    const backdropColor = getBackdropColor(context, backdropRoom);
+    const stroke = {
+      color: getLegibleColor(color, backdropColor),
+      widthPt: dimension.lineWidthPt * style.dimensionLineWidthFactor,
+    };
+
+    const contours = [createDimensionLine(placement)];
+    if (dimension.style === 'offset') {
+      contours.push(...createEndMarks(placement, emMm));
+    } else {
+      const arrowheads = createArrowheads(placement, emMm, stroke.widthPt * mmPerPt);
+      fills.push({ kind: 'path', layer, contours: arrowheads, fillColor: stroke.color });
+    }
+    lines.push({ kind: 'path', layer, contours, stroke });
+
+    const fillColor = dimension.textBgColor ?? backdropColor;
+    if (dimension.textBgColor || needsMask) {
+      fills.push({ kind: 'path', layer, contours: [createBoxContour(labelBox)], fillColor });
+    }
+    texts.push(
+      createBoxText(labelBox, BOX_CENTER, mmPerPt, {
+        layer,
+        text: label.text,
+        anchor: 'middle',
+        fontSizePt: style.dimensionFontSizePt,
+        isBold: label.isMeasured,
+        color: getLegibleColor(color, fillColor),
+      }),
+    );
+  }
+  return lines.concat(fills, texts);
+}
+
+export function getDimensionRegions(placements: PlacedDimension[]): Region[] {
+  const lineRegions: Region[] = [];
+  const labelRegions: Region[] = [];
+  for (const { label, lineOffsetMm, lineBox, labelBox } of placements) {
+    const { id } = label.dimension;
+    const offsetMm = getLeftOffsetMm(label.edge, lineOffsetMm);
+    lineRegions.push({ kind: 'dimensionLine', id, box: lineBox, offsetMm });
+    labelRegions.push({ kind: 'dimensionLabel', id, box: labelBox, offsetMm });
+  }
+  return lineRegions.concat(labelRegions);
+}

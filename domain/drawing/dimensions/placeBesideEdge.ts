@@ -1,0 +1,80 @@
+import { overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { isPointInPolygon } from '@/domain/geometry/polygon';
+import type { Room } from '@/domain/plan/schema';
+import type { DrawingContext } from '../drawing';
+import { COSTS, getLabelCost, type Obstacles } from '../labels/obstacles';
+import { LINE_HEIGHT_EM } from '../shapes';
+import {
+  createBandBox,
+  createLabelBox,
+  getEmMm,
+  type DimensionLabel,
+  type PlacedDimension,
+} from './dimensionLayout';
+
+/** The distance from the edge to the line, when the text is beyond the line. */
+const LINE_GAP_EM = 0.7;
+/** The distance from the edge to the text, when the text is between the edge and the line. */
+const TEXT_GAP_EM = 0.1;
+/** Positions along the line, in order of preference; see createLabelBox. */
+export const LABEL_SHIFTS = [0, -0.3, 0.3, -0.6, 0.6, -0.9, 0.9];
+
+/** -1 is inside the room and 1 is outside. */
+type Side = -1 | 1;
+
+/** Returns the offset at which the dimension is as near to its edge as its text allows. */
+export function getNearOffsetMm({ textSide }: DimensionLabel, side: Side, emMm: number): number {
+  return side * emMm * (textSide === side ? LINE_GAP_EM : LINE_HEIGHT_EM + TEXT_GAP_EM);
+}
+
+/** Returns the line and the text of label at their preferred position inside the room. */
+export function getPreferredBoxes(label: DimensionLabel, emMm: number): OrientedBox[] {
+  const offsetMm = getNearOffsetMm(label, -1, emMm);
+  return [createBandBox(label.edge, 0, offsetMm), createLabelBox(label, emMm, offsetMm, 0)];
+}
+
+/**
+ * Places an auto dimension next to its edge: inside a closed room, or on either side of an open
+ * chain. Adds it to obstacles, or returns null when there is no free position.
+ */
+export function placeBesideEdge(
+  context: DrawingContext,
+  room: Room,
+  label: DimensionLabel,
+  obstacles: Obstacles,
+): PlacedDimension | null {
+  const emMm = getEmMm(context);
+  const sides: Side[] = room.closed ? [-1] : [1, -1];
+  // On a screen the user can zoom in, so a label that would cross a door is omitted.
+  let bestCost = context.style.medium === 'screen' ? COSTS.crossesDoor : COSTS.blocked;
+  let best: PlacedDimension | null = null;
+
+  for (const side of sides) {
+    const lineOffsetMm = getNearOffsetMm(label, side, emMm);
+    const lineBox = createBandBox(label.edge, lineOffsetMm, lineOffsetMm);
+    if (overlapsAnyBox(lineBox, obstacles.labels)) continue;
+
+    for (const shift of LABEL_SHIFTS) {
+      if (bestCost === COSTS.clear) break;
+      const labelBox = createLabelBox(label, emMm, lineOffsetMm, shift);
+      const cost = getLabelCost(labelBox, obstacles);
+      if (cost >= bestCost) continue;
+      if (room.closed && !isPointInPolygon(labelBox.center, room.corners)) continue;
+      bestCost = cost;
+      best = {
+        label,
+        lineOffsetMm,
+        extensionOffsetMm: 0,
+        lineBox,
+        labelBox,
+        backdropRoom: room,
+        needsMask: cost === COSTS.crossesDoor,
+      };
+    }
+  }
+  if (best) {
+    obstacles.labels.push(best.labelBox);
+    obstacles.shapes.push(best.lineBox);
+  }
+  return best;
+}

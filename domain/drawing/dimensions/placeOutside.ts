@@ -1,0 +1,139 @@
+import { expandBounds } from '@/domain/geometry/bounds';
+import { expandBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
+import { getRoomGeometry, hasFloor, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
+import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
+import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
+import type { Room } from '@/domain/plan/schema';
+import type { DrawingContext } from '../drawing';
+import type { ObstacleSearch } from '../labels/placeFixedLabels';
+import { addDoorSwings, COSTS, getLabelCost } from '../labels/obstacles';
+import { LINE_HEIGHT_EM } from '../shapes';
+import {
+  createBandBox,
+  createLabelBox,
+  getAutoLabels,
+  getEmMm,
+  type DimensionLabel,
+  type PlacedDimension,
+} from './dimensionLayout';
+import { LABEL_SHIFTS } from './placeBesideEdge';
+
+/** The gap between a wall and its extension lines. */
+const EXTENSION_GAP_EM = 0.35;
+
+interface Candidate {
+  placement: PlacedDimension;
+  /** The band that contains the extension lines, the line and the text. */
+  band: OrientedBox;
+}
+
+/** Returns the depth of the band of one outside dimension. */
+function getBandDepthMm(context: DrawingContext): number {
+  return context.style.dimensionGapPt * context.mmPerPt + LINE_HEIGHT_EM * getEmMm(context);
+}
+
+/** Returns the greatest distance from a room at which one of its dimensions is drawn. */
+export function getOutsideReachMm(context: DrawingContext): number {
+  return context.plan.project.exteriorWallThicknessMm + 2 * getBandDepthMm(context);
+}
+
+function isClearOfRooms({ plan }: DrawingContext, box: OrientedBox, rooms: Room[]): boolean {
+  const boxWithWall = expandBox(box, plan.project.exteriorWallThicknessMm);
+  return rooms.every(
+    (room) =>
+      !overlapsAnyBox(hasWalls(room) ? boxWithWall : box, getRoomGeometry(room).edgeBoxes) &&
+      !(hasFloor(room) && isPointInPolygon(box.center, room.corners)),
+  );
+}
+
+function createCandidate(
+  context: DrawingContext,
+  room: Room,
+  label: DimensionLabel,
+  findObstacles: ObstacleSearch,
+): Candidate | null {
+  const { plan, style, mmPerPt } = context;
+  const { exteriorWallThicknessMm } = plan.project;
+  const emMm = getEmMm(context);
+  const faceMm = hasWalls(room) ? exteriorWallThicknessMm : 0;
+  // Overall dimensions go in a second row, beyond those of the rooms inside the outline.
+  const bandStartMm = room.kind === 'buildingOutline' ? getBandDepthMm(context) : faceMm;
+  const lineOffsetMm = bandStartMm + style.dimensionGapPt * mmPerPt;
+  const bandEndMm = label.textSide > 0 ? bandStartMm + getBandDepthMm(context) : lineOffsetMm;
+  const band = createBandBox(label.edge, bandStartMm, bandEndMm);
+  const lineBox = createBandBox(label.edge, lineOffsetMm, lineOffsetMm);
+
+  const rooms = findRoomsInBounds(plan, room.levelId, expandBounds(band, exteriorWallThicknessMm));
+  if (!isClearOfRooms(context, lineBox, rooms)) return null;
+  const hasRoomInBand = rooms.some(
+    (other) =>
+      hasFloor(other) && overlapsAnyBox(expandBox(band, -1), getRoomGeometry(other).edgeBoxes),
+  );
+  if (hasRoomInBand) return null;
+  const obstacles = findObstacles(band);
+  if (overlapsAnyBox(lineBox, obstacles.labels)) return null;
+  addDoorSwings(obstacles, plan, [room], band);
+
+  for (const shift of LABEL_SHIFTS) {
+    const labelBox = createLabelBox(label, emMm, lineOffsetMm, shift);
+    if (getLabelCost(labelBox, obstacles) !== COSTS.clear) continue;
+    if (!isClearOfRooms(context, labelBox, rooms)) continue;
+    const placement = {
+      label,
+      lineOffsetMm,
+      extensionOffsetMm: faceMm + EXTENSION_GAP_EM * emMm,
+      lineBox,
+      labelBox,
+      backdropRoom: null,
+      needsMask: false,
+    };
+    return { placement, band };
+  }
+  return null;
+}
+
+/** True when the two candidates collide and rival has priority, by length and then by id. */
+function isDisplacedBy(candidate: Candidate, rival: Candidate): boolean {
+  const { label, labelBox } = candidate.placement;
+  const rivalLabel = rival.placement.label;
+  const excessMm = rivalLabel.edge.lengthMm - label.edge.lengthMm;
+  const hasPriority = excessMm === 0 ? rivalLabel.dimension.id < label.dimension.id : excessMm > 0;
+  return (
+    hasPriority &&
+    (overlapsAnyBox(labelBox, [rival.band]) ||
+      overlapsAnyBox(rival.placement.labelBox, [candidate.band]))
+  );
+}
+
+/**
+ * Returns a function that places those auto dimensions of a closed room that are free to go outside
+ * the building. Its result depends only on nearby rooms, and not on the order of the calls.
+ */
+export function createOutsidePlacer(
+  context: DrawingContext,
+  findObstacles: ObstacleSearch,
+): (room: Room) => PlacedDimension[] {
+  const { plan, levelId } = context;
+  const reachMm = getOutsideReachMm(context);
+
+  const getCandidates = memoizeByIdentity((room: Room): Candidate[] => {
+    const sharedWalls = getSharedWalls(plan, room);
+    return getAutoLabels(context, room)
+      .filter(
+        ({ dimension }) => !sharedWalls.some((wall) => wall.edgeIndex === dimension.edgeIndex),
+      )
+      .map((label) => createCandidate(context, room, label, findObstacles))
+      .filter((candidate) => candidate !== null);
+  });
+  const isDisplaced = (candidate: Candidate): boolean =>
+    findRoomsInBounds(plan, levelId, expandBounds(candidate.band, reachMm)).some(
+      (room) => room.closed && getCandidates(room).some((rival) => isDisplacedBy(candidate, rival)),
+    );
+
+  return (room) =>
+    getCandidates(room)
+      .filter((candidate) => !isDisplaced(candidate))
+      .map(({ placement }) => placement);
+}

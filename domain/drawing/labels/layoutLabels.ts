@@ -1,0 +1,89 @@
+import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
+import { mergeBounds } from '@/domain/geometry/mergeBounds';
+import { getCoveringRooms } from '@/domain/plan/adjacency/overlaps';
+import { getRoomGeometry, hasFloor, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
+import { findNearbyRooms, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
+import type { Room } from '@/domain/plan/schema';
+import { getAutoLabels, getEmMm, type PlacedDimension } from '../dimensions/dimensionLayout';
+import { getPreferredBoxes, placeBesideEdge } from '../dimensions/placeBesideEdge';
+import { createOutsidePlacer, getOutsideReachMm } from '../dimensions/placeOutside';
+import type { DrawingContext } from '../drawing';
+import type { PlacedNote } from '../notes/layoutNotes';
+import { placeRoomLabel, type PlacedRoomLabel } from '../rooms/placeRoomLabel';
+import { addDoorSwings, getWallBoxes, type Obstacles } from './obstacles';
+import { placeFixedLabels, type ObstacleSearch } from './placeFixedLabels';
+
+export interface LabelLayout {
+  notes: PlacedNote[];
+  dimensions: PlacedDimension[];
+  roomLabels: PlacedRoomLabel[];
+}
+
+function getRoomObstacles(
+  { plan }: DrawingContext,
+  room: Room,
+  findObstacles: ObstacleSearch,
+): Obstacles {
+  const { bounds, edgeBoxes } = getRoomGeometry(room);
+  const nearbyRooms = findNearbyRooms(plan, room);
+  const obstacles = findObstacles(bounds);
+  obstacles.rooms = getCoveringRooms(plan, room);
+  obstacles.shapes.push(...edgeBoxes);
+  if (hasWalls(room)) {
+    for (const other of obstacles.rooms) obstacles.shapes.push(...getRoomGeometry(other).edgeBoxes);
+  } else {
+    // The exterior walls of other rooms are drawn over a room that has no walls.
+    const thicknessMm = plan.project.exteriorWallThicknessMm;
+    for (const other of nearbyRooms) obstacles.shapes.push(...getWallBoxes(other, thicknessMm));
+  }
+  addDoorSwings(obstacles, plan, [room, ...nearbyRooms], bounds);
+  return obstacles;
+}
+
+/**
+ * Places labels in order of priority: those that the user positioned, dimensions outside the
+ * building, and then each room's name and inside dimensions. The last two stay within their room,
+ * so rooms are independent and only those in view are laid out.
+ */
+export function layoutLabels(context: DrawingContext, rooms: Room[], bounds: Bounds): LabelLayout {
+  const { plan, levelId, content } = context;
+  const emMm = getEmMm(context);
+  const reachMm = getOutsideReachMm(context);
+  const roomBounds = mergeBounds(rooms.map((room) => getRoomGeometry(room).bounds));
+  const layoutBounds = mergeBounds([bounds, expandBounds(roomBounds, 2 * reachMm)]);
+  const { notes, dimensions, findObstacles } = placeFixedLabels(context, layoutBounds);
+  const placeOutside = createOutsidePlacer(context, findObstacles);
+  const roomLabels: PlacedRoomLabel[] = [];
+
+  for (const room of rooms) {
+    if (!room.closed) continue;
+    const outsidePlacements = placeOutside(room);
+    dimensions.push(...outsidePlacements);
+    const insideLabels = getAutoLabels(context, room).filter(
+      (label) => !outsidePlacements.some((placement) => placement.label === label),
+    );
+
+    const obstacles = getRoomObstacles(context, room, findObstacles);
+    if (!hasFloor(room)) {
+      // The outside dimensions of other rooms may lie inside a building outline.
+      const searchBounds = expandBounds(getRoomGeometry(room).bounds, reachMm);
+      const others = findRoomsInBounds(plan, levelId, searchBounds).filter(({ closed }) => closed);
+      for (const { labelBox, lineBox } of others.flatMap((other) => placeOutside(other))) {
+        obstacles.labels.push(labelBox);
+        obstacles.shapes.push(lineBox);
+      }
+    }
+
+    const reservedBoxes = insideLabels.flatMap((label) => getPreferredBoxes(label, emMm));
+    const roomLabel = content.roomLabels && placeRoomLabel(context, room, obstacles, reservedBoxes);
+    if (roomLabel) {
+      roomLabels.push(roomLabel);
+      obstacles.labels.push(roomLabel.box);
+    }
+    for (const label of insideLabels) {
+      const placement = placeBesideEdge(context, room, label, obstacles);
+      if (placement) dimensions.push(placement);
+    }
+  }
+  return { notes, dimensions, roomLabels };
+}

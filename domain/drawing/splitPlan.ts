@@ -1,0 +1,61 @@
+import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
+import { getRecord, removeRecords } from '@/domain/plan/edits/recordLists';
+import type { ElementRef } from '@/domain/plan/elementRef';
+import type { Plan, Room } from '@/domain/plan/schema';
+
+type PlanRecords = Pick<Plan, 'rooms' | 'dimensions' | 'openings' | 'notes'>;
+
+const NO_RECORDS: PlanRecords = { rooms: [], dimensions: [], openings: [], notes: [] };
+
+function getRoomRecords(plan: Plan, room: Room): PlanRecords {
+  return {
+    rooms: [room],
+    dimensions: plan.dimensions.filter(({ roomId }) => roomId === room.id),
+    openings: plan.openings.filter(({ roomId }) => roomId === room.id),
+    notes: plan.notes.filter(
+      ({ levelId, position }) =>
+        room.closed && levelId === room.levelId && isPointInPolygon(position, room.corners),
+    ),
+  };
+}
+
+function getDraggedRecords(plan: Plan, { kind, id }: ElementRef): PlanRecords {
+  switch (kind) {
+    case 'room':
+      return getRoomRecords(plan, getRecord(plan.rooms, id));
+    case 'opening':
+      return getRoomRecords(plan, getRecord(plan.rooms, getRecord(plan.openings, id).roomId));
+    case 'dimension':
+      return { ...NO_RECORDS, dimensions: [getRecord(plan.dimensions, id)] };
+    case 'note':
+      return { ...NO_RECORDS, notes: [getRecord(plan.notes, id)] };
+  }
+}
+
+function omitRecords<T>(records: T[], omittedRecords: T[]): T[] {
+  const omittedSet = new Set(omittedRecords);
+  return removeRecords(records, (record) => omittedSet.has(record));
+}
+
+/**
+ * Separates the records that a drag of element can change from all others. Editing and drawing
+ * `dragged` costs the same in any plan; `rest` is drawn once, beneath it.
+ */
+export function splitPlan(plan: Plan, element: ElementRef): { dragged: Plan; rest: Plan } {
+  const records = getDraggedRecords(plan, element);
+  // Without the dragged room, a neighbor would draw its own record of a shared door as a second leaf.
+  const counterparts = records.rooms
+    .flatMap((room) => getOpeningConnections(plan, room))
+    .flatMap(({ counterpart }) => counterpart ?? []);
+  return {
+    dragged: { ...plan, ...records },
+    rest: {
+      ...plan,
+      rooms: omitRecords(plan.rooms, records.rooms),
+      dimensions: omitRecords(plan.dimensions, records.dimensions),
+      openings: omitRecords(plan.openings, [...records.openings, ...counterparts]),
+      notes: omitRecords(plan.notes, records.notes),
+    },
+  };
+}

@@ -1,0 +1,87 @@
+/** Colors, text sizes and line weights of a drawing. Sizes are output points. */
+export interface DrawingStyle {
+  /** A screen also shows editing aids, such as the warning on a stale dimension. */
+  medium: 'paper' | 'screen';
+  backgroundColor: string;
+  wallColor: string;
+  /** Doors, windows and outlines without walls. */
+  lineColor: string;
+  textColor: string;
+  secondaryTextColor: string;
+  levelBelowColor: string;
+  noteBackgroundColor: string;
+  selectionColor: string;
+  selectionHaloColor: string;
+  warningColor: string;
+  warningFillColor: string;
+  /** In descending order; a room label uses the first size that fits. */
+  roomNameFontSizesPt: number[];
+  dimensionFontSizePt: number;
+  noteFontSizePt: number;
+  thinLineWidthPt: number;
+  mediumLineWidthPt: number;
+  thickLineWidthPt: number;
+  /** Multiplies the lineWidthPt of each dimension. */
+  dimensionLineWidthFactor: number;
+  /** The distance from the outer face of a wall to the line of its auto dimension. */
+  dimensionGapPt: number;
+  maxNoteLineCount: number;
+  /** Above this value of mmPerPt a note box would hide the plan, and is drawn as a marker. */
+  maxNoteBoxMmPerPt: number;
+}
+
+export const PAPER_STYLE: DrawingStyle = {
+  medium: 'paper',
+  backgroundColor: '#FFFFFF',
+  wallColor: '#0F172A',
+  lineColor: '#0F172A',
+  textColor: '#0F172A',
+  secondaryTextColor: '#475569',
+  levelBelowColor: '#D8DFE9',
+  noteBackgroundColor: '#FFFFFF',
+  selectionColor: '#2563EB',
+  selectionHaloColor: '#B4D2FD',
+  warningColor: '#D97706',
+  warningFillColor: '#FDD9A0',
+  roomNameFontSizesPt: [9, 7.5, 6],
+  dimensionFontSizePt: 7,
+  noteFontSizePt: 7.5,
+  thinLineWidthPt: 0.35,
+  mediumLineWidthPt: 0.6,
+  thickLineWidthPt: 1.2,
+  dimensionLineWidthFactor: 1,
+  dimensionGapPt: 17,
+  maxNoteLineCount: 60,
+  maxNoteBoxMmPerPt: Infinity,
+};
+
+export const LIGHT_SCREEN_STYLE: DrawingStyle = {
+  ...PAPER_STYLE,
+  medium: 'screen',
+  backgroundColor: '#F8FAFC',
+  roomNameFontSizesPt: [13, 11, 9],
+  dimensionFontSizePt: 11,
+  noteFontSizePt: 12,
+  thinLineWidthPt: 0.6,
+  mediumLineWidthPt: 1,
+  thickLineWidthPt: 1.6,
+  dimensionLineWidthFactor: 1.4,
+  dimensionGapPt: 19,
+  maxNoteLineCount: 8,
+  maxNoteBoxMmPerPt: 80,
+};
+
+export const DARK_SCREEN_STYLE: DrawingStyle = {
+  ...LIGHT_SCREEN_STYLE,
+  backgroundColor: '#111113',
+  wallColor: '#D1D1D6',
+  lineColor: '#D1D1D6',
+  textColor: '#FFFFFF',
+  secondaryTextColor: '#AEAEB2',
+  levelBelowColor: '#333336',
+  noteBackgroundColor: '#1C1C1F',
+  selectionColor: '#409CFF',
+  selectionHaloColor: '#14508F',
+  warningColor: '#FF9F0A',
+  warningFillColor: '#5C3A06',
+};
