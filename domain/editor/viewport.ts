@@ -16,6 +16,11 @@ const MAX_PT_PER_MM = UNIT_ZOOM_PT_PER_MM * 64;
 /** Keeps the surroundings of a small element visible when it is fitted. */
 const MAX_FIT_PT_PER_MM = UNIT_ZOOM_PT_PER_MM * 4;
 
+/** The plan is rendered this far beyond each side of the canvas, to be revealed by panning. */
+export const OVERSCAN_PT = 96;
+/** A rendered image that is enlarged further is visibly blurred. */
+const MAX_MAGNIFICATION = 2;
+
 export function getZoomPercent({ ptPerMm }: Viewport): number {
   return Math.round((ptPerMm / UNIT_ZOOM_PT_PER_MM) * 100);
 }
@@ -70,4 +75,21 @@ export function fitViewport(planBounds: Bounds, screenBounds: Bounds): Viewport 
     MAX_FIT_PT_PER_MM,
   );
   return createViewport(ptPerMm, getBoundsCenter(planBounds), getBoundsCenter(screenBounds));
+}
+
+/** True when the image rendered for `rendered`, transformed to `live`, is blurred or too small. */
+export function isRenderStale(rendered: Viewport, live: Viewport, canvasBounds: Bounds): boolean {
+  'worklet';
+  const renderedBounds = getVisibleBounds(rendered, canvasBounds);
+  const liveBounds = getVisibleBounds(live, canvasBounds);
+  const overhangMm = Math.max(
+    renderedBounds.minX - liveBounds.minX,
+    renderedBounds.minY - liveBounds.minY,
+    liveBounds.maxX - renderedBounds.maxX,
+    liveBounds.maxY - renderedBounds.maxY,
+  );
+  return (
+    overhangMm * rendered.ptPerMm > OVERSCAN_PT ||
+    live.ptPerMm > rendered.ptPerMm * MAX_MAGNIFICATION
+  );
 }

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { MAGNIFIER_SIZE_PT, type MagnifiedView } from '@/domain/editor/layers/buildDragLayer';
+import type { Point } from '@/domain/geometry/point';
+import { SceneView } from './SceneView';
+
+const CROSSHAIR_SIZE_PT = 18;
+/** The magnifier leaves the top left while the finger is this near to both sides of the canvas. */
+const CLEARANCE_PT = MAGNIFIER_SIZE_PT + 48;
+
+interface MagnifierProps {
+  view: MagnifiedView;
+  /** The position of the finger on the canvas, in points. */
+  fingerPosition: Point;
+}
+
+export function Magnifier({ view, fingerPosition }: MagnifierProps): ReactElement {
+  const { colors } = useAppTheme();
+  const isUnderFinger = fingerPosition.x < CLEARANCE_PT && fingerPosition.y < CLEARANCE_PT;
+  return (
+    <View
+      aria-hidden
+      testID="magnifier"
+      style={[styles.frame, isUnderFinger ? styles.right : styles.left]}
+    >
+      <View style={[styles.lens, { backgroundColor: colors.canvasBackground }]}>
+        <SceneView {...view} />
+        <View style={[styles.horizontalLine, { backgroundColor: colors.pink }]} />
+        <View style={[styles.verticalLine, { backgroundColor: colors.pink }]} />
+        <View style={[styles.rim, { borderColor: colors.brand }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    top: SPACING.md,
+    borderRadius: RADIUS.full,
+    boxShadow: SHADOWS.high,
+    pointerEvents: 'none',
+  },
+  left: { left: SPACING.md },
+  right: { right: SPACING.md },
+  lens: {
+    width: MAGNIFIER_SIZE_PT,
+    height: MAGNIFIER_SIZE_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    overflow: 'hidden',
+  },
+  horizontalLine: { position: 'absolute', width: CROSSHAIR_SIZE_PT, height: 1.5 },
+  verticalLine: { position: 'absolute', width: 1.5, height: CROSSHAIR_SIZE_PT },
+  rim: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.full, borderWidth: 2 },
+});

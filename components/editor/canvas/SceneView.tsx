@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DrawingView } from '@/components/drawing/DrawingView';
+import type { Primitive } from '@/domain/drawing/primitives';
+import type { Scene } from '@/domain/editor/layers/scene';
+
+interface SceneViewProps {
+  scene: Scene;
+  primitives: readonly Primitive[];
+}
+
+/** Shows scene.visibleBounds from the top left of its parent. */
+export function SceneView({ scene, primitives }: SceneViewProps): ReactElement {
+  const { minX, minY, maxX, maxY } = scene.visibleBounds;
+  return (
+    <View style={styles.layer}>
+      <DrawingView
+        primitives={primitives}
+        origin={{ x: minX, y: minY }}
+        unitsPerPt={scene.mmPerPt}
+        width={Math.round((maxX - minX) / scene.mmPerPt)}
+        height={Math.round((maxY - minY) / scene.mmPerPt)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+});

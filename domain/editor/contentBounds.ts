@@ -1,0 +1,36 @@
+import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import type { Point } from '@/domain/geometry/point';
+import { splitPlan } from '@/domain/drawing/splitPlan';
+import type { ElementRef } from '@/domain/plan/elementRef';
+import type { Plan } from '@/domain/plan/schema';
+
+/** Enough space to draw a first room. */
+const EMPTY_PLAN_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 5000, maxY: 4000 };
+/** Keeps the surroundings of a focused element in view. */
+const FOCUS_MARGIN_MM = 500;
+
+function getLevelPoints({ rooms, dimensions, notes }: Plan, levelId: string): Point[] {
+  const isOnLevel = (record: { levelId: string }): boolean => record.levelId === levelId;
+  const manualDimensions = dimensions.filter((dimension) => !dimension.auto);
+  return [
+    ...rooms.filter(isOnLevel).flatMap(({ corners }) => corners),
+    ...manualDimensions.filter(isOnLevel).flatMap(({ start, end }) => [start, end]),
+    ...notes.filter(isOnLevel).map(({ position }) => position),
+  ];
+}
+
+/** An empty level takes the bounds of the other levels, so that the level below is in view. */
+export function getLevelBounds(plan: Plan, levelId: string): Bounds {
+  const levelPoints = getLevelPoints(plan, levelId);
+  const points =
+    levelPoints.length > 0 ? levelPoints : plan.rooms.flatMap(({ corners }) => corners);
+  if (points.length === 0) return EMPTY_PLAN_BOUNDS;
+  return expandBounds(getBounds(points), plan.project.exteriorWallThicknessMm);
+}
+
+/** Falls back to the bounds of the level when element is on another level. */
+export function getFocusBounds(plan: Plan, levelId: string, element: ElementRef): Bounds {
+  const points = getLevelPoints(splitPlan(plan, element).dragged, levelId);
+  if (points.length === 0) return getLevelBounds(plan, levelId);
+  return expandBounds(getBounds(points), FOCUS_MARGIN_MM);
+}

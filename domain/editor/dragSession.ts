@@ -1,0 +1,19 @@
+import { splitPlan } from '@/domain/drawing/splitPlan';
+import type { Plan } from '@/domain/plan/schema';
+import type { Drag } from './tool';
+
+/** A drag in progress. Each step edits and draws only `dragged`; `rest` is drawn once. */
+export interface DragSession {
+  drag: Drag;
+  dragged: Plan;
+  rest: Plan;
+}
+
+export function createDragSession(plan: Plan, drag: Drag): DragSession {
+  if (drag.element) return { drag, ...splitPlan(plan, drag.element) };
+  return {
+    drag,
+    dragged: { ...plan, rooms: [], dimensions: [], openings: [], notes: [] },
+    rest: plan,
+  };
+}

@@ -1,0 +1,74 @@
+import type { Region } from '@/domain/drawing/drawing';
+import { doBoundsOverlap, expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { getDistanceToBox } from '@/domain/geometry/orientedBox';
+import { getDistance, type Point } from '@/domain/geometry/point';
+import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { getDistanceAlong, getDistanceToSegment } from '@/domain/geometry/segment';
+import { getRoomOpenings } from '@/domain/plan/adjacency/openingConnections';
+import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
+import type { Opening, Plan, Room } from '@/domain/plan/schema';
+import { findNearest } from './findNearest';
+import { getWallFaces, type WallFace } from './snapping/wallFaces';
+import type { ToolContext } from './tool';
+
+/** Half of the 44 pt minimum touch target. */
+export const TOUCH_RADIUS_PT = 22;
+/** Added on each side of a label, line or symbol, which has a size of its own. */
+const REGION_MARGIN_PT = 12;
+
+/** Inside a room that is small on screen the radius shrinks, so that its floor can be touched. */
+function getTouchRadiusMm(room: Room, point: Point, mmPerPt: number): number {
+  const radiusMm = TOUCH_RADIUS_PT * mmPerPt;
+  if (!room.closed || !isPointInPolygon(point, room.corners)) return radiusMm;
+  // Area / perimeter is between a quarter and a half of a rectangle's width.
+  return Math.min(radiusMm, room.areaMm2 / room.perimeterMm / 2);
+}
+
+export function findCornerIndexAt(room: Room, point: Point, mmPerPt: number): number | undefined {
+  return findNearest(
+    room.corners.map((_, cornerIndex) => cornerIndex),
+    (cornerIndex) => getDistance(room.corners[cornerIndex], point),
+    getTouchRadiusMm(room, point, mmPerPt),
+  );
+}
+
+export function findRoomFaceAt(room: Room, point: Point, mmPerPt: number): WallFace | undefined {
+  return findNearest(
+    getWallFaces(room),
+    (face) => getDistanceToSegment(face, point),
+    getTouchRadiusMm(room, point, mmPerPt),
+  );
+}
+
+/** Returns the nearest edge of any room whose wall is within touch distance. */
+export function findFaceAt(context: ToolContext, point: Point): WallFace | undefined {
+  const { plan, levelId, mmPerPt } = context;
+  const radiusMm = TOUCH_RADIUS_PT * mmPerPt + plan.project.exteriorWallThicknessMm;
+  const rooms = findRoomsInBounds(plan, levelId, expandBounds(getBounds([point]), radiusMm));
+  return findNearest(
+    rooms.flatMap(getWallFaces),
+    (face) => getDistanceToSegment(face, point),
+    radiusMm,
+  );
+}
+
+/** Returns the nearest region within touch distance; of overlapping ones, the topmost. */
+export function findRegionAt(
+  regions: readonly Region[],
+  point: Point,
+  mmPerPt: number,
+): Region | undefined {
+  const marginMm = REGION_MARGIN_PT * mmPerPt;
+  const touchBounds = expandBounds(getBounds([point]), marginMm);
+  const nearRegions = regions.filter(({ box }) => doBoundsOverlap(box, touchBounds));
+  return findNearest(nearRegions.reverse(), ({ box }) => getDistanceToBox(box, point), marginMm);
+}
+
+/** Returns the opening in face that is opposite point. */
+export function findOpeningAt(plan: Plan, face: WallFace, point: Point): Opening | undefined {
+  const alongMm = getDistanceAlong(face, point);
+  return getRoomOpenings(plan, face.room.id).find(
+    ({ edgeIndex, positionMm, widthMm }) =>
+      edgeIndex === face.edgeIndex && alongMm >= positionMm && alongMm <= positionMm + widthMm,
+  );
+}

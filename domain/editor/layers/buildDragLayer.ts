@@ -1,0 +1,102 @@
+import { buildDrawing } from '@/domain/drawing/buildDrawing';
+import type { Primitive } from '@/domain/drawing/primitives';
+import { expandBounds, getBounds } from '@/domain/geometry/bounds';
+import type { Point } from '@/domain/geometry/point';
+import type { Segment } from '@/domain/geometry/segment';
+import { isRejected } from '@/domain/plan/edit';
+import type { Plan, Project } from '@/domain/plan/schema';
+import type { DragSession } from '../dragSession';
+import { getSelectedElement } from '../selection';
+import { drawDraft, drawDraftEdges } from './drawDraft';
+import { drawGrid } from './drawGrid';
+import { drawHandles } from './drawHandles';
+import type { Scene } from './scene';
+import { drawCircle, drawLengthLabel, drawPolylines } from './shapes';
+
+export const MAGNIFIER_SIZE_PT = 104;
+const MAGNIFICATION = 2.5;
+const GUIDE_MARKER_RADIUS_PT = 3.5;
+
+export interface MagnifiedView {
+  scene: Scene;
+  primitives: Primitive[];
+}
+
+interface DragLayer {
+  primitives: Primitive[];
+  magnifiedView: MagnifiedView | null;
+  snapCount: number;
+}
+
+function drawGuides(scene: Scene, guides: Segment[]): Primitive[] {
+  const color = scene.style.guideColor;
+  return guides.flatMap(({ start, end }) => [
+    drawPolylines([[start, end]], { color, widthPt: 1.5, isDashed: true }),
+    drawCircle(scene, start, GUIDE_MARKER_RADIUS_PT, { fillColor: color }),
+  ]);
+}
+
+function drawMeasurements(scene: Scene, measurements: Segment[], project: Project): Primitive[] {
+  const stroke = { color: scene.style.selectionColor, widthPt: 1.5 };
+  return measurements.flatMap((segment) => [
+    drawPolylines([[segment.start, segment.end]], stroke),
+    ...drawLengthLabel(scene, segment, project),
+  ]);
+}
+
+/** Shows the geometry around center without text, so that the point under the finger is visible. */
+function buildMagnifiedView(
+  canvasScene: Scene,
+  center: Point,
+  rest: Plan,
+  draggedPrimitives: Primitive[],
+): MagnifiedView {
+  const mmPerPt = canvasScene.mmPerPt / MAGNIFICATION;
+  const visibleBounds = expandBounds(getBounds([center]), (MAGNIFIER_SIZE_PT / 2) * mmPerPt);
+  const scene = { ...canvasScene, mmPerPt, visibleBounds };
+  // The scale of the canvas is retained here, so that the cached parts of its drawing are reused.
+  const surroundings = buildDrawing(rest, {
+    ...canvasScene,
+    visibleBounds,
+    content: { dimensions: false, roomLabels: false, notes: false },
+  });
+  const primitives = [
+    drawGrid(scene, rest.project),
+    ...surroundings.primitives,
+    ...draggedPrimitives,
+  ];
+  return { scene, primitives: primitives.filter(({ kind }) => kind !== 'text') };
+}
+
+/** Builds the preview of releasing the drag at point. Its cost is independent of the plan's size. */
+export function buildDragLayer(scene: Scene, session: DragSession, point: Point): DragLayer {
+  const { drag, dragged, rest } = session;
+  const step = drag.getStep(point);
+  const { guides = [], measurements = [], attemptedPath = [], focusPoint } = step;
+  const result = step.edit?.(dragged) ?? dragged;
+  const plan = isRejected(result) ? dragged : result;
+  const selection = step.state?.selection ?? drag.element;
+  const draftPoints = step.draftPoints ?? [];
+
+  const geometry = [
+    ...buildDrawing(plan, { ...scene, selection: getSelectedElement(selection) }).primitives,
+    ...(isRejected(result)
+      ? [drawPolylines([attemptedPath], { color: scene.style.errorColor, widthPt: 3 })]
+      : drawGuides(scene, guides)),
+  ];
+  return {
+    primitives: [
+      ...geometry,
+      ...drawDraft(scene, draftPoints, plan.project),
+      ...drawHandles(scene, plan, selection),
+      ...drawMeasurements(scene, measurements, plan.project),
+    ],
+    magnifiedView: focusPoint
+      ? buildMagnifiedView(scene, focusPoint, rest, [
+          drawDraftEdges(scene, draftPoints),
+          ...geometry,
+        ])
+      : null,
+    snapCount: guides.length,
+  };
+}

@@ -1,0 +1,75 @@
+import { estimateTextWidth } from '@/domain/drawing/estimateTextWidth';
+import {
+  BASELINE_OFFSET_EM,
+  type ArcPrimitive,
+  type Primitive,
+  type Stroke,
+} from '@/domain/drawing/primitives';
+import { createBox, getBoxCorners } from '@/domain/geometry/orientedBox';
+import { getMidpoint, type Point } from '@/domain/geometry/point';
+import { getSegmentLength, type Segment } from '@/domain/geometry/segment';
+import type { Project } from '@/domain/plan/schema';
+import { formatLength } from '@/domain/units/formatLength';
+import type { Scene } from './scene';
+
+const LABEL_FONT_SIZE_PT = 12;
+const LABEL_HEIGHT_PT = 22;
+
+export function drawPolylines(polylines: Point[][], stroke: Stroke): Primitive {
+  const contours = polylines.map((points) => ({ points, isClosed: false }));
+  return { kind: 'path', layer: 'page', contours, stroke };
+}
+
+export function drawCircle(
+  { mmPerPt }: Scene,
+  center: Point,
+  radiusPt: number,
+  paint: Pick<ArcPrimitive, 'fillColor' | 'stroke'>,
+): ArcPrimitive {
+  const radius = radiusPt * mmPerPt;
+  return {
+    kind: 'arc',
+    layer: 'page',
+    center,
+    radius,
+    startAngleRad: 0,
+    sweepRad: 2 * Math.PI,
+    ...paint,
+  };
+}
+
+/** Draws the length of segment on a capsule at its midpoint. */
+export function drawLengthLabel(scene: Scene, segment: Segment, project: Project): Primitive[] {
+  const { style, mmPerPt } = scene;
+  const text = formatLength(getSegmentLength(segment), project.units, project.roundingIncrementMm);
+  const center = getMidpoint(segment.start, segment.end);
+  const straightWidthPt = estimateTextWidth(text, LABEL_FONT_SIZE_PT, true) - LABEL_HEIGHT_PT / 3;
+  const box = createBox(
+    center,
+    { x: 1, y: 0 },
+    straightWidthPt * mmPerPt,
+    LABEL_HEIGHT_PT * mmPerPt,
+  );
+  const fillColor = style.labelFillColor;
+  return [
+    {
+      kind: 'path',
+      layer: 'page',
+      contours: [{ points: getBoxCorners(box), isClosed: true }],
+      fillColor,
+    },
+    drawCircle(scene, { x: box.minX, y: center.y }, LABEL_HEIGHT_PT / 2, { fillColor }),
+    drawCircle(scene, { x: box.maxX, y: center.y }, LABEL_HEIGHT_PT / 2, { fillColor }),
+    {
+      kind: 'text',
+      layer: 'page',
+      text,
+      position: { x: center.x, y: center.y + BASELINE_OFFSET_EM * LABEL_FONT_SIZE_PT * mmPerPt },
+      anchor: 'middle',
+      angleRad: 0,
+      fontSizePt: LABEL_FONT_SIZE_PT,
+      isBold: true,
+      color: style.labelTextColor,
+    },
+  ];
+}

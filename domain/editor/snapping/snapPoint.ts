@@ -1,0 +1,98 @@
+import { getPerpendicular } from '@/domain/geometry/edgeVectors';
+import {
+  getCrossProduct,
+  getDistance,
+  getDotProduct,
+  offsetPoint,
+  subtractPoints,
+  type Point,
+} from '@/domain/geometry/point';
+import { convertToRadians } from '@/domain/geometry/scalar';
+import { getDistanceToSegment, type Segment } from '@/domain/geometry/segment';
+import { findNearest } from '../findNearest';
+import type { ToolContext } from '../tool';
+import { snapPointToGrid } from './grid';
+import { getSnapToleranceMm } from './tolerances';
+import type { WallFace } from './wallFaces';
+
+/** Two lines at a smaller angle may intersect far from the pointer. */
+const MIN_INTERSECTION_SINE = Math.sin(convertToRadians(30));
+
+export interface SnapTargets {
+  /** The pointer snaps to their ends and along them. */
+  faces: WallFace[];
+  /** Points of the element being edited. Their guides take precedence over those of faces. */
+  ownPoints: Point[];
+  /** Alignment guides run parallel and perpendicular to this unit vector. */
+  axis: Point;
+}
+
+export interface Snap {
+  point: Point;
+  /** Each runs from the snap target to point. */
+  guides: Segment[];
+}
+
+interface Line {
+  start: Point;
+  direction: Point;
+}
+
+function getDistanceToLine({ start, direction }: Line, point: Point): number {
+  return Math.abs(getCrossProduct(direction, subtractPoints(point, start)));
+}
+
+function projectOntoLine({ start, direction }: Line, point: Point): Point {
+  return offsetPoint(start, direction, getDotProduct(subtractPoints(point, start), direction));
+}
+
+function intersectLines(a: Line, b: Line): Point {
+  const distance =
+    getCrossProduct(subtractPoints(b.start, a.start), b.direction) /
+    getCrossProduct(a.direction, b.direction);
+  return offsetPoint(a.start, a.direction, distance);
+}
+
+/** Returns the nearest line of each kind that is within toleranceMm, in order of precedence. */
+function findSnapLines(point: Point, targets: SnapTargets, toleranceMm: number): Line[] {
+  const { faces, ownPoints, axis } = targets;
+  const findGuides = (starts: Point[]): (Line | undefined)[] =>
+    [axis, getPerpendicular(axis)].map((direction) =>
+      findNearest(
+        starts.map((start) => ({ start, direction })),
+        (line) => getDistanceToLine(line, point),
+        toleranceMm,
+      ),
+    );
+  return [
+    findNearest(faces, (face) => getDistanceToSegment(face, point), toleranceMm),
+    ...findGuides(ownPoints),
+    ...findGuides(getEndPoints(faces)),
+  ].filter((line) => line !== undefined);
+}
+
+function getEndPoints(faces: WallFace[]): Point[] {
+  return faces.flatMap(({ start, end }) => [start, end]);
+}
+
+/** Snaps to a corner, else to up to two walls or alignment guides, else to the grid. */
+export function snapPoint(context: ToolContext, point: Point, targets: SnapTargets): Snap {
+  const corner = findNearest(
+    getEndPoints(targets.faces),
+    (endPoint) => getDistance(endPoint, point),
+    getSnapToleranceMm('corner', context.mmPerPt),
+  );
+  if (corner) return { point: corner, guides: [{ start: corner, end: corner }] };
+
+  const gridPoint = snapPointToGrid(point, context.plan.project);
+  const lines = findSnapLines(point, targets, getSnapToleranceMm('line', context.mmPerPt));
+  if (lines.length === 0) return { point: gridPoint, guides: [] };
+
+  const line = lines[0];
+  const crossingLine = lines.find(
+    ({ direction }) => Math.abs(getCrossProduct(direction, line.direction)) > MIN_INTERSECTION_SINE,
+  );
+  const end = crossingLine ? intersectLines(line, crossingLine) : projectOntoLine(line, gridPoint);
+  const activeLines = crossingLine ? [line, crossingLine] : [line];
+  return { point: end, guides: activeLines.map(({ start }) => ({ start, end })) };
+}

@@ -1,0 +1,57 @@
+import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
+import { getDotProduct, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
+import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
+import { getRoomGeometry, hasWalls, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
+import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
+import type { Project, Room } from '@/domain/plan/schema';
+import type { ToolContext } from '../tool';
+
+/** Rooms within this distance of a dragged element supply its snap targets. */
+const NEIGHBOR_DISTANCE_MM = 1500;
+
+/** An edge together with the room that it bounds. */
+export interface WallFace extends Omit<RoomEdge, 'bounds'> {
+  room: Room;
+  edgeIndex: number;
+}
+
+export const getWallFaces = memoizeByIdentity((room: Room): readonly WallFace[] =>
+  getRoomGeometry(room).edges.map((edge, edgeIndex) => ({ ...edge, room, edgeIndex })),
+);
+
+/** Returns the direction of the room's longest edge. */
+export function getRoomAxis(room: Room): Point {
+  return getRoomGeometry(room).edges.reduce((longest, edge) =>
+    edge.lengthMm > longest.lengthMm ? edge : longest,
+  ).direction;
+}
+
+/** Returns the distance from the line of face to point; positive outside the face's room. */
+export function getSignedDistance(face: WallFace, point: Point): number {
+  return getDotProduct(subtractPoints(point, face.start), face.normal);
+}
+
+/** Returns the thickness of the wall that separates two adjoining rooms. */
+export function getWallThicknessMm(project: Project, room: Room, neighbor: Room): number {
+  if (hasWalls(room) && hasWalls(neighbor)) return project.interiorWallThicknessMm;
+  return hasWalls(room) || hasWalls(neighbor) ? project.exteriorWallThicknessMm : 0;
+}
+
+/** Moves a neighbor's face to the far side of its wall, where an edge of room adjoins it. */
+export function offsetAcrossWall(face: WallFace, room: Room, project: Project): WallFace {
+  const thicknessMm = getWallThicknessMm(project, room, face.room);
+  return {
+    ...face,
+    start: offsetPoint(face.start, face.normal, thicknessMm),
+    end: offsetPoint(face.end, face.normal, thicknessMm),
+  };
+}
+
+export function findNeighbors(
+  { plan, levelId }: ToolContext,
+  bounds: Bounds,
+  excludedRoom?: Room,
+): Room[] {
+  const rooms = findRoomsInBounds(plan, levelId, expandBounds(bounds, NEIGHBOR_DISTANCE_MM));
+  return rooms.filter((room) => room !== excludedRoom);
+}

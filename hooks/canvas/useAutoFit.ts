@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { getFocusBounds, getLevelBounds } from '@/domain/editor/contentBounds';
+import { doBoundsOverlap, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import type { Room } from '@/domain/plan/schema';
+import { clearFocusRequest } from '@/store/editorSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useActiveLevel, useOpenPlan } from '../useOpenPlan';
+
+interface AutoFitOptions {
+  /** The level is fitted again whenever this changes. */
+  layoutKey: string;
+  /** The part of the plan that is on screen and not covered. */
+  visibleBounds: Bounds;
+  fitBounds: (planBounds: Bounds) => void;
+}
+
+function getAddedRooms(rooms: Room[], previousRooms: Room[]): Room[] {
+  if (rooms.length <= previousRooms.length) return [];
+  const previousIds = new Set(previousRooms.map(({ id }) => id));
+  return rooms.filter(({ id }) => !previousIds.has(id));
+}
+
+/** Fits the level when it changes or gains a room off screen, and serves focus requests. */
+export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptions): void {
+  const dispatch = useAppDispatch();
+  const plan = useOpenPlan();
+  const levelId = useActiveLevel().id;
+  const focusRequest = useAppSelector((state) => state.editor.focusRequest);
+  const previousRoomsRef = useRef(plan.rooms);
+
+  const fitLevel = useEffectEvent(() => fitBounds(getLevelBounds(plan, levelId)));
+  useEffect(() => fitLevel(), [levelId, layoutKey]);
+
+  const isOffScreen = useEffectEvent(({ corners }: Room) =>
+    corners.some((corner) => !doBoundsOverlap(getBounds([corner]), visibleBounds)),
+  );
+  useEffect(() => {
+    const addedRooms = getAddedRooms(plan.rooms, previousRoomsRef.current);
+    previousRoomsRef.current = plan.rooms;
+    if (addedRooms.some((room) => isOffScreen(room))) fitLevel();
+  }, [plan.rooms]);
+
+  // This effect is last, so that a focus request overrides the fit of a level change.
+  const serveFocusRequest = useEffectEvent(() => {
+    if (!focusRequest) return;
+    fitBounds(getFocusBounds(plan, levelId, focusRequest));
+    dispatch(clearFocusRequest());
+  });
+  useEffect(() => serveFocusRequest(), [focusRequest]);
+}

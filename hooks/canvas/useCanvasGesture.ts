@@ -1,0 +1,120 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { convertToPlan, panViewport, zoomViewport } from '@/domain/editor/viewport';
+import type { Point } from '@/domain/geometry/point';
+import type { PointerHandlers } from './usePointerHandlers';
+import type { ViewportControls } from './useViewport';
+
+/** A touch that moves further is a drag or a pan. */
+const TOUCH_SLOP_PT = 8;
+const LONG_PRESS_DURATION_MS = 450;
+/** Any release without movement is a tap, including the release that ends a long press. */
+const MAX_TAP_DURATION_MS = 600_000;
+
+/**
+ * Every gesture callback is a worklet. Pinch and pan stay on the UI thread; handlers, which run the
+ * active tool, are scheduled on the JavaScript thread with points in plan millimetres.
+ */
+export function useCanvasGesture(
+  { liveViewport, moveViewport, renderLiveViewport, showViewport }: ViewportControls,
+  handlers: PointerHandlers,
+): ComposedGesture {
+  const { handleMove, handleTap, cancelDrag } = handlers;
+  // False until the tool has answered, on the JavaScript thread, that it does not drag.
+  const canPanWithOneFinger = useSharedValue(false);
+  const isMultiTouch = useSharedValue(false);
+  const appliedTranslation = useSharedValue<Point>({ x: 0, y: 0 });
+
+  const handleTouchDown = (point: Point): void => {
+    canPanWithOneFinger.set(!handlers.handleTouchDown(point));
+  };
+
+  const handleLongPress = (point: Point): void => {
+    if (handlers.handleLongPress(point)) canPanWithOneFinger.set(false);
+  };
+
+  const handleRelease = (translation: Point): void => {
+    // A quick pan can end before the tool has answered.
+    if (!handlers.handleRelease()) showViewport(panViewport(liveViewport.get(), translation));
+  };
+
+  const detectSecondFinger = (pointerCount: number): void => {
+    'worklet';
+    if (pointerCount < 2 || isMultiTouch.get()) return;
+    isMultiTouch.set(true);
+    scheduleOnRN(cancelDrag);
+  };
+
+  const isPanning = (): boolean => {
+    'worklet';
+    return isMultiTouch.get() || canPanWithOneFinger.get();
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId('canvas-pan')
+    .minDistance(TOUCH_SLOP_PT)
+    .averageTouches(true)
+    .onBegin((event) => {
+      'worklet';
+      canPanWithOneFinger.set(false);
+      isMultiTouch.set(false);
+      appliedTranslation.set({ x: 0, y: 0 });
+      scheduleOnRN(handleTouchDown, convertToPlan(liveViewport.get(), event));
+      detectSecondFinger(event.numberOfPointers);
+    })
+    .onTouchesDown((event) => {
+      'worklet';
+      detectSecondFinger(event.numberOfTouches);
+    })
+    .onUpdate((event) => {
+      'worklet';
+      detectSecondFinger(event.numberOfPointers);
+      if (!isPanning()) {
+        scheduleOnRN(handleMove, convertToPlan(liveViewport.get(), event));
+        return;
+      }
+      const applied = appliedTranslation.get();
+      const change = { x: event.translationX - applied.x, y: event.translationY - applied.y };
+      appliedTranslation.set({ x: event.translationX, y: event.translationY });
+      moveViewport(panViewport(liveViewport.get(), change));
+    })
+    .onEnd((event, success) => {
+      'worklet';
+      if (success && !isPanning()) {
+        scheduleOnRN(handleRelease, { x: event.translationX, y: event.translationY });
+        return;
+      }
+      scheduleOnRN(cancelDrag);
+      renderLiveViewport();
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('canvas-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      moveViewport(zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY }));
+    })
+    .onEnd(renderLiveViewport);
+
+  const longPress = Gesture.LongPress()
+    .withTestId('canvas-long-press')
+    .minDuration(LONG_PRESS_DURATION_MS)
+    .maxDistance(TOUCH_SLOP_PT)
+    .onStart((event) => {
+      'worklet';
+      if (isMultiTouch.get()) return;
+      scheduleOnRN(handleLongPress, convertToPlan(liveViewport.get(), event));
+    });
+
+  const tap = Gesture.Tap()
+    .withTestId('canvas-tap')
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onEnd((event, success) => {
+      'worklet';
+      if (!success || isMultiTouch.get()) return;
+      scheduleOnRN(handleTap, convertToPlan(liveViewport.get(), event));
+    });
+
+  return Gesture.Simultaneous(Gesture.Race(pan, tap), pinch, longPress);
+}

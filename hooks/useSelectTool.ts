@@ -1,0 +1,28 @@
+import { EMPTY_DRAFT, type ToolId } from '@/domain/editor/toolState';
+import type { Room } from '@/domain/plan/schema';
+import { setSelection, updateToolState } from '@/store/editorSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useConfirmDiscard } from './useDraftGuard';
+
+/** The result resolves to false when the user chooses to keep the corners of an unfinished room. */
+export function useSelectTool(): (tool: ToolId) => Promise<boolean> {
+  const dispatch = useAppDispatch();
+  const activeTool = useAppSelector((state) => state.editor.activeTool);
+  const confirmDiscard = useConfirmDiscard();
+  return async (tool) => {
+    if (tool === activeTool) return true;
+    if (!(await confirmDiscard())) return false;
+    dispatch(updateToolState({ activeTool: tool, draft: EMPTY_DRAFT }));
+    if (tool !== 'select') dispatch(setSelection(null));
+    return true;
+  };
+}
+
+/** The result starts drawing from the last corner of an open chain. */
+export function useContinueChain(): (room: Room) => void {
+  const dispatch = useAppDispatch();
+  return (room) => {
+    const draft = { points: room.corners, roomId: room.id };
+    dispatch(updateToolState({ activeTool: 'draw', selection: null, draft }));
+  };
+}

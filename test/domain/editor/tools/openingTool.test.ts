@@ -1,0 +1,38 @@
+import { getRectangleCorners } from '@/dev/samples/buildPlan';
+import { createContext, RECTANGLE, tapPoints } from '../toolHarness';
+
+it('centres a window on the tapped point of a wall', () => {
+  const { plan } = tapPoints(createContext([RECTANGLE], { activeTool: 'window' }), [4150, 1500]);
+
+  expect(plan.openings).toMatchObject([{ kind: 'window', edgeIndex: 1, positionMm: 900 }]);
+});
+
+it('clamps a door to a 600 mm edge', () => {
+  const closet = { cornersMm: getRectangleCorners(0, 0, 600, 3000) };
+
+  const { plan } = tapPoints(createContext([closet], { activeTool: 'door' }), [300, 0]);
+
+  expect(plan.openings).toMatchObject([{ kind: 'door', positionMm: 0, widthMm: 600 }]);
+});
+
+it('adds a door in a shared wall to the room on the tapped side', () => {
+  const rooms = [RECTANGLE, { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) }];
+
+  const { plan } = tapPoints(createContext(rooms, { activeTool: 'door' }), [4120, 1500]);
+
+  expect(plan.openings).toMatchObject([{ roomId: 'room-2', edgeIndex: 3 }]);
+});
+
+it('selects an existing opening instead of covering it', () => {
+  const room = { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 1000 }] };
+
+  const { selection } = tapPoints(createContext([room], { activeTool: 'window' }), [1400, 0]);
+
+  expect(selection).toEqual({ kind: 'opening', id: 'opening-1' });
+});
+
+it('requests a hint for a tap away from any wall', () => {
+  const { request } = tapPoints(createContext([RECTANGLE], { activeTool: 'door' }), [2000, 1500]);
+
+  expect(request).toEqual({ kind: 'showWallHint' });
+});
