@@ -1,23 +1,9 @@
 import { buildPlan, getRectangleCorners, type RoomDescription } from '@/dev/samples/buildPlan';
+import { createIdSequence } from '@/dev/samples/createIdSequence';
 import { isRejected, type EditResult } from '@/domain/plan/edit';
+import { addCapturedRooms } from '@/domain/plan/measure/addCapturedRooms';
 import { createNote } from '@/domain/plan/records';
 import type { Plan } from '@/domain/plan/schema';
-
-const OBSERVATION = {
-  cameraPosition: { x: 0, y: 1.4, z: 0 },
-  hitPoint: { x: 1, y: 0, z: 1 },
-  isOccluded: false,
-};
-
-/** For tests that only check whether a capture is retained; it cannot be fitted. */
-export const CAPTURE = {
-  captureId: 'capture-1',
-  observations: [OBSERVATION, OBSERVATION, OBSERVATION, OBSERVATION],
-  closingObservation: null,
-  isSquaringEnabled: true,
-  scaleFactor: null,
-  edgeUncertaintyMm: [40, 40, 40, 40],
-};
 
 /** A plan with one 4000 x 3000 room, clockwise from the origin. */
 export function buildRectanglePlan(fields: Partial<RoomDescription> = {}) {
@@ -61,3 +47,27 @@ export function buildSharedDoorPlan() {
     },
   ]);
 }
+
+function captureRectangle(leftMm: number, widthMm: number) {
+  const observations = getRectangleCorners(leftMm, 0, widthMm, 3000).map(([xMm, yMm]) => ({
+    cameraPosition: { x: (leftMm + widthMm / 2) / 1000, y: 0, z: 1.5 },
+    hitPoint: { x: xMm / 1000, y: -1.4, z: yMm / 1000 },
+    isOccluded: false,
+  }));
+  return {
+    observations,
+    closingObservation: null,
+    isClosed: true,
+    openings: [],
+    ceilingHeightMm: null,
+  };
+}
+
+/** Appends an exact capture of a 4000 x 3000 room and an adjoining 2000 x 3000 room. */
+export function appendCapturedRooms(plan: Plan) {
+  const rooms = [captureRectangle(0, 4000), captureRectangle(4100, 2000)];
+  const capture = { levelId: 'level-1', captureId: 'capture-1', kind: 'interior' as const, rooms };
+  return unwrapPlan(addCapturedRooms(plan, capture, createIdSequence('captured')));
+}
+
+export const CAPTURE = appendCapturedRooms(buildPlan([])).rooms[0].capture;

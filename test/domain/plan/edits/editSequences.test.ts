@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { getEdges, hasSelfIntersection } from '@/domain/geometry/polygon';
+import { getSegmentLength } from '@/domain/geometry/segment';
+import { getRecord } from '@/domain/plan/edits/recordLists';
+import { planSchema, type Plan } from '@/domain/plan/schema';
+import { createAppStore } from '@/store/createAppStore';
+import { editPlan, undoEdit } from '@/store/editThunks';
+import { projectOpened, selectCanUndo, selectOpenPlan } from '@/store/openProjectSlice';
+import { createTestServices } from '@/test/fakes/createTestServices';
+import { applyNamedEdit, EDIT_NAMES, editArbitrary } from './editArbitrary';
+import { appendCapturedRooms, appendNote, buildSharedDoorPlan } from './fixtures';
+
+const OPTIONS = { seed: 20270107, numRuns: 150 };
+const sequenceArbitrary = fc.array(editArbitrary, { maxLength: 40, size: 'max' });
+const initialPlan = appendNote(appendCapturedRooms(buildSharedDoorPlan()), 1000, 1000);
+
+// Autosave schedules a timer after each edit.
+jest.useFakeTimers();
+
+/** Returns the store, and the name and resulting plan of each edit that changed the plan. */
+function dispatchSequence(sequence) {
+  const store = createAppStore(createTestServices());
+  const createId = createIdSequence('new');
+  const steps: { name: string; plan: Plan }[] = [];
+  store.dispatch(projectOpened(initialPlan));
+  for (const [name, parameters] of sequence) {
+    const previousPlan = selectOpenPlan(store.getState());
+    store.dispatch(editPlan((plan) => applyNamedEdit(plan, name, parameters, createId)));
+    const plan = selectOpenPlan(store.getState());
+    if (plan !== previousPlan) steps.push({ name, plan });
+  }
+  return { store, steps };
+}
+
+function assertInvariant(checkPlan: (plan: Plan) => void) {
+  fc.assert(
+    fc.property(sequenceArbitrary, (sequence) =>
+      dispatchSequence(sequence).steps.forEach(({ plan }) => checkPlan(plan)),
+    ),
+    OPTIONS,
+  );
+}
+
+function getRoomEdge(plan: Plan, roomId, edgeIndex) {
+  const { corners, closed } = getRecord(plan.rooms, roomId);
+  return getEdges(corners, closed)[edgeIndex];
+}
+
+it('generates an effective instance of every edit', () => {
+  const steps = fc
+    .sample(sequenceArbitrary, OPTIONS)
+    .flatMap((sequence) => dispatchSequence(sequence).steps);
+
+  expect(new Set(steps.map(({ name }) => name))).toEqual(new Set(EDIT_NAMES));
+});
+
+it('never produces a self-intersecting room', () => {
+  assertInvariant(({ rooms }) => {
+    expect(rooms.filter(({ corners, closed }) => hasSelfIntersection(corners, closed))).toEqual([]);
+  });
+});
+
+it('keeps every opening on its edge', () => {
+  assertInvariant((plan) => {
+    const overhangsMm = plan.openings.map(
+      ({ roomId, edgeIndex, positionMm, widthMm }) =>
+        positionMm + widthMm - getSegmentLength(getRoomEdge(plan, roomId, edgeIndex)),
+    );
+    expect(Math.max(...overhangsMm)).toBeLessThan(1e-6);
+  });
+});
+
+it('keeps every auto dimension on its edge', () => {
+  assertInvariant((plan) => {
+    const dimensions = plan.dimensions.filter(({ auto }) => auto);
+    expect(dimensions.map(({ start, end }) => ({ start, end }))).toEqual(
+      dimensions.map(({ roomId, edgeIndex }) => getRoomEdge(plan, roomId, edgeIndex)),
+    );
+  });
+});
+
+it('links at most one dimension to an edge', () => {
+  assertInvariant(({ dimensions }) => {
+    const edgeKeys = dimensions
+      .filter(({ edgeIndex }) => edgeIndex !== null)
+      .map(({ roomId, edgeIndex }) => `${roomId}:${edgeIndex}`);
+    expect(new Set(edgeKeys).size).toBe(edgeKeys.length);
+  });
+});
+
+it('keeps every measured edge at its measured length', () => {
+  assertInvariant((plan) => {
+    const errorsMm = plan.rooms.flatMap(({ id, measuredLengths }) =>
+      measuredLengths.map(({ edgeIndex, lengthMm }) =>
+        Math.abs(getSegmentLength(getRoomEdge(plan, id, edgeIndex)) - lengthMm),
+      ),
+    );
+    expect(Math.max(...errorsMm)).toBeLessThan(0.01);
+  });
+});
+
+it('always satisfies planSchema', () => {
+  assertInvariant((plan) => expect(planSchema.safeParse(plan).error).toBeUndefined());
+});
+
+it('restores the initial plan when every edit is undone', () => {
+  const property = fc.property(sequenceArbitrary, (sequence) => {
+    const { store } = dispatchSequence(sequence);
+
+    while (selectCanUndo(store.getState())) store.dispatch(undoEdit());
+
+    expect(selectOpenPlan(store.getState())).toEqual({
+      ...initialPlan,
+      project: { ...initialPlan.project, updatedAt: expect.any(String) },
+    });
+  });
+  fc.assert(property, OPTIONS);
+});
