@@ -1,25 +1,16 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { RootStackParamList } from '@/app/navigation/routes';
 import { TutorialPager } from '@/components/capture/tutorial/TutorialPager';
 import { useSettings } from '@/hooks/useSettings';
 
-type TutorialScreenProps = NativeStackScreenProps<RootStackParamList, 'Tutorial'>;
-
-export function TutorialScreen({ navigation, route }: TutorialScreenProps): ReactElement {
+export function TutorialScreen(): ReactElement {
+  const navigation = useNavigation();
   const { changeSettings } = useSettings();
-  const continuesToCapture = route.params?.continuesToCapture ?? false;
 
-  function finishTutorial(): void {
+  function startCapture(): void {
     changeSettings({ hasSeenTutorial: true });
-    if (continuesToCapture) navigation.replace('Capture');
-    else navigation.goBack();
+    navigation.dispatch(StackActions.replace('Capture'));
   }
 
-  return (
-    <TutorialPager
-      finishLabel={continuesToCapture ? 'Start capture' : 'Done'}
-      onFinish={finishTutorial}
-    />
-  );
+  return <TutorialPager finishLabel="Start capture" onFinish={startCapture} />;
 }

@@ -1,21 +1,25 @@
-import type { Observation } from './observation';
+import { z } from 'zod';
+import { observationSchema } from './observation';
 
-export interface CapturedOpening {
-  kind: 'door' | 'window';
-  edgeIndex: number;
+const capturedOpeningSchema = z.object({
+  kind: z.enum(['door', 'window']),
+  edgeIndex: z.int().nonnegative(),
   /** Distance from the observed corner edgeIndex to the nearer side of the opening. */
-  positionMm: number;
-  widthMm: number;
-  heightMm: number;
-  sillHeightMm: number;
-}
+  positionMm: z.number(),
+  widthMm: z.number().positive(),
+  heightMm: z.number().positive(),
+  sillHeightMm: z.number().nonnegative(),
+});
 
 /** A room as the AR session observed it, before it is fitted and added to a plan. */
-export interface CapturedRoom {
-  observations: Observation[];
-  closingObservation: Observation | null;
+export const capturedRoomSchema = z.object({
+  observations: z.array(observationSchema),
+  closingObservation: observationSchema.nullable(),
   /** False for an interrupted capture, which becomes an open chain. */
-  isClosed: boolean;
-  openings: CapturedOpening[];
-  ceilingHeightMm: number | null;
-}
+  isClosed: z.boolean(),
+  openings: z.array(capturedOpeningSchema),
+  ceilingHeightMm: z.number().positive().nullable(),
+});
+
+export type CapturedOpening = z.infer<typeof capturedOpeningSchema>;
+export type CapturedRoom = z.infer<typeof capturedRoomSchema>;

@@ -5,8 +5,5 @@ import { useSettings } from '@/hooks/useSettings';
 export function useStartCapture(): () => void {
   const navigation = useNavigation();
   const { hasSeenTutorial } = useSettings().settings;
-  return () => {
-    if (hasSeenTutorial) navigation.navigate('Capture');
-    else navigation.navigate('Tutorial', { continuesToCapture: true });
-  };
+  return () => navigation.navigate(hasSeenTutorial ? 'Capture' : 'Tutorial');
 }

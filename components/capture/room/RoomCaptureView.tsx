@@ -1,0 +1,110 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { getCaptureAimPolicy } from '@/domain/capture/room/captureAim';
+import { buildCaptureScene } from '@/domain/capture/room/captureScene';
+import { useArTracking } from '@/hooks/capture/useArTracking';
+import { useCaptureExit } from '@/hooks/capture/useCaptureExit';
+import { useRoomCapture } from '@/hooks/capture/useRoomCapture';
+import { useLengthFormatter } from '@/hooks/useOpenPlan';
+import { ArCameraView } from '../ArCameraView';
+import { getCaptureGuidance } from '../guidance';
+import { MiniMap } from '../overlay/MiniMap';
+import { RestartPanel } from '../RestartPanel';
+import { TutorialPager } from '../tutorial/TutorialPager';
+import { CornerPanel } from './CornerPanel';
+import { WallMarkPanel } from './WallMarkPanel';
+
+interface RoomCaptureViewProps {
+  cancelButton: ReactNode;
+  /** continuesChain is true when the plan's last room is the unfinished shape of this capture. */
+  onSelectDrawTool: (continuesChain: boolean) => void;
+}
+
+export function RoomCaptureView({
+  cancelButton,
+  onSelectDrawTool,
+}: RoomCaptureViewProps): ReactElement {
+  const { isDark } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const formatLength = useLengthFormatter();
+  const tracking = useArTracking();
+  const capture = useRoomCapture(tracking);
+  const { state, savedRooms } = capture;
+  const exitCapture = useCaptureExit(state.corners.length);
+  const [isTutorialOpen, setIsTutorialOpen] = useState(false);
+  const closeTutorial = (): void => setIsTutorialOpen(false);
+  const hasWall = state.corners.length > 1;
+  const hasProgress = state.corners.length > 0 || savedRooms.length > 0;
+  const Panel = state.isClosed ? WallMarkPanel : CornerPanel;
+
+  function finishCapture(): void {
+    if (state.corners.length === 0 || capture.saveRoom()) exitCapture();
+  }
+
+  function restartCamera(): void {
+    if (capture.saveUnfinishedRoom()) tracking.restartSession();
+  }
+
+  function drawByHand(): void {
+    if (!capture.saveUnfinishedRoom()) return;
+    onSelectDrawTool(hasWall && !state.isClosed);
+    exitCapture();
+  }
+
+  return (
+    <>
+      <ArCameraView
+        key={tracking.sessionId}
+        tracking={tracking}
+        aimPolicy={getCaptureAimPolicy(state)}
+        guidance={getCaptureGuidance(tracking.status, state)}
+        buildScene={(world) => buildCaptureScene(state, world)}
+        formatLength={formatLength}
+        leadingButton={cancelButton}
+        trailingButton={
+          <IconButton
+            icon="help"
+            label="How to capture"
+            variant="floating"
+            onPress={() => setIsTutorialOpen(true)}
+          />
+        }
+        miniMap={
+          hasProgress && (
+            <MiniMap tracker={tracking.tracker} savedRooms={savedRooms} state={state} />
+          )
+        }
+        restartPanel={
+          <RestartPanel
+            message={
+              hasWall
+                ? 'Either way, the corners you placed are added to the plan.'
+                : 'Restart it, or draw the room instead.'
+            }
+            bottomInsetPt={insets.bottom}
+            onRestart={restartCamera}
+            onDrawByHand={drawByHand}
+          />
+        }
+      >
+        <Panel
+          capture={capture}
+          canPlacePoint={tracking.canPlacePoint}
+          bottomInsetPt={insets.bottom}
+          onFinish={finishCapture}
+        />
+      </ArCameraView>
+      {/* Pushing the Tutorial screen would detach the camera view and interrupt tracking. */}
+      {isTutorialOpen && (
+        <Overlay label="Tutorial" onRequestClose={closeTutorial}>
+          <StatusBar style={isDark ? 'light' : 'dark'} />
+          <TutorialPager finishLabel="Back to capture" onFinish={closeTutorial} />
+        </Overlay>
+      )}
+    </>
+  );
+}

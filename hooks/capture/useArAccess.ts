@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { allowInstallPrompt, requestArAccess, type ArAccess } from '@/services/capture/arAccess';
+import { useIsInForeground } from './useIsInForeground';
+
+interface ArAccessControls {
+  /** Null until the first check completes. */
+  access: ArAccess | null;
+  retryAccess: () => void;
+  openSettings: () => void;
+}
+
+/** Checks access on mount and, until it is granted, on each return to the foreground. */
+export function useArAccess(): ArAccessControls {
+  const { ar, cameraPermission } = useServices();
+  const isInForeground = useIsInForeground();
+  const [access, setAccess] = useState<ArAccess | null>(null);
+  // Android's permission dialog backgrounds the app, which would start a concurrent check.
+  const isChecking = useRef(false);
+
+  function checkAccess(): void {
+    if (isChecking.current || access === 'granted') return;
+    isChecking.current = true;
+    void requestArAccess(ar, cameraPermission)
+      .then(setAccess, () => setAccess('checkFailed'))
+      .finally(() => {
+        isChecking.current = false;
+      });
+  }
+
+  const handleForeground = useEffectEvent(checkAccess);
+  useEffect(() => {
+    if (isInForeground) handleForeground();
+  }, [isInForeground]);
+
+  return {
+    access,
+    retryAccess() {
+      allowInstallPrompt(ar);
+      checkAccess();
+    },
+    openSettings: () => void cameraPermission.openSettings().then(checkAccess),
+  };
+}
