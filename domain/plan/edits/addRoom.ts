@@ -38,7 +38,7 @@ interface RectangleFields extends Pick<Room, 'id' | 'levelId'> {
   lengthMm: number;
 }
 
-/** Appends a rectangle beside the existing rooms. Edges 0 and 1 are marked as measured. */
+/** Appends a rectangle beside the existing rooms. */
 export function addRectangleRoom(
   plan: Plan,
   { id, levelId, widthMm, lengthMm }: RectangleFields,
@@ -51,9 +51,5 @@ export function addRectangleRoom(
     { x: x + widthMm, y: y + lengthMm },
     { x, y: y + lengthMm },
   ];
-  const measuredLengths = [
-    { edgeIndex: 0, lengthMm: widthMm },
-    { edgeIndex: 1, lengthMm },
-  ];
-  return addRoom(plan, { id, levelId, corners, closed: true, measuredLengths }, createId);
+  return addRoom(plan, { id, levelId, corners, closed: true }, createId);
 }

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PlanCanvas } from '@/components/editor/canvas/PlanCanvas';
+import { EditorHeader } from '@/components/editor/EditorHeader';
+import { EditorPanel } from '@/components/editor/EditorPanel';
+import { EditorSheet } from '@/components/editor/sheets/EditorSheet';
+import type { SheetRequest } from '@/components/editor/sheets/SheetRequest';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useCaptureDraftRecovery } from '@/hooks/capture/useCaptureDraftRecovery';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
+export function EditorScreen(): ReactElement {
+  const { colors } = useAppTheme();
+  const { isWide } = useScreenLayout();
+  const insets = useSafeAreaInsets();
+  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const [panelHeightPt, setPanelHeightPt] = useState(0);
+  useCaptureDraftRecovery();
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          backgroundColor: colors.cardBackground,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <EditorHeader onOpenSheet={setSheetRequest} />
+      <View style={styles.body}>
+        <PlanCanvas
+          bottomInset={isWide ? 0 : panelHeightPt}
+          onEditLength={(wall) => setSheetRequest({ kind: 'wallLength', wall })}
+          onOpenProperties={setSheetRequest}
+          onCreateNote={(position) => setSheetRequest({ kind: 'newNote', position })}
+        />
+        <EditorPanel
+          onOpenSheet={setSheetRequest}
+          onLayout={(event) => setPanelHeightPt(event.nativeEvent.layout.height)}
+        />
+      </View>
+      {sheetRequest && <EditorSheet request={sheetRequest} onChange={setSheetRequest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { MIN_TOUCH_SIZE_PT, SHADOWS, SPACING } from '@/config/theme';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { getLevelTotals } from '@/domain/plan/adjacency/levelTotals';
+import { formatArea } from '@/domain/units/formatQuantity';
+import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
+import { SEPARATOR } from './labels';
+import type { OpenSheet } from './sheets/SheetRequest';
+
+/** Beyond this multiplier the header would take the canvas's space. */
+const MAX_FONT_MULTIPLIER = 1.3;
+
+export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
+  const plan = useOpenPlan();
+  const level = useActiveLevel();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { colors } = useAppTheme();
+  const area = formatArea(getLevelTotals(plan, level.id).interiorAreaMm2, plan.project.units);
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_MULTIPLIER };
+
+  return (
+    <View
+      style={[
+        styles.header,
+        { backgroundColor: colors.cardBackground, paddingTop: insets.top + SPACING.sm },
+      ]}
+    >
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        variant="tinted"
+        onPress={() => navigation.goBack()}
+      />
+      <Touchable
+        aria-label={`${plan.project.name}, ${level.name}, ${area}. Switch level`}
+        pressedScale={0.98}
+        onPress={() => onOpenSheet({ kind: 'levels' })}
+        style={styles.titles}
+      >
+        <Typography {...textProps} variant="headline">
+          {plan.project.name}
+        </Typography>
+        <View style={styles.levelRow}>
+          <Typography
+            {...textProps}
+            variant="caption"
+            color="secondaryForeground"
+            style={styles.levelName}
+          >
+            {level.name}
+          </Typography>
+          <Icon name="caret-down" sizePt={12} />
+          <Typography
+            {...textProps}
+            variant="caption"
+            color="secondaryForeground"
+            isMeasurement
+            style={styles.area}
+          >
+            {SEPARATOR.trimStart() + area}
+          </Typography>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="share-outline"
+        label="Export"
+        onPress={() => onOpenSheet({ kind: 'export' })}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Menu"
+        onPress={() => onOpenSheet({ kind: 'menu' })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+    boxShadow: SHADOWS.low,
+  },
+  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE_PT, justifyContent: 'center' },
+  levelRow: { flexDirection: 'row', alignItems: 'center', gap: 3, overflow: 'hidden' },
+  levelName: { flexShrink: 1 },
+  area: { flexShrink: 0 },
+});

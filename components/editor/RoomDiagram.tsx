@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Polygon, Polyline } from 'react-native-svg';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { getBoundsCenter } from '@/domain/geometry/bounds';
+import type { Point } from '@/domain/geometry/point';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import type { Room } from '@/domain/plan/schema';
+
+const PADDING_PT = 3;
+
+interface RoomDiagramProps {
+  room: Room;
+  highlightedEdgeIndex?: number;
+  sizePt?: number;
+}
+
+/** A decorative outline of room, in its orientation on the plan. */
+export function RoomDiagram({
+  room,
+  highlightedEdgeIndex,
+  sizePt = 40,
+}: RoomDiagramProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { bounds, edges } = getRoomGeometry(room);
+  const center = getBoundsCenter(bounds);
+  const extentMm = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const ptPerMm = (sizePt - 2 * PADDING_PT) / extentMm;
+  const edge = highlightedEdgeIndex === undefined ? undefined : edges[highlightedEdgeIndex];
+  const Outline = room.closed ? Polygon : Polyline;
+
+  function formatPoint({ x, y }: Point): string {
+    return `${sizePt / 2 + (x - center.x) * ptPerMm},${sizePt / 2 + (y - center.y) * ptPerMm}`;
+  }
+
+  return (
+    <View aria-hidden>
+      <Svg width={sizePt} height={sizePt}>
+        <Outline
+          points={room.corners.map(formatPoint).join(' ')}
+          fill={room.closed ? colors.controlBackground : 'none'}
+          stroke={colors.disabledForeground}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+        {edge && (
+          <Polyline
+            points={[edge.start, edge.end].map(formatPoint).join(' ')}
+            stroke={colors.brand}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}

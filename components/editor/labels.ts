@@ -1,0 +1,89 @@
+import type { Point } from '@/domain/geometry/point';
+import type { AreaTotals } from '@/domain/plan/adjacency/levelTotals';
+import { getDistanceFromLeftMm } from '@/domain/plan/edits/openingPosition';
+import type { Opening, Project, Room } from '@/domain/plan/schema';
+import { formatCount } from '@/domain/units/formatCount';
+import { formatLength } from '@/domain/units/formatLength';
+import { formatArea } from '@/domain/units/formatQuantity';
+import { formatExactLength } from '@/domain/units/numericInput';
+import type { Units } from '@/domain/units/units';
+
+export const SEPARATOR = ' · ';
+
+export const OPENING_KIND_LABELS: Record<Opening['kind'], string> = {
+  door: 'Door',
+  window: 'Window',
+};
+
+const AREA_PREFIXES: Record<Room['kind'], string> = {
+  interior: '',
+  outdoor: 'Outdoor ',
+  buildingOutline: 'Outline ',
+};
+
+/** In steps of 45°, clockwise on the plan from the x axis. */
+const SIDE_LABELS = [
+  'Right',
+  'Bottom right',
+  'Bottom',
+  'Bottom left',
+  'Left',
+  'Top left',
+  'Top',
+  'Top right',
+];
+
+/** Names the side of its room that a wall is on, as seen on the plan. */
+export function formatWallSide(outwardNormal: Point): string {
+  const stepCount = Math.round(Math.atan2(outwardNormal.y, outwardNormal.x) / (Math.PI / 4));
+  return SIDE_LABELS[(stepCount + SIDE_LABELS.length) % SIDE_LABELS.length];
+}
+
+export function formatWallName(edgeIndex: number): string {
+  return `Wall ${edgeIndex + 1}`;
+}
+
+export function formatRoomSize(room: Room, { units, roundingIncrementMm }: Project): string {
+  const length = formatLength(room.perimeterMm, units, roundingIncrementMm);
+  if (!room.closed) return `Area —${SEPARATOR}Length ${length}`;
+  return `${AREA_PREFIXES[room.kind]}${formatArea(room.areaMm2, units)}${SEPARATOR}Perimeter ${length}`;
+}
+
+export function formatOpeningSize(opening: Opening, room: Room, project: Project): string {
+  const [width, height, distance] = [
+    opening.widthMm,
+    opening.heightMm,
+    getDistanceFromLeftMm(opening, room),
+  ].map((lengthMm) => formatLength(lengthMm, project.units, project.roundingIncrementMm));
+  return `${width} × ${height}${SEPARATOR}${distance} from left`;
+}
+
+/** Outdoor areas and building outlines follow the interior total when there are any. */
+export function formatTotals(totals: AreaTotals, units: Units): string {
+  const parts = [
+    formatArea(totals.interiorAreaMm2, units),
+    formatCount(totals.interiorRoomCount, 'room'),
+  ];
+  if (totals.outdoorAreaMm2 > 0) {
+    parts.push(AREA_PREFIXES.outdoor + formatArea(totals.outdoorAreaMm2, units));
+  }
+  if (totals.buildingOutlineAreaMm2 > 0) {
+    parts.push(AREA_PREFIXES.buildingOutline + formatArea(totals.buildingOutlineAreaMm2, units));
+  }
+  return parts.join(SEPARATOR);
+}
+
+interface WallAccuracy {
+  isMeasured: boolean;
+  /** The formatted ± estimate of a wall that only the camera has measured. */
+  uncertainty?: string;
+}
+
+export function getWallAccuracy(room: Room, edgeIndex: number, units: Units): WallAccuracy {
+  const isMeasured = room.measuredLengths.some((length) => length.edgeIndex === edgeIndex);
+  const uncertaintyMm = room.capture?.edgeUncertaintyMm.at(edgeIndex);
+  if (isMeasured || uncertaintyMm === undefined) return { isMeasured };
+  // The lower bound prevents an estimate from being displayed as ±0.
+  const estimate = formatExactLength(Math.max(uncertaintyMm, 1), units === 'metric' ? 'mm' : 'in');
+  return { isMeasured, uncertainty: `±${estimate}` };
+}

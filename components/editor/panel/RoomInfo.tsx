@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import type { Selection } from '@/domain/editor/selection';
+import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import type { Room } from '@/domain/plan/schema';
+import { formatArea } from '@/domain/units/formatQuantity';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { useContinueChain } from '@/hooks/useSelectTool';
+import { formatRoomSize, formatWallName, SEPARATOR } from '../labels';
+import { RoomActions } from '../RoomActions';
+import type { OpenSheet } from '../sheets/SheetRequest';
+import { CornerActions, WallActions } from './OutlineActions';
+import { PanelHeading } from './PanelHeading';
+import { WallChips } from './WallChips';
+
+interface RoomInfoProps {
+  room: Room;
+  /** The room itself, or one of its corners or edges. */
+  selection: Selection;
+  onOpenSheet: OpenSheet;
+}
+
+function RoomHeading({ room, selection, onOpenSheet }: RoomInfoProps): ReactElement {
+  const plan = useOpenPlan();
+  const details = [
+    formatRoomSize(room, plan.project),
+    `Total ${formatArea(getProjectTotals(plan).interiorAreaMm2, plan.project.units)}`,
+  ];
+
+  // Undo can remove the selected corner or edge.
+  if (selection.kind === 'corner' && selection.cornerIndex < room.corners.length) {
+    return (
+      <PanelHeading title={`Corner${SEPARATOR}${room.name}`} details={details}>
+        <CornerActions roomId={room.id} cornerIndex={selection.cornerIndex} />
+      </PanelHeading>
+    );
+  }
+  if (selection.kind === 'edge' && selection.edgeIndex < getRoomGeometry(room).edges.length) {
+    return (
+      <PanelHeading title={formatWallName(selection.edgeIndex)} details={details}>
+        <WallActions room={room} edgeIndex={selection.edgeIndex} onOpenSheet={onOpenSheet} />
+      </PanelHeading>
+    );
+  }
+  return (
+    <PanelHeading title={room.name} details={details}>
+      <RoomActions roomId={room.id} onOpenSheet={onOpenSheet} />
+    </PanelHeading>
+  );
+}
+
+export function RoomInfo({ room, selection, onOpenSheet }: RoomInfoProps): ReactElement {
+  const continueChain = useContinueChain();
+  return (
+    <>
+      <RoomHeading room={room} selection={selection} onOpenSheet={onOpenSheet} />
+      <WallChips room={room} onOpenSheet={onOpenSheet} />
+      {!room.closed && (
+        <Button
+          label="Continue drawing"
+          icon="pencil-outline"
+          variant="tinted"
+          isCompact
+          onPress={() => continueChain(room)}
+        />
+      )}
+    </>
+  );
+}

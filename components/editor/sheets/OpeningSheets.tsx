@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { addOpening, clampOpening, updateOpening } from '@/domain/plan/edits/openings';
+import { getRecord } from '@/domain/plan/edits/recordLists';
+import { createOpening, DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
+import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
+import { OPENING_KIND_LABELS } from '../labels';
+import { OpeningForm } from './OpeningForm';
+import type { WallRef } from './SheetRequest';
+
+interface EditOpeningSheetProps {
+  openingId: string;
+  onClose: () => void;
+}
+
+export function EditOpeningSheet({ openingId, onClose }: EditOpeningSheetProps): ReactElement {
+  const opening = getRecord(useOpenPlan().openings, openingId);
+  const editPlan = useEditPlan();
+  return (
+    <OpeningForm
+      title={`${OPENING_KIND_LABELS[opening.kind]} properties`}
+      initialOpening={opening}
+      onSave={(changes) => editPlan((plan) => updateOpening(plan, openingId, changes))}
+      onClose={onClose}
+    />
+  );
+}
+
+interface NewOpeningSheetProps {
+  wall: WallRef;
+  onClose: () => void;
+}
+
+/** Starts from a door in the centre of wall. */
+export function NewOpeningSheet({ wall, onClose }: NewOpeningSheetProps): ReactElement {
+  const { project, rooms } = useOpenPlan();
+  const editPlan = useEditPlan();
+  const { createId } = useServices();
+  const [id] = useState(createId);
+  const { lengthMm } = getRoomGeometry(getRecord(rooms, wall.roomId)).edges[wall.edgeIndex];
+  const positionMm = (lengthMm - DEFAULT_OPENING_SIZES[project.units].door.widthMm) / 2;
+  const door = createOpening(project, { ...wall, id, kind: 'door', positionMm });
+  return (
+    <OpeningForm
+      title="Add door or window"
+      initialOpening={clampOpening(door, lengthMm)}
+      onSave={(opening) => editPlan((plan) => addOpening(plan, opening))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { NameField } from './NameField';
+
+interface RenameSheetProps {
+  title: string;
+  initialName: string;
+  onSave: (name: string) => void;
+  onClose: () => void;
+}
+
+export function RenameSheet({
+  title,
+  initialName,
+  onSave,
+  onClose,
+}: RenameSheetProps): ReactElement {
+  const [name, setName] = useState(initialName);
+
+  function saveName(): void {
+    if (name === '') return;
+    onSave(name);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} hasUnsavedChanges={name !== initialName}>
+      <NameField name={name} onChange={setName} autoFocus onSubmitEditing={saveName} />
+      <Button label="Save" isDisabled={name === ''} onPress={saveName} />
+    </Sheet>
+  );
+}

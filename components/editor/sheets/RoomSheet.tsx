@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { NumericField } from '@/components/ui/NumericField';
+import { SegmentedField } from '@/components/ui/SegmentedField';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ROOM_KIND_CHOICES } from '@/config/roomKinds';
+import { useServices } from '@/contexts/ServicesContext';
+import { convertToRadians } from '@/domain/geometry/scalar';
+import type { PlanEdit } from '@/domain/plan/edit';
+import { combineEdits } from '@/domain/plan/edits/combineEdits';
+import { getUndimensionedEdgeIndexes, restoreDimensions } from '@/domain/plan/edits/dimensions';
+import { getRecord } from '@/domain/plan/edits/recordLists';
+import { transformRoom } from '@/domain/plan/edits/transformRoom';
+import { updateRoom } from '@/domain/plan/edits/updateRoom';
+import { setSquaringEnabled } from '@/domain/plan/measure/setSquaringEnabled';
+import { ROOM_FILL_COLORS } from '@/domain/plan/records';
+import type { Room } from '@/domain/plan/schema';
+import { formatCount } from '@/domain/units/formatCount';
+import { useLengthInput, useNumberInput } from '@/hooks/useNumericInput';
+import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
+import { useFormFields } from '@/hooks/editor/useFormFields';
+import { ColorField } from './ColorField';
+import { FieldRow } from './FieldRow';
+import { INPUT_RANGES } from './inputRanges';
+import { NameField } from './NameField';
+
+interface RoomSheetProps {
+  roomId: string;
+  onClose: () => void;
+}
+
+export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
+  const openPlan = useOpenPlan();
+  const editPlan = useEditPlan();
+  const formatLength = useLengthFormatter();
+  const { createId } = useServices();
+  const room = getRecord(openPlan.rooms, roomId);
+  const defaultHeightMm = openPlan.project.ceilingHeightMm;
+  const deletedDimensionCount = getUndimensionedEdgeIndexes(openPlan, room).length;
+
+  const { fields, isEdited, setFields } = useFormFields({
+    name: room.name,
+    fillColor: room.fillColor,
+    kind: room.kind,
+    isSquaringEnabled: room.capture?.isSquaringEnabled ?? false,
+    shouldRestoreDimensions: false,
+  });
+  const height = useLengthInput(
+    room.ceilingHeightMm ?? defaultHeightMm,
+    INPUT_RANGES.ceilingHeight,
+  );
+  const rotation = useNumberInput(0, { min: -360, max: 360 });
+  const hasCeiling = room.closed && fields.kind === 'interior';
+  const isValid =
+    fields.name !== '' && rotation.value !== null && (!hasCeiling || height.value !== null);
+
+  function saveRoom(): void {
+    const { isSquaringEnabled, shouldRestoreDimensions, ...changes } = fields;
+    const edits: PlanEdit[] = [(plan) => updateRoom(plan, roomId, changes)];
+    if (hasCeiling && height.isEdited) {
+      const ceilingHeightMm = height.value === defaultHeightMm ? null : height.value;
+      edits.push((plan) => updateRoom(plan, roomId, { ceilingHeightMm }));
+    }
+    if (room.capture && room.capture.isSquaringEnabled !== isSquaringEnabled) {
+      edits.push((plan) => setSquaringEnabled(plan, { roomId, isSquaringEnabled }));
+    }
+    if (rotation.value) {
+      const rotationRad = convertToRadians(rotation.value);
+      edits.push((plan) => transformRoom(plan, { roomId, rotationRad }));
+    }
+    if (shouldRestoreDimensions) edits.push((plan) => restoreDimensions(plan, roomId, createId));
+    if (editPlan(combineEdits(edits))) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Room properties"
+      onClose={onClose}
+      hasUnsavedChanges={isEdited || height.isEdited || rotation.isEdited}
+    >
+      <NameField name={fields.name} onChange={(name) => setFields({ name })} />
+      <FieldRow>
+        {hasCeiling && (
+          <NumericField
+            label="Ceiling height"
+            input={height}
+            hint={`Default ${formatLength(defaultHeightMm)}`}
+          />
+        )}
+        <NumericField label="Rotate by" input={rotation} hint="Degrees clockwise" />
+      </FieldRow>
+      {room.closed && (
+        <>
+          <ColorField
+            label="Fill colour"
+            swatches={ROOM_FILL_COLORS}
+            value={fields.fillColor}
+            onChange={(fillColor) => setFields({ fillColor })}
+          />
+          <SegmentedField
+            label="Counts as"
+            choices={ROOM_KIND_CHOICES}
+            value={fields.kind}
+            onChange={(kind) => setFields({ kind })}
+          />
+        </>
+      )}
+      {room.capture && (
+        <SwitchRow
+          title="Square the corners"
+          subtitle="Makes near right angles exact"
+          value={fields.isSquaringEnabled}
+          onChange={(isSquaringEnabled) => setFields({ isSquaringEnabled })}
+        />
+      )}
+      {deletedDimensionCount > 0 && (
+        <SwitchRow
+          title={`Restore ${formatCount(deletedDimensionCount, 'deleted dimension')}`}
+          value={fields.shouldRestoreDimensions}
+          onChange={(shouldRestoreDimensions) => setFields({ shouldRestoreDimensions })}
+        />
+      )}
+      <Button label="Save" isDisabled={!isValid} onPress={saveRoom} />
+    </Sheet>
+  );
+}

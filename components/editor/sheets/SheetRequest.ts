@@ -1,0 +1,16 @@
+import type { Point } from '@/domain/geometry/point';
+import type { ElementRef } from '@/domain/plan/elementRef';
+
+export interface WallRef {
+  roomId: string;
+  edgeIndex: number;
+}
+
+/** Identifies a sheet of the editor. An ElementRef requests that element's properties. */
+export type SheetRequest =
+  | ElementRef
+  | { kind: 'wallLength' | 'newOpening'; wall: WallRef }
+  | { kind: 'newNote'; position: Point }
+  | { kind: 'menu' | 'addRoom' | 'rectangle' | 'project' | 'levels' | 'measurements' | 'export' };
+
+export type OpenSheet = (request: SheetRequest) => void;

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { NumericField } from '@/components/ui/NumericField';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useServices } from '@/contexts/ServicesContext';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { combineEdits } from '@/domain/plan/edits/combineEdits';
+import { getRecord } from '@/domain/plan/edits/recordLists';
+import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
+import {
+  applyScaleCorrection,
+  getScaleCorrectionTargets,
+} from '@/domain/plan/measure/scaleCorrection';
+import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
+import { formatCount } from '@/domain/units/formatCount';
+import { useLengthInput } from '@/hooks/useNumericInput';
+import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
+import { getWallAccuracy } from '../labels';
+import { FieldRow } from './FieldRow';
+import type { WallRef } from './SheetRequest';
+import { WallSummary } from '../WallSummary';
+
+interface WallLengthSheetProps {
+  wall: WallRef;
+  onClose: () => void;
+}
+
+export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactElement {
+  const openPlan = useOpenPlan();
+  const editPlan = useEditPlan();
+  const formatLength = useLengthFormatter();
+  const { system } = useServices();
+  const room = getRecord(openPlan.rooms, wall.roomId);
+  const length = useLengthInput(getRoomGeometry(room).edges[wall.edgeIndex].lengthMm);
+  const [correctionChoice, setCorrectionChoice] = useState<boolean | null>(null);
+
+  const lengthMm = length.value;
+  const isImplausible =
+    lengthMm !== null && needsLengthConfirmation(room, wall.edgeIndex, lengthMm);
+  const otherRoomCount = getScaleCorrectionTargets(openPlan, room.id).length;
+  // A large difference indicates a misplaced corner, which the other rooms do not share.
+  const shouldCorrectOthers = otherRoomCount > 0 && (correctionChoice ?? !isImplausible);
+  const { isMeasured, uncertainty } = getWallAccuracy(room, wall.edgeIndex, openPlan.project.units);
+
+  function describeWall(): string {
+    if (isMeasured) return 'Measured. It stays fixed when you type other lengths.';
+    if (uncertainty) return `From the camera, ${uncertainty}. Type your tape or laser reading.`;
+    return 'Type the true length. The other walls adjust to match.';
+  }
+
+  async function saveLength(): Promise<void> {
+    if (!length.isEdited) return onClose();
+    if (lengthMm === null) return;
+    const isConfirmed =
+      !isImplausible ||
+      (await system.requestConfirmation({
+        title: `Use ${formatLength(lengthMm)}?`,
+        message:
+          "That's more than 10% from what the camera measured. Check the number and the wall.",
+        confirmLabel: 'Use this length',
+      }));
+    if (!isConfirmed) return;
+    const isSaved = editPlan(
+      combineEdits([
+        (plan) => setMeasuredLength(plan, { ...wall, lengthMm }),
+        (plan) => (shouldCorrectOthers ? applyScaleCorrection(plan, room.id) : plan),
+      ]),
+    );
+    if (isSaved) onClose();
+  }
+
+  function unlockLength(): void {
+    if (editPlan((plan) => removeMeasuredLength(plan, wall))) onClose();
+  }
+
+  return (
+    <Sheet title="Wall length" onClose={onClose} hasUnsavedChanges={length.isEdited}>
+      <WallSummary room={room} edgeIndex={wall.edgeIndex} description={describeWall()} />
+      <NumericField label="Length" input={length} autoFocus onSubmit={saveLength} />
+      {otherRoomCount > 0 && (
+        <SwitchRow
+          title={`Correct ${formatCount(otherRoomCount, 'other room')} too`}
+          subtitle="From the same capture"
+          value={shouldCorrectOthers}
+          onChange={setCorrectionChoice}
+        />
+      )}
+      <FieldRow>
+        {isMeasured && (
+          <Button label="Unlock" icon="lock-open-outline" variant="tinted" onPress={unlockLength} />
+        )}
+        <Button
+          label="Set length"
+          isDisabled={!length.isEdited || lengthMm === null}
+          onPress={saveLength}
+        />
+      </FieldRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from './renderApp';
+
+export async function openMenuItem(name) {
+  await pressButton('Menu');
+  await pressButton(name);
+}
+
+/** Opens the Room list from the editor and expands a room. */
+export async function expandRoom(roomName = 'Room 1') {
+  await openMenuItem('Room list');
+  await pressButton(new RegExp(`^${roomName},`));
+}
+
+/** Selects a room in the editor without a canvas gesture. */
+export async function selectRoom(roomName = 'Room 1') {
+  await expandRoom(roomName);
+  await pressButton('Show on plan');
+}
+
+export async function setSwitch(name, value) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+}
