@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Level, Plan } from '@/domain/plan/schema';
+import { projectsDeleted } from './projectListSlice';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
@@ -9,6 +10,8 @@ interface OpenProjectState {
   undoStack: Plan[];
   redoStack: Plan[];
   activeLevelId: string | null;
+  /** By project id, each plan that has changed since its last successful flush, open or not. */
+  dirtyPlans: Record<string, Plan>;
 }
 
 const initialState: OpenProjectState = {
@@ -16,6 +19,7 @@ const initialState: OpenProjectState = {
   undoStack: [],
   redoStack: [],
   activeLevelId: null,
+  dirtyPlans: {},
 };
 
 function getPlan(state: OpenProjectState | undefined): Plan {
@@ -37,15 +41,30 @@ function restoreSnapshot(snapshot: Plan, current: Plan, updatedAt: string): Plan
   };
 }
 
+function setDirtyPlan(state: OpenProjectState, plan: Plan): void {
+  state.plan = plan;
+  state.dirtyPlans[plan.project.id] = plan;
+}
+
 // Reducers read plans through original(), so that Immer creates no drafts of their records.
 export const openProjectSlice = createSlice({
   name: 'openProject',
   initialState,
   reducers: {
-    projectOpened: (_state, action: PayloadAction<Plan>) => ({
+    projectOpened: (state, action: PayloadAction<Plan>) => ({
       ...initialState,
       plan: action.payload,
+      dirtyPlans: original(state).dirtyPlans,
+      activeLevelId: action.payload.rooms.at(0)?.levelId ?? null,
     }),
+    openPlanMarkedDirty: (state) => {
+      setDirtyPlan(state, getPlan(original(state)));
+    },
+    /** A project that was edited during the flush stays dirty. */
+    planFlushed: (state, action: PayloadAction<Plan>) => {
+      const { id } = action.payload.project;
+      if (original(state).dirtyPlans[id] === action.payload) delete state.dirtyPlans[id];
+    },
     planEdited: (state, action: PayloadAction<{ plan: Plan; updatedAt: string }>) => {
       const { plan, updatedAt } = action.payload;
       const previous = getPlan(original(state));
@@ -54,7 +73,7 @@ export const openProjectSlice = createSlice({
         if (state.undoStack.length > MAX_UNDO_STEP_COUNT) state.undoStack.shift();
         state.redoStack = [];
       }
-      state.plan = { ...plan, project: { ...plan.project, updatedAt } };
+      setDirtyPlan(state, { ...plan, project: { ...plan.project, updatedAt } });
     },
     editUndone: (state, action: PayloadAction<{ updatedAt: string }>) => {
       const snapshot = original(state)?.undoStack.at(-1);
@@ -62,7 +81,7 @@ export const openProjectSlice = createSlice({
       const current = getPlan(original(state));
       state.undoStack.pop();
       state.redoStack.push(current);
-      state.plan = restoreSnapshot(snapshot, current, action.payload.updatedAt);
+      setDirtyPlan(state, restoreSnapshot(snapshot, current, action.payload.updatedAt));
     },
     editRedone: (state, action: PayloadAction<{ updatedAt: string }>) => {
       const snapshot = original(state)?.redoStack.at(-1);
@@ -70,13 +89,25 @@ export const openProjectSlice = createSlice({
       const current = getPlan(original(state));
       state.redoStack.pop();
       state.undoStack.push(current);
-      state.plan = restoreSnapshot(snapshot, current, action.payload.updatedAt);
+      setDirtyPlan(state, restoreSnapshot(snapshot, current, action.payload.updatedAt));
     },
     levelActivated: (state, action: PayloadAction<string>) => {
       state.activeLevelId = action.payload;
     },
   },
+  extraReducers: (builder) => {
+    builder.addCase(projectsDeleted, (state, { payload: projectIds }) => {
+      const previous = original(state);
+      const isOpenProjectDeleted = projectIds.some((id) => id === previous.plan?.project.id);
+      const dirtyPlans = { ...previous.dirtyPlans };
+      for (const id of projectIds) delete dirtyPlans[id];
+      return { ...(isOpenProjectDeleted ? initialState : previous), dirtyPlans };
+    });
+  },
   selectors: {
+    /** Returns the plan of projectId when the store has one. The stored file may be older. */
+    selectLoadedPlan: (state, projectId: string): Plan | undefined =>
+      state.plan?.project.id === projectId ? state.plan : state.dirtyPlans[projectId],
     selectOpenPlan: getPlan,
     /** Falls back to the lowest level when activeLevelId is unset or its level was deleted. */
     selectActiveLevel: (state): Level => {
@@ -88,7 +119,14 @@ export const openProjectSlice = createSlice({
   },
 });
 
-export const { projectOpened, planEdited, editUndone, editRedone, levelActivated } =
-  openProjectSlice.actions;
-export const { selectOpenPlan, selectActiveLevel, selectCanUndo, selectCanRedo } =
+export const {
+  projectOpened,
+  openPlanMarkedDirty,
+  planFlushed,
+  planEdited,
+  editUndone,
+  editRedone,
+  levelActivated,
+} = openProjectSlice.actions;
+export const { selectLoadedPlan, selectOpenPlan, selectActiveLevel, selectCanUndo, selectCanRedo } =
   openProjectSlice.selectors;

@@ -3,7 +3,7 @@ import { selectOpenPlan } from './openProjectSlice';
 
 /**
  * Writes a photo to the open project and resolves with its file name, for a note to refer to.
- * A photo that no saved note refers to is deleted during a later launch.
+ * A photo that no revision refers to is deleted when the project is next loaded for editing.
  */
 export function addPhoto(jpegBytes: Uint8Array): AppThunk<Promise<string>> {
   return (_dispatch, getState, { repository }) =>

@@ -1,0 +1,4 @@
+/** Resolves when operation settles. For cleanup and caching, which a later launch repeats. */
+export async function ignoreFailure(operation: Promise<unknown>): Promise<void> {
+  await operation.catch(() => {});
+}

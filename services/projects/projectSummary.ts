@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { buildThumbnail, thumbnailSchema } from '@/domain/drawing/thumbnail';
+import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
+import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
+import type { UnreadableReason } from '@/domain/plan/projectFile';
+import { planSchema, type Plan } from '@/domain/plan/schema';
+import { UnreadableProjectError } from './revisions';
+
+const UNKNOWN_NAME = 'Unreadable project';
+
+export const projectSummarySchema = planSchema.shape.project
+  .pick({
+    id: true,
+    name: true,
+    units: true,
+    scaleDenominator: true,
+    paperSize: true,
+    updatedAt: true,
+  })
+  .extend({ areaMm2: z.number(), roomCount: z.int().nonnegative(), thumbnail: thumbnailSchema });
+
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
+
+export interface UnreadableProject {
+  id: string;
+  name: string;
+  reason: UnreadableReason | 'readFailure';
+}
+
+export type ProjectListEntry = ProjectSummary | UnreadableProject;
+
+export function isReadable(entry: ProjectListEntry): entry is ProjectSummary {
+  return !('reason' in entry);
+}
+
+export function describeReadError(projectId: string, error: unknown): UnreadableProject {
+  return error instanceof UnreadableProjectError
+    ? { id: projectId, name: error.projectName ?? UNKNOWN_NAME, reason: error.reason }
+    : { id: projectId, name: UNKNOWN_NAME, reason: 'readFailure' };
+}
+
+export const summarizeProject = memoizeByIdentity((plan: Plan): ProjectSummary => {
+  const { id, name, units, scaleDenominator, paperSize, updatedAt } = plan.project;
+  const { interiorAreaMm2: areaMm2, interiorRoomCount: roomCount } = getProjectTotals(plan);
+  const thumbnail = buildThumbnail(plan);
+  return { id, name, units, scaleDenominator, paperSize, updatedAt, areaMm2, roomCount, thumbnail };
+});

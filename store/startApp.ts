@@ -1,0 +1,21 @@
+import { clearExportCache } from '@/services/exports/exportCache';
+import { ignoreFailure } from '@/services/projects/ignoreFailure';
+import { discardStagedProjects } from '@/services/projects/projectStaging';
+import { IMPORT_CACHE_PATH } from './backupThunks';
+import type { AppThunk } from './createAppStore';
+import { loadProjectList } from './projectListSlice';
+import { loadSettings } from './settingsSlice';
+
+/**
+ * Resolves when the settings are loaded. The project list loads afterwards, while the temporary
+ * files of earlier launches are deleted.
+ */
+export function startApp(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { cacheStore, documentStore } }) => {
+    await dispatch(loadSettings());
+    void dispatch(loadProjectList());
+    void ignoreFailure(clearExportCache(cacheStore));
+    void ignoreFailure(cacheStore.deleteEntry(IMPORT_CACHE_PATH));
+    void ignoreFailure(discardStagedProjects(documentStore));
+  };
+}
