@@ -10,7 +10,7 @@ import {
   useExportDestinations,
   type ExportFileFactory,
   type PrintJob,
-} from '@/hooks/useExportDestinations';
+} from '@/hooks/export/useExportDestinations';
 import { DestinationTile } from './DestinationTile';
 
 interface ExportDestinationsProps {

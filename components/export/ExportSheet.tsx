@@ -12,7 +12,7 @@ import {
   type ExportOptions,
 } from '@/domain/export/exportOptions';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
-import { usePlanDocument } from '@/hooks/usePlanDocument';
+import { usePlanDocument } from '@/hooks/export/usePlanDocument';
 import { useSettings } from '@/hooks/useSettings';
 import { ExportDestinations } from './ExportDestinations';
 import { ExportOptionRows } from './ExportOptionRows';
@@ -39,7 +39,7 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
 
   const format = settings.lastExportFormat;
   const hasPaper = format !== 'dxf';
-  const { status, document } = usePlanDocument(plan, options, hasPaper);
+  const { status, value: document } = usePlanDocument(plan, options, hasPaper);
   const fitAlternatives = isTilingAccepted ? null : document?.fitAlternatives;
 
   function changeOptions(changes: Partial<ExportOptions>): void {

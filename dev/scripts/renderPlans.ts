@@ -2,6 +2,8 @@
 import { mkdirSync } from 'node:fs';
 import { readFontFile } from '@/dev/fakes/readFontFile';
 import { createPlanFile } from '@/domain/export/createPlanFile';
+import { createCsvFile } from '@/domain/export/csv/createCsvFile';
+import { writeTakeoffCsv } from '@/domain/export/csv/writeTakeoffCsv';
 import {
   EXPORT_FORMATS,
   getDefaultExportOptions,
@@ -12,7 +14,7 @@ import type { Plan } from '@/domain/plan/schema';
 import { readPlansFile } from './readPlansFile';
 import { writeExportFile } from './writeExportFile';
 
-/** A plan that exceeds the page gets the next scale that fits, and is tiled if none does. */
+/** A plan that exceeds the page gets the next scale that fits, or is tiled at the smallest. */
 async function layoutOnA3(plan: Plan, scaleDenominator: number): Promise<PlanDocument> {
   const options: ExportOptions = {
     ...getDefaultExportOptions(plan),
@@ -31,7 +33,12 @@ async function renderPlans([plansFile, outputDirectory]: string[]): Promise<void
   mkdirSync(outputDirectory, { recursive: true });
   for (const { plan } of entries) {
     const document = await layoutOnA3(plan, 50);
-    const files = EXPORT_FORMATS.map((format) => createPlanFile(document, format));
+    // An EPS or SVG file holds one page, so the schedule's own pages would make it a zip archive.
+    const planPages = document.pages.filter((page, index) => index === 0 || page.viewport);
+    const files = EXPORT_FORMATS.map((format) =>
+      createPlanFile(format === 'pdf' ? document : { ...document, pages: planPages }, format),
+    );
+    files.push(createCsvFile(plan.project.name, writeTakeoffCsv(plan, '.')));
     for (const file of files) await writeExportFile(file, outputDirectory);
   }
 }

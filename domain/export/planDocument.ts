@@ -9,6 +9,7 @@ import { findFitAlternatives, type FitAlternatives } from './layout/fitAlternati
 import { layoutLevelSheets } from './layout/levelSheets';
 import { createPageFrame, frameSheets, type Sheet } from './layout/pageFrame';
 import { getPrintedSize } from './layout/planSize';
+import { layoutTakeoffSheets } from './layout/takeoffSheets';
 import { listUserTexts } from './listUserTexts';
 import type { Page } from './page';
 
@@ -32,11 +33,13 @@ export async function layoutPaperDocument(
 ): Promise<PlanDocument> {
   const typesetter = await loadTypesetter(listUserTexts(plan, options), loadFont);
   const frame = createPageFrame(plan, { ...options, date, measureText: typesetter.measureText });
+  const levels = getExportedLevels(plan, options);
   const sheets: Sheet[] = [];
-  for (const level of getExportedLevels(plan, options)) {
+  for (const level of levels) {
     await yieldToEventLoop();
     sheets.push(...layoutLevelSheets(level, options, frame));
   }
+  if (options.content.takeoff) sheets.push(...layoutTakeoffSheets(levels, frame));
   const isTiled = sheets.some((sheet) => sheet.viewport);
   const fitAlternatives = isTiled ? findFitAlternatives(options, frame) : null;
   return { plan, options, typesetter, pages: frameSheets(sheets, frame), fitAlternatives };

@@ -6,6 +6,9 @@ import { replaceControlCharacters } from './replaceControlCharacters';
 import { createMissingGlyph, shapeSegment } from './shapeSegment';
 import { splitGraphemes } from './splitGraphemes';
 
+/** Every bundled font has these. */
+const COMMON_PUNCTUATION = new Set(` .,:;!?-/()'"`);
+
 export interface ShapedLine {
   /** In visual order, from left to right. */
   glyphs: ShapedGlyph[];
@@ -28,14 +31,25 @@ function memoizeByText<T>(compute: (text: string) => T): (text: string) => T {
   };
 }
 
-/** Arabic letters join, so they are shaped a word at a time; other scripts, a grapheme at a time. */
+/**
+ * Arabic letters join, so they are shaped a word at a time; other scripts, a grapheme at a time.
+ * Spaces and punctuation stay in the preceding font, so that a phrase extracts as one run.
+ */
 function splitSegments(text: string, findFace: (grapheme: string) => FontFace | null): Segment[] {
   const segments: Segment[] = [];
+  let isInArabicWord = false;
   for (const grapheme of splitGraphemes(text)) {
-    const face = findFace(grapheme);
+    if (removeIgnorableCharacters(grapheme) === '') continue;
     const previous = segments.at(-1);
-    if (face?.id === 'arabic' && previous?.face === face) previous.text += grapheme;
-    else if (removeIgnorableCharacters(grapheme) !== '') segments.push({ text: grapheme, face });
+    const face = findFace(grapheme);
+    if (previous && isInArabicWord && face?.id === 'arabic') {
+      previous.text += grapheme;
+    } else if (previous?.face && COMMON_PUNCTUATION.has(grapheme)) {
+      segments.push({ text: grapheme, face: previous.face });
+    } else {
+      segments.push({ text: grapheme, face });
+    }
+    isInArabicWord = face?.id === 'arabic';
   }
   return segments;
 }

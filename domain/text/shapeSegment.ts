@@ -1,6 +1,8 @@
 import { mirrorCharacter } from './bidiRuns';
 import type { FontFace, ShapedGlyph } from './fontFace';
 
+const ZERO_WIDTH_SPACE = 0x200b;
+
 /** Skips OpenType layout, and so kerning, which makes a numeric label about 60 times cheaper. */
 function mapCharacter(face: FontFace, character: string, isRightToLeft: boolean): ShapedGlyph {
   const displayedCharacter = isRightToLeft ? mirrorCharacter(character) : character;
@@ -21,6 +23,21 @@ function distributeCharacters(glyphs: ShapedGlyph[], characters: string[]): void
   });
 }
 
+/**
+ * pdf.js inserts a space into a word whose first glyph extracts with a combining mark. Moving all
+ * but the first character of that glyph to an invisible glyph prevents it.
+ */
+function separateFirstCharacter([first, ...others]: ShapedGlyph[]): ShapedGlyph[] {
+  const { font } = first.face;
+  const [text, ...movedCharacters] = first.text;
+  if (movedCharacters.length === 0 || !font.hasGlyphForCodePoint(ZERO_WIDTH_SPACE)) {
+    return [first, ...others];
+  }
+  const glyphId = font.glyphForCodePoint(ZERO_WIDTH_SPACE).id;
+  const invisibleGlyph = { ...first, glyphId, text: movedCharacters.join(''), advance: 0 };
+  return [{ ...first, text }, invisibleGlyph, ...others];
+}
+
 function runOpenTypeLayout(face: FontFace, text: string, isRightToLeft: boolean): ShapedGlyph[] {
   const run = face.font.layout(text, [], null, null, isRightToLeft ? 'rtl' : 'ltr');
   const glyphs = run.positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
@@ -32,7 +49,7 @@ function runOpenTypeLayout(face: FontFace, text: string, isRightToLeft: boolean)
     offsetY: yOffset,
   }));
   distributeCharacters(glyphs, isRightToLeft ? [...text].reverse() : [...text]);
-  return glyphs;
+  return isRightToLeft ? glyphs : separateFirstCharacter(glyphs);
 }
 
 /** Returns the glyphs of a grapheme or a word in visual order. Results are cached by text. */

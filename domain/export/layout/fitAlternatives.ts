@@ -7,9 +7,10 @@ import type { ExportOptions } from '../exportOptions';
 import { createPageFrame, type PageFrame } from './pageFrame';
 import { doesSizeFit, getPrintedSize } from './planSize';
 
-/** Each field is a single change with which every level fits one page, or null if there is none. */
 export interface FitAlternatives {
+  /** The next smaller scale at which every level fits, or else the smallest. Null at the smallest. */
   scaleDenominator: number | null;
+  /** The other orientation, if every level then fits at the current scale. */
   orientation: Orientation | null;
 }
 
@@ -30,15 +31,18 @@ function doesPlanFit(options: ExportOptions, frame: PageFrame): boolean {
 }
 
 export function findFitAlternatives(options: ExportOptions, frame: PageFrame): FitAlternatives {
-  const smallerScale = DRAWING_SCALES[frame.plan.project.units].find(
-    ({ denominator }) =>
-      denominator > options.scaleDenominator &&
+  const largerDenominators = DRAWING_SCALES[frame.plan.project.units]
+    .map((scale) => scale.denominator)
+    .filter((denominator) => denominator > options.scaleDenominator);
+  const scaleDenominator = largerDenominators.find(
+    (denominator, index) =>
+      index === largerDenominators.length - 1 ||
       doesPlanFit({ ...options, scaleDenominator: denominator }, frame),
   );
   const orientation = options.orientation === 'portrait' ? 'landscape' : 'portrait';
   const rotatedFrame = createPageFrame(frame.plan, { ...frame, orientation });
   return {
-    scaleDenominator: smallerScale?.denominator ?? null,
+    scaleDenominator: scaleDenominator ?? null,
     orientation: doesPlanFit(options, rotatedFrame) ? orientation : null,
   };
 }

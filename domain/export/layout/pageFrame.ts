@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import type { Primitive } from '@/domain/drawing/primitives';
 import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Level, Plan } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
+import { formatDate } from '@/domain/units/formatDate';
 import { getPaperDimensions } from '@/domain/units/paper';
 import { formatScale } from '@/domain/units/scales';
 import { PT_PER_MM } from '@/domain/units/units';
@@ -23,6 +23,7 @@ import { transformPrimitives } from './transformPrimitives';
 /** Wider than the unprintable edge of common printers, so nothing needs fitting to the page. */
 const PAGE_MARGIN_PT = 10 * PT_PER_MM;
 const PADDING_PT = 12;
+const CELL_VERTICAL_PADDING_PT = 7;
 const SCALE_CELL_WIDTH_PT = 176;
 const SHEET_CELL_WIDTH_PT = 120;
 const MIN_CELL_CONTENT_HEIGHT_PT = 48;
@@ -67,7 +68,9 @@ export function createPageFrame(plan: Plan, setup: PageSetup): PageFrame {
       layoutProjectDetails(plan, level, getDetailsWidthPt(border), setup.measureText).heightPt,
   );
   const titleBlockTopPt =
-    border.maxY - Math.max(MIN_CELL_CONTENT_HEIGHT_PT, ...detailHeightsPt) - 2 * PADDING_PT;
+    border.maxY -
+    Math.max(MIN_CELL_CONTENT_HEIGHT_PT, ...detailHeightsPt) -
+    2 * CELL_VERTICAL_PADDING_PT;
   const contentBounds = expandBounds({ ...border, maxY: titleBlockTopPt }, -PADDING_PT);
   return { ...setup, plan, widthPt, heightPt, border, titleBlockTopPt, contentBounds };
 }
@@ -84,14 +87,14 @@ function drawTitleBlock(sheet: Sheet, sheetLabel: string, frame: PageFrame): Pri
   const { plan, border, titleBlockTopPt: top, measureText } = frame;
   const drawCell = (left: number, content: Primitive[]): Primitive[] => [
     drawLine({ x: left, y: top }, { x: left, y: border.maxY }, FRAME_STROKE),
-    ...transformPrimitives(content, { x: left + PADDING_PT, y: top + PADDING_PT }),
+    ...transformPrimitives(content, { x: left + PADDING_PT, y: top + CELL_VERTICAL_PADDING_PT }),
   ];
   const details = layoutProjectDetails(plan, sheet.level, getDetailsWidthPt(border), measureText);
   const sheetDetails = layoutParagraphs(
     [
       { text: sheetLabel, style: TEXT_STYLES.heading },
       { text: sheet.title, style: TEXT_STYLES.body },
-      { text: format(frame.date, 'd MMM yyyy'), style: TEXT_STYLES.body },
+      { text: formatDate(frame.date), style: TEXT_STYLES.body },
     ],
     SHEET_CELL_WIDTH_PT - 2 * PADDING_PT,
     measureText,

@@ -1,10 +1,16 @@
-import type { PathPrimitive, Stroke, TextPrimitive } from '@/domain/drawing/primitives';
+import {
+  BASELINE_OFFSET_EM,
+  type PathPrimitive,
+  type Stroke,
+  type TextPrimitive,
+} from '@/domain/drawing/primitives';
+import { createPolyline, LINE_HEIGHT_EM } from '@/domain/drawing/shapes';
+import { PAPER_STYLE } from '@/domain/drawing/styles';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import type { FontStyle } from '@/domain/text/textMeasurer';
 
-export const INK_COLOR = '#0F172A';
-const SECONDARY_COLOR = '#475569';
+export const INK_COLOR = PAPER_STYLE.textColor;
 
 export const FRAME_STROKE: Stroke = { color: INK_COLOR, widthPt: 0.75 };
 export const RULE_STROKE: Stroke = { color: '#CBD5E1', widthPt: 0.4 };
@@ -18,11 +24,8 @@ export const TEXT_STYLES = {
   heading: { fontSizePt: 10.5, isBold: true, color: INK_COLOR },
   body: { fontSizePt: 8, isBold: false, color: INK_COLOR },
   strong: { fontSizePt: 8, isBold: true, color: INK_COLOR },
-  caption: { fontSizePt: 7, isBold: false, color: SECONDARY_COLOR },
+  caption: { fontSizePt: 7, isBold: false, color: PAPER_STYLE.secondaryTextColor },
 } satisfies Record<string, TextStyle>;
-
-const LINE_HEIGHT_EM = 1.4;
-const BASELINE_OFFSET_EM = 1.06;
 
 export function getLineHeightPt({ fontSizePt }: FontStyle): number {
   return fontSizePt * LINE_HEIGHT_EM;
@@ -37,15 +40,14 @@ export function drawTextLines(
 ): TextPrimitive[] {
   return lines.flatMap((text, lineIndex) => {
     if (text === '') return [];
-    const y = top.y + (lineIndex * LINE_HEIGHT_EM + BASELINE_OFFSET_EM) * style.fontSizePt;
+    const y = top.y + ((lineIndex + 0.5) * LINE_HEIGHT_EM + BASELINE_OFFSET_EM) * style.fontSizePt;
     const position = { x: top.x, y };
     return { kind: 'text', layer: 'page', text, position, anchor, angleRad: 0, ...style };
   });
 }
 
 export function drawLine(start: Point, end: Point, stroke: Stroke): PathPrimitive {
-  const contours = [{ points: [start, end], isClosed: false }];
-  return { kind: 'path', layer: 'page', contours, stroke };
+  return { kind: 'path', layer: 'page', contours: [createPolyline(start, end)], stroke };
 }
 
 export function drawRectangle(

@@ -1,5 +1,8 @@
-import type { Bounds } from '@/domain/geometry/bounds';
+import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
 import { getMmPerPt } from '../buildPaperDrawing';
+
+/** A plan may extend this far into the padding inside the border before it must be tiled. */
+const FIT_TOLERANCE_PT = 8;
 
 export interface Size {
   widthPt: number;
@@ -21,7 +24,7 @@ export function getPrintedSize(planBounds: Bounds | null, scaleDenominator: numb
   };
 }
 
-export function doesSizeFit(size: Size, bounds: Bounds): boolean {
-  const available = getSize(bounds);
+export function doesSizeFit(size: Size, contentBounds: Bounds): boolean {
+  const available = getSize(expandBounds(contentBounds, FIT_TOLERANCE_PT));
   return size.widthPt <= available.widthPt && size.heightPt <= available.heightPt;
 }

@@ -1,9 +1,11 @@
 import { drawNoteMarker } from '@/domain/drawing/notes/drawNoteMarker';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
 import { getLevelTotals } from '@/domain/plan/adjacency/levelTotals';
-import { findRoomAtPoint, getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
+import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
+import { getNoteLocation } from '@/domain/plan/notes/noteEntries';
 import type { Note, Plan, Room } from '@/domain/plan/schema';
+import { splitBidiRuns } from '@/domain/text/bidiRuns';
 import { formatLength } from '@/domain/units/formatLength';
 import { formatArea } from '@/domain/units/formatQuantity';
 import type { Table, TableRow } from './table';
@@ -16,14 +18,14 @@ const ROOM_KIND_SUFFIXES: Record<Room['kind'], string> = {
 };
 
 function formatKeyNote(plan: Plan, note: Note): string {
-  return [
+  const details = [
     NOTE_CATEGORY_STYLES[note.category].label + (note.status === 'done' ? ' (done)' : ''),
-    findRoomAtPoint(plan, note.levelId, note.position)?.name,
-    note.text.trim(),
+    getNoteLocation(plan, note).room?.name,
     note.assignee && `Assigned to ${note.assignee}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  // Right-to-left text starts its own line, so that it keeps its base direction.
+  const separator = splitBidiRuns(note.text).isRightToLeft ? '\n' : ' · ';
+  return [details.filter(Boolean).join(' · '), note.text.trim()].filter(Boolean).join(separator);
 }
 
 export function createKeyNotesTable(plan: Plan, levelId: string): Table {

@@ -13,7 +13,7 @@ import type { Table, TableRow } from './table';
 import type { Block } from './textBlock';
 import { transformPrimitives } from './transformPrimitives';
 
-const COLUMN_GAP_PT = 8;
+const COLUMN_GAP_PT = 10;
 const ROW_PADDING_PT = 2;
 const SYMBOL_ROW_PADDING_PT = 4;
 

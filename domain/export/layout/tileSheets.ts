@@ -4,7 +4,7 @@ import { offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point
 import type { PageFrame, Sheet } from './pageFrame';
 import { drawLine, TEXT_STYLES } from './pagePrimitives';
 import { getSize } from './planSize';
-import { createPrimitiveIndex } from './primitiveIndex';
+import { createPrimitiveSearch } from './primitiveSearch';
 import { findOccupiedTiles, formatTileName, TILE_OVERLAP_PT } from './tileGrid';
 import { transformPrimitives } from './transformPrimitives';
 
@@ -56,7 +56,7 @@ export function layoutTileSheets(
   const tileSize = getSize(expandBounds(contentBounds, -TILE_OVERLAP_PT));
   const tiles = findOccupiedTiles(primitives, bounds, tileSize);
   const tileNames = new Set(tiles.map((tile) => formatTileName(tile.columnIndex, tile.rowIndex)));
-  const findPrimitives = createPrimitiveIndex(primitives, measureText);
+  const findPrimitives = createPrimitiveSearch(primitives, measureText);
 
   return tiles.map((tile) => {
     const { columnIndex, rowIndex } = tile;

@@ -70,6 +70,11 @@ function convertAngle(angleRad: number): number {
   return ((-convertToDegrees(angleRad) % 360) + 360) % 360;
 }
 
+/** The fill behind a dimension's text would become a frame, because entities have no fill. */
+function isTextBackground({ layer, stroke, contours }: PathPrimitive): boolean {
+  return layer === 'dimensions' && !stroke && contours[0].points.length === 4;
+}
+
 function addPath({ contours }: PathPrimitive, context: DxfContext): void {
   for (const { points, isClosed } of contours) {
     const vertices = points.map((point) => ({ point: convertPoint(point, context) }));
@@ -116,7 +121,7 @@ export function formatDxf(primitives: Primitive[], units: Units, mmPerPt: number
     writer.setCurrentLayerName(primitive.layer.toUpperCase());
     if (primitive.kind === 'text') addText(primitive, context);
     else if (primitive.kind === 'arc') addArc(primitive, context);
-    else addPath(primitive, context);
+    else if (!isTextBackground(primitive)) addPath(primitive, context);
   }
   return `${writer.stringify()}\n`;
 }

@@ -3,7 +3,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { yieldToEventLoop, type ExportFile } from '@/domain/export/exportFile';
 import { writeToExportCache } from '@/services/exports/exportCache';
 import type { OutgoingFile } from '@/services/transfer/TransferService';
-import { useShowToast } from './useShowToast';
+import { useShowToast } from '../useShowToast';
 
 /** Writes files to the cache store, in order. */
 type FilesWriter = (files: ExportFile[]) => Promise<OutgoingFile[]>;

@@ -1,6 +1,6 @@
-import Flatbush from 'flatbush';
 import type { Contour, Primitive } from '@/domain/drawing/primitives';
 import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { createSpatialSearch, type SpatialSearch } from '@/domain/geometry/spatialIndex';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 
 /** A path has one entry for each contour, because one path can hold every wall of a level. */
@@ -26,23 +26,17 @@ function createEntries(primitive: Primitive, measureText: TextMeasurer): Entry[]
   return [{ primitive, bounds: expandBounds(getBounds([position]), reachPt) }];
 }
 
-/**
- * Returns a query for the parts of primitives that may touch an area, in paint order.
- * primitives are in points, and must not be empty.
- */
-export function createPrimitiveIndex(
+/** Returns a search for the parts of primitives, which are in points, that may touch an area. */
+export function createPrimitiveSearch(
   primitives: Primitive[],
   measureText: TextMeasurer,
-): (area: Bounds) => Primitive[] {
+): SpatialSearch<Primitive> {
   const entries = primitives.flatMap((primitive) => createEntries(primitive, measureText));
-  const index = new Flatbush(entries.length);
-  for (const { bounds } of entries) index.add(bounds.minX, bounds.minY, bounds.maxX, bounds.maxY);
-  index.finish();
+  const findEntries = createSpatialSearch(entries, (entry) => entry.bounds);
 
-  return ({ minX, minY, maxX, maxY }) => {
+  return (area) => {
     const contoursByPrimitive = new Map<Primitive, Contour[]>();
-    for (const entryIndex of index.search(minX, minY, maxX, maxY).sort((a, b) => a - b)) {
-      const { primitive, contour } = entries[entryIndex];
+    for (const { primitive, contour } of findEntries(area)) {
       const contours = contoursByPrimitive.get(primitive) ?? [];
       if (contour) contours.push(contour);
       contoursByPrimitive.set(primitive, contours);

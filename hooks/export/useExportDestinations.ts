@@ -6,7 +6,7 @@ import type { PaperOptions } from '@/domain/export/exportOptions';
 import { getPaperDimensions, type PaperDimensions } from '@/domain/units/paper';
 import type { Confirmation } from '@/services/system/SystemService';
 import { useExportTask } from './useExportTask';
-import { useShowToast } from './useShowToast';
+import { useShowToast } from '../useShowToast';
 
 /** Printers report nominal sizes with small rounding differences. */
 const PAPER_TOLERANCE_MM = 2;
