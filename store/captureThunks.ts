@@ -45,15 +45,7 @@ export function commitCaptureDraft(draft: CaptureDraft): AppThunk<boolean> {
     if (!dispatch(editPlan((plan) => addCapturedRooms(plan, fields, services.createId)))) {
       return false;
     }
-    dispatch(discardCaptureDraft(dispatch(waitUntilSaved())));
-    return true;
-  };
-}
-
-/** Resolves with false when the open plan could not be written. */
-function waitUntilSaved(): AppThunk<Promise<boolean>> {
-  return async (dispatch) => {
-    await dispatch(flushSaves());
+    dispatch(discardCaptureDraft(dispatch(flushSaves())));
     return true;
   };
 }
@@ -67,7 +59,7 @@ export function recoverCaptureDraft(): AppThunk<Promise<void>> {
     if (!draft || plan?.project.id !== projectId) return;
 
     const isCommitted = getCaptureRooms(plan, draft.captureId).length > draft.savedRoomCount;
-    if (isCommitted) return dispatch(discardCaptureDraft(dispatch(waitUntilSaved())));
+    if (isCommitted) return dispatch(discardCaptureDraft(dispatch(flushSaves())));
 
     // The app may have been killed before a new level was saved.
     const { levels } = plan.project;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { capturedRoomSchema } from '@/domain/capture/capturedRoom';
 import { planSchema } from '@/domain/plan/schema';
 import type { FileStore } from '@/services/files/FileStore';
+import { createKeyedQueue } from '@/services/projects/createKeyedQueue';
 import { getProjectDirectory } from '@/services/projects/projectPaths';
 
 const captureDraftSchema = planSchema.shape.rooms.element
@@ -16,17 +17,7 @@ const captureDraftSchema = planSchema.shape.rooms.element
 /** The room being captured, stored so that it survives the app being killed. */
 export type CaptureDraft = z.infer<typeof captureDraftSchema>;
 
-const pendingOperations = new WeakMap<FileStore, Promise<unknown>>();
-
-/** Runs operation after all earlier draft operations on fileStore have settled. */
-function enqueueOperation<Result>(
-  fileStore: FileStore,
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  const result = Promise.resolve(pendingOperations.get(fileStore)).then(operation, operation);
-  pendingOperations.set(fileStore, result);
-  return result;
-}
+const enqueueOperation = createKeyedQueue();
 
 /** A draft is written to both paths in turn, so that an interrupted write leaves one intact. */
 function getDraftPaths(projectId: string): string[] {
@@ -39,7 +30,7 @@ export function writeCaptureDraft(
   projectId: string,
   draft: CaptureDraft,
 ): Promise<void> {
-  return enqueueOperation(fileStore, async () => {
+  return enqueueOperation(projectId, async () => {
     const text = JSON.stringify(draft);
     for (const path of getDraftPaths(projectId)) await fileStore.writeFile(path, text);
   });
@@ -55,7 +46,7 @@ export function readCaptureDraft(
   }
 
   const [path, copyPath] = getDraftPaths(projectId);
-  return enqueueOperation(fileStore, () =>
+  return enqueueOperation(projectId, () =>
     readDraftFile(path)
       .catch(() => readDraftFile(copyPath))
       .catch(() => null),
@@ -68,7 +59,7 @@ export function deleteCaptureDraft(
   projectId: string,
   canDelete: Promise<boolean>,
 ): Promise<void> {
-  return enqueueOperation(fileStore, async () => {
+  return enqueueOperation(projectId, async () => {
     if (!(await canDelete)) return;
     for (const path of getDraftPaths(projectId)) await fileStore.deleteEntry(path);
   });

@@ -41,3 +41,9 @@ export async function captureRoom(services) {
   await addCorners(services, ROOM_CORNERS_MM);
   await pressButton('Close shape');
 }
+
+export async function renderThreeCorners() {
+  const services = await renderCapture();
+  await addCorners(services, ROOM_CORNERS_MM.slice(0, 3));
+  return services;
+}

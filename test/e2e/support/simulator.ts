@@ -1,4 +1,7 @@
+import { getOrientationInRoom, getRotationBetween } from '@/dev/simulator/aimAssist';
+import { DRAG_RAD_PER_POINT } from '@/dev/simulator/simulatorStore';
 import { tapButton, tapControl } from './fixtures';
+import { dragFingers } from './touch';
 
 /** Waits until the simulator's aim is steady on a target such as `corner 2` or `door corner`. */
 export function waitForAim(page, targetName) {
@@ -28,4 +31,18 @@ export async function addCorners(page, cornerNumbers) {
 export async function captureRoom(page) {
   await addCorners(page, [1, 2, 3, 4]);
   await tapButton(page, 'Close shape');
+}
+
+/** Drags the aim between two [xMm, yMm, heightMm] points of room, which are less than 80° apart. */
+export async function dragAim(page, room, startMm, endMm) {
+  const [start, end] = [startMm, endMm].map(([x, y, heightMm]) =>
+    getOrientationInRoom(room, { x, y }, heightMm),
+  );
+  const { yawRad, pitchRad } = getRotationBetween(start, end);
+  const { width, height } = page.viewportSize();
+  const getTouchPoint = (fraction) => ({
+    x: width / 2 - (yawRad / DRAG_RAD_PER_POINT) * fraction,
+    y: height * 0.45 + (pitchRad / DRAG_RAD_PER_POINT) * fraction,
+  });
+  await dragFingers(page, [getTouchPoint(-0.5)], [getTouchPoint(0.5)]);
 }
