@@ -1,7 +1,6 @@
 import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
 import { mergeBounds } from '@/domain/geometry/mergeBounds';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
-import { getRoomGeometry, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { getEmMm } from './dimensions/dimensionLayout';
@@ -17,7 +16,13 @@ import { drawOpenings, getOpeningRegions } from './openings/drawOpenings';
 import { getOpeningSymbols } from './openings/openingSymbols';
 import type { Contour, PathPrimitive, Primitive } from './primitives';
 import { drawRoomLabel } from './rooms/drawRoomLabel';
-import { drawOverlaps, drawPartitionLines, drawRooms, getRoomContour } from './rooms/drawRooms';
+import {
+  drawOverlaps,
+  drawPartitionLines,
+  drawRooms,
+  getRoomContour,
+  isBeneathWalls,
+} from './rooms/drawRooms';
 import { drawWalls } from './walls/drawWalls';
 
 const DEFAULT_CONTENT: DrawingContent = {
@@ -43,36 +48,25 @@ function drawLevelBelow(context: DrawingContext): PathPrimitive[] {
   if (!content.levelBelow || levelIndex < 1) return [];
 
   const belowContext = { ...context, levelId: plan.project.levels[levelIndex - 1].id };
-  const stroke = { color: style.levelBelowColor, widthPt: style.mediumLineWidthPt };
-  const outlines = findVisibleRooms(belowContext)
-    .filter((room) => !hasWalls(room))
-    .map((room): PathPrimitive => ({
-      kind: 'path',
-      layer: 'rooms',
-      contours: [getRoomContour(room)],
-      stroke,
-    }));
-  return [...drawWalls(belowContext, style.levelBelowColor), ...outlines];
+  const contours = findVisibleRooms(belowContext).map((room) => getRoomContour(room));
+  const stroke = { color: style.levelBelowColor, widthPt: style.thickLineWidthPt };
+  return contours.length > 0 ? [{ kind: 'path', layer: 'rooms', contours, stroke }] : [];
 }
-
-const getContoursBounds = memoizeByIdentity((contours: Contour[]) =>
-  mergeBounds(contours.map(({ points }) => getBounds(points))),
-);
 
 interface DrawingParts {
   rooms: Room[];
-  walls: PathPrimitive[];
+  wallContours: Contour[];
   labels: LabelLayout;
   regions: Region[];
 }
 
 function getDrawingBounds(context: DrawingContext, parts: DrawingParts): Bounds | null {
-  const { rooms, walls, labels, regions } = parts;
+  const { rooms, wallContours, labels, regions } = parts;
   if (rooms.length === 0 && regions.length === 0) return null;
   const lineBounds = mergeBounds(labels.dimensions.map(({ lineBox }) => lineBox));
   return mergeBounds([
     ...rooms.map((room) => getRoomGeometry(room).bounds),
-    ...walls.map(({ contours }) => getContoursBounds(contours)),
+    ...wallContours.map(({ points }) => getBounds(points)),
     ...regions.map(({ box }) => box),
     ...labels.dimensions.map(({ label }) => label.edge.bounds),
     expandBounds(lineBounds, OVERSHOOT_EM * getEmMm(context)),
@@ -91,8 +85,14 @@ export function buildDrawing(plan: Plan, options: DrawingOptions): Drawing {
     content: { ...DEFAULT_CONTENT, ...options.content },
   };
   const rooms = findVisibleRooms(context);
-  const walls = drawWalls(context, context.style.wallColor);
+  const lowerRooms = rooms.filter((room) => isBeneathWalls(plan, room));
+  const upperRooms = rooms.filter((room) => !isBeneathWalls(plan, room));
   const openings = rooms.flatMap((room) => getOpeningSymbols(plan, room));
+  const walls = drawWalls(
+    context,
+    rooms,
+    openings.map(({ gap }) => gap),
+  );
   const labels = layoutLabels(context, rooms, options.visibleBounds ?? UNBOUNDED);
 
   const regions: Region[] = [
@@ -103,9 +103,10 @@ export function buildDrawing(plan: Plan, options: DrawingOptions): Drawing {
   ];
   const primitives: Primitive[] = [
     ...drawLevelBelow(context),
-    ...drawRooms(context, rooms),
-    ...drawOverlaps(context, rooms),
+    ...drawRooms(context, lowerRooms),
     ...walls,
+    ...drawRooms(context, upperRooms),
+    ...drawOverlaps(context, rooms),
     ...drawPartitionLines(context, rooms),
     ...drawOpenings(context, openings),
     ...drawSelectionOutline(context, rooms, regions),
@@ -114,6 +115,7 @@ export function buildDrawing(plan: Plan, options: DrawingOptions): Drawing {
     ...labels.roomLabels.flatMap((label) => drawRoomLabel(context, label)),
     ...labels.notes.flatMap((note) => drawNote(context, note)),
   ];
-  const bounds = getDrawingBounds(context, { rooms, walls, labels, regions });
+  const wallContours = walls.at(0)?.contours ?? [];
+  const bounds = getDrawingBounds(context, { rooms, wallContours, labels, regions });
   return { primitives, regions, bounds };
 }

@@ -9,7 +9,7 @@ import type { DrawingStyle } from './styles';
 export interface DrawingContent {
   dimensions: boolean;
   roomLabels: boolean;
-  /** When false, each room's contour is still emitted, with neither fill nor stroke. */
+  /** When false, a paper drawing still has each room's contour, with neither fill nor stroke. */
   roomFills: boolean;
   notes: boolean;
   levelBelow: boolean;

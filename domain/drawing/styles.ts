@@ -14,7 +14,7 @@ export interface DrawingStyle {
   selectionHaloColor: string;
   warningColor: string;
   warningFillColor: string;
-  /** In descending order; a room label uses the first size that fits. */
+  /** In ascending order; a room label uses the largest size that fits. */
   roomNameFontSizesPt: number[];
   dimensionFontSizePt: number;
   noteFontSizePt: number;
@@ -37,13 +37,13 @@ export const PAPER_STYLE: DrawingStyle = {
   lineColor: '#0F172A',
   textColor: '#0F172A',
   secondaryTextColor: '#475569',
-  levelBelowColor: '#D8DFE9',
+  levelBelowColor: '#C3CEDC',
   noteBackgroundColor: '#FFFFFF',
   selectionColor: '#2563EB',
   selectionHaloColor: '#B4D2FD',
   warningColor: '#D97706',
   warningFillColor: '#FDD9A0',
-  roomNameFontSizesPt: [9, 7.5, 6],
+  roomNameFontSizesPt: [6, 7.5, 9],
   dimensionFontSizePt: 7,
   noteFontSizePt: 7.5,
   thinLineWidthPt: 0.35,
@@ -59,7 +59,7 @@ export const LIGHT_SCREEN_STYLE: DrawingStyle = {
   ...PAPER_STYLE,
   medium: 'screen',
   backgroundColor: '#F8FAFC',
-  roomNameFontSizesPt: [13, 11, 9],
+  roomNameFontSizesPt: [9, 11, 13],
   dimensionFontSizePt: 11,
   noteFontSizePt: 12,
   thinLineWidthPt: 0.6,
@@ -78,7 +78,7 @@ export const DARK_SCREEN_STYLE: DrawingStyle = {
   lineColor: '#D1D1D6',
   textColor: '#FFFFFF',
   secondaryTextColor: '#AEAEB2',
-  levelBelowColor: '#333336',
+  levelBelowColor: '#48484A',
   noteBackgroundColor: '#1C1C1F',
   selectionColor: '#409CFF',
   selectionHaloColor: '#14508F',

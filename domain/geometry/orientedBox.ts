@@ -74,18 +74,20 @@ export function getDistanceToBox(box: OrientedBox, point: Point): number {
   );
 }
 
-/** True when one of the two axes of box separates it from other. */
-function hasSeparatingAxis(box: OrientedBox, other: OrientedBox): boolean {
-  const { x, y } = box.direction;
-  const deltaX = other.center.x - box.center.x;
-  const deltaY = other.center.y - box.center.y;
-  const cosine = Math.abs(x * other.direction.x + y * other.direction.y);
-  const sine = Math.abs(x * other.direction.y - y * other.direction.x);
+/** The separating axis test, on the two axes of each box. */
+function doBoxesOverlap(a: OrientedBox, b: OrientedBox): boolean {
+  const { abs } = Math;
+  const { x: aX, y: aY } = a.direction;
+  const { x: bX, y: bY } = b.direction;
+  const deltaX = b.center.x - a.center.x;
+  const deltaY = b.center.y - a.center.y;
+  const cosine = abs(aX * bX + aY * bY);
+  const sine = abs(aX * bY - aY * bX);
   return (
-    Math.abs(deltaX * x + deltaY * y) >=
-      box.halfWidth + other.halfWidth * cosine + other.halfHeight * sine ||
-    Math.abs(deltaY * x - deltaX * y) >=
-      box.halfHeight + other.halfWidth * sine + other.halfHeight * cosine
+    abs(deltaY * bX - deltaX * bY) < b.halfHeight + a.halfWidth * sine + a.halfHeight * cosine &&
+    abs(deltaX * bX + deltaY * bY) < b.halfWidth + a.halfWidth * cosine + a.halfHeight * sine &&
+    abs(deltaY * aX - deltaX * aY) < a.halfHeight + b.halfWidth * sine + b.halfHeight * cosine &&
+    abs(deltaX * aX + deltaY * aY) < a.halfWidth + b.halfWidth * cosine + b.halfHeight * sine
   );
 }
 
@@ -95,7 +97,7 @@ export function overlapsAnyBox(box: OrientedBox, others: readonly OrientedBox[])
   for (let index = 0; index < others.length; index++) {
     const other = others[index];
     if (other.minX > maxX || other.maxX < minX || other.minY > maxY || other.maxY < minY) continue;
-    if (!hasSeparatingAxis(box, other) && !hasSeparatingAxis(other, box)) return true;
+    if (doBoxesOverlap(box, other)) return true;
   }
   return false;
 }

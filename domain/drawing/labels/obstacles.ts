@@ -45,11 +45,6 @@ export function addDoorSwings(
   }
 }
 
-export function getSwingCost(box: OrientedBox, { swingAreas, swingLines }: Obstacles): number {
-  if (!overlapsAnyBox(box, swingAreas)) return COSTS.clear;
-  return overlapsAnyBox(box, swingLines) ? COSTS.crossesDoor : COSTS.insideSwing;
-}
-
 export function isBlocked(box: OrientedBox, { labels, shapes, rooms }: Obstacles): boolean {
   return (
     overlapsAnyBox(box, labels) ||
@@ -59,7 +54,9 @@ export function isBlocked(box: OrientedBox, { labels, shapes, rooms }: Obstacles
 }
 
 export function getLabelCost(box: OrientedBox, obstacles: Obstacles): number {
-  return isBlocked(box, obstacles) ? COSTS.blocked : getSwingCost(box, obstacles);
+  if (isBlocked(box, obstacles)) return COSTS.blocked;
+  if (!overlapsAnyBox(box, obstacles.swingAreas)) return COSTS.clear;
+  return overlapsAnyBox(box, obstacles.swingLines) ? COSTS.crossesDoor : COSTS.insideSwing;
 }
 
 /** Returns a box for each edge of room, which is thicknessMm deep if the room has walls. */

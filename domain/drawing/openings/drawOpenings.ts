@@ -9,12 +9,6 @@ export function drawOpenings({ style }: DrawingContext, symbols: OpeningSymbol[]
   const windowStroke = { color: style.lineColor, widthPt: style.mediumLineWidthPt };
   const leafStroke = { color: style.lineColor, widthPt: style.thickLineWidthPt };
   const primitives: Primitive[] = [];
-
-  if (style.medium === 'screen' && symbols.length > 0) {
-    // Hides the grid, and the walls that lie beneath a dragged room.
-    const contours = symbols.map(({ gapContour }) => gapContour);
-    primitives.push({ kind: 'path', layer: 'walls', contours, fillColor: style.backgroundColor });
-  }
   for (const { opening, gapContour, panels, leaves } of symbols) {
     if (opening.kind === 'window') {
       const contours = [gapContour, ...panels];

@@ -1,4 +1,4 @@
-import { getSignedArea } from '@/domain/geometry/polygon';
+import { getSignedArea, isPointInPolygon } from '@/domain/geometry/polygon';
 import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import {
@@ -12,12 +12,14 @@ import {
   hasFloor,
   hasWalls,
 } from '@/domain/plan/adjacency/roomGeometry';
+import { findNearbyRooms } from '@/domain/plan/adjacency/roomIndex';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
-import type { Room } from '@/domain/plan/schema';
+import type { Plan, Room } from '@/domain/plan/schema';
 import { getFloorColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Contour, PathPrimitive } from '../primitives';
 import { createPolyline } from '../shapes';
+import { getLabelAnchor } from './labelAnchor';
 
 /** The contour of a closed room runs clockwise. */
 export const getRoomContour = memoizeByIdentity(({ corners, closed }: Room): Contour => ({
@@ -45,16 +47,27 @@ function sortForPainting({ plan }: DrawingContext, rooms: Room[]): Room[] {
     );
 }
 
+/** True for an outdoor area, unless it is a courtyard that lies on an interior room. */
+export function isBeneathWalls(plan: Plan, room: Room): boolean {
+  if (hasWalls(room) || !hasFloor(room)) return false;
+  const { center } = getLabelAnchor(room);
+  return !findNearbyRooms(plan, room).some(
+    (other) =>
+      hasWalls(other) && other.areaMm2 > room.areaMm2 && isPointInPolygon(center, other.corners),
+  );
+}
+
 /** Returns one path for each room: its floor, and a thin outline if it has no walls. */
 export function drawRooms(context: DrawingContext, rooms: Room[]): PathPrimitive[] {
   const { style, content } = context;
   const stroke = { color: style.lineColor, widthPt: style.mediumLineWidthPt };
+  // On a screen, floors hide the solid footprint that drawWalls paints.
+  const areFloorsOpaque = content.roomFills || style.medium === 'screen';
   return sortForPainting(context, rooms).map((room) => ({
     kind: 'path',
     layer: 'rooms',
     contours: [getRoomContour(room)],
-    fillColor:
-      content.roomFills && hasFloor(room) ? getFloorColor(room.fillColor, style) : undefined,
+    fillColor: areFloorsOpaque && hasFloor(room) ? getBackdropColor(context, room) : undefined,
     stroke: hasWalls(room) ? undefined : stroke,
   }));
 }

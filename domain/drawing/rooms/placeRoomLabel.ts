@@ -8,7 +8,7 @@ import type { Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
-import { COSTS, getSwingCost, isBlocked, type Obstacles } from '../labels/obstacles';
+import { isBlocked, type Obstacles } from '../labels/obstacles';
 import { getLabelAnchor, type LabelOrientation } from './labelAnchor';
 import { getLabelVariants, getTruncatedVariants, type LabelVariant } from './labelVariants';
 
@@ -16,6 +16,8 @@ import { getLabelVariants, getTruncatedVariants, type LabelVariant } from './lab
 const SHIFTS: Point[] = [0, -0.45, 0.45, -0.9, 0.9]
   .flatMap((y) => [0, -0.7, 0.7].map((x) => ({ x, y })))
   .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+/** With less space than this on each side, shifting the label is not worth trying. */
+const MIN_SLACK_PT = 4;
 /** A truncated name uses this share of the longest span, which leaves room for oblique walls. */
 const TRUNCATED_SPAN_RATIO = 0.9;
 
@@ -26,54 +28,52 @@ export interface PlacedRoomLabel {
   box: OrientedBox;
 }
 
-interface Attempt {
-  variants: LabelVariant[];
-  fontSizesPt: number[];
-  /** Further boxes to keep clear of. */
-  reservedBoxes: OrientedBox[];
-  maxCost: number;
+interface Search {
+  room: Room;
+  mmPerPt: number;
+  isAcceptable: (box: OrientedBox) => boolean;
 }
 
-function findPosition(
-  room: Room,
-  centeredBox: OrientedBox,
-  { maxWidthMm, maxHeightMm }: LabelOrientation,
-  isAcceptable: (box: OrientedBox) => boolean,
-): OrientedBox | null {
-  const { direction, halfWidth, halfHeight } = centeredBox;
-  const slackXMm = maxWidthMm / 2 - halfWidth;
-  const slackYMm = maxHeightMm / 2 - halfHeight;
-  for (const shift of SHIFTS) {
-    const center = getBoxPoint(centeredBox, shift.x * slackXMm, shift.y * slackYMm);
-    const box = createBox(center, direction, 2 * halfWidth, 2 * halfHeight);
-    if (isAcceptable(box) && isPointInPolygon(center, room.corners)) return box;
+function placeVariant(
+  { room, mmPerPt, isAcceptable }: Search,
+  { direction, maxWidthMm, maxHeightMm }: LabelOrientation,
+  variant: LabelVariant,
+  fontSizePt: number,
+): PlacedRoomLabel | null {
+  const widthMm = variant.widthEm * fontSizePt * mmPerPt;
+  const heightMm = variant.heightEm * fontSizePt * mmPerPt;
+  if (widthMm > maxWidthMm || heightMm > maxHeightMm) return null;
+
+  const centeredBox = createBox(getLabelAnchor(room).center, direction, widthMm, heightMm);
+  const slackXMm = (maxWidthMm - widthMm) / 2;
+  const slackYMm = (maxHeightMm - heightMm) / 2;
+  const minSlackMm = MIN_SLACK_PT * mmPerPt;
+  for (const { x, y } of SHIFTS) {
+    if ((x !== 0 && slackXMm < minSlackMm) || (y !== 0 && slackYMm < minSlackMm)) continue;
+    const center = getBoxPoint(centeredBox, x * slackXMm, y * slackYMm);
+    const box = createBox(center, direction, widthMm, heightMm);
+    if (isAcceptable(box)) return { room, variant, fontSizePt, box };
   }
   return null;
 }
 
-function runAttempt(
-  { mmPerPt }: DrawingContext,
-  room: Room,
-  obstacles: Obstacles,
-  { variants, fontSizesPt, reservedBoxes, maxCost }: Attempt,
+/** Tries the sizes from the smallest up, because a search that fails is the expensive case. */
+function placeLargest(
+  search: Search,
+  variants: LabelVariant[],
+  fontSizesPt: number[],
 ): PlacedRoomLabel | null {
-  const { center, orientations } = getLabelAnchor(room);
-  const isAcceptable = (box: OrientedBox): boolean =>
-    !overlapsAnyBox(box, reservedBoxes) &&
-    getSwingCost(box, obstacles) <= maxCost &&
-    !isBlocked(box, obstacles);
-
-  for (const orientation of orientations) {
+  for (const orientation of getLabelAnchor(search.room).orientations) {
+    let largest: PlacedRoomLabel | null = null;
     for (const fontSizePt of fontSizesPt) {
+      let label: PlacedRoomLabel | null = null;
       for (const variant of variants) {
-        const widthMm = variant.widthEm * fontSizePt * mmPerPt;
-        const heightMm = variant.heightEm * fontSizePt * mmPerPt;
-        if (widthMm > orientation.maxWidthMm || heightMm > orientation.maxHeightMm) continue;
-        const centeredBox = createBox(center, orientation.direction, widthMm, heightMm);
-        const box = findPosition(room, centeredBox, orientation, isAcceptable);
-        if (box) return { room, variant, fontSizePt, box };
+        label ??= placeVariant(search, orientation, variant, fontSizePt);
       }
+      if (!label) break;
+      largest = label;
     }
+    if (largest) return largest;
   }
   return null;
 }
@@ -90,27 +90,29 @@ export function placeRoomLabel(
 ): PlacedRoomLabel | null {
   const { plan, style, mmPerPt, measureText } = context;
   const { withArea, nameOnly } = getLabelVariants(room, plan.project.units, measureText);
-  const allSizesPt = style.roomNameFontSizesPt;
-  const reducedSizesPt = allSizesPt.slice(1);
-  const minSizePt = allSizesPt[allSizesPt.length - 1];
-  const place = (
-    variants: LabelVariant[],
-    fontSizesPt: number[],
-    maxCost: number,
-    boxes: OrientedBox[] = [],
-  ): PlacedRoomLabel | null =>
-    runAttempt(context, room, obstacles, { variants, fontSizesPt, maxCost, reservedBoxes: boxes });
+  const fontSizesPt = style.roomNameFontSizesPt;
+  const [minSizePt] = fontSizesPt;
+  const createSearch = (avoidedBoxes: OrientedBox[]): Search => ({
+    room,
+    mmPerPt,
+    isAcceptable: (box) =>
+      !overlapsAnyBox(box, avoidedBoxes) &&
+      !isBlocked(box, obstacles) &&
+      isPointInPolygon(box.center, room.corners),
+  });
   const truncateName = (): LabelVariant[] => {
     const spansMm = getLabelAnchor(room).orientations.map(({ maxWidthMm }) => maxWidthMm);
     const maxWidthEm = (TRUNCATED_SPAN_RATIO * Math.max(...spansMm)) / (minSizePt * mmPerPt);
     return getTruncatedVariants(room, maxWidthEm, measureText);
   };
 
+  const { swingLines } = obstacles;
+  const lenientSearch = createSearch([]);
   return (
-    place(withArea, allSizesPt, COSTS.insideSwing, reservedBoxes) ??
-    place(withArea, reducedSizesPt, COSTS.insideSwing) ??
-    place(withArea, [minSizePt], COSTS.crossesDoor) ??
-    place(nameOnly, [minSizePt], COSTS.crossesDoor) ??
-    place(truncateName(), [minSizePt], COSTS.crossesDoor)
+    placeLargest(createSearch([...reservedBoxes, ...swingLines]), withArea, fontSizesPt) ??
+    placeLargest(createSearch(swingLines), withArea, [minSizePt]) ??
+    placeLargest(lenientSearch, withArea, [minSizePt]) ??
+    placeLargest(lenientSearch, nameOnly, [minSizePt]) ??
+    placeLargest(lenientSearch, truncateName(), [minSizePt])
   );
 }
