@@ -52,6 +52,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      // Resolves the same builds of packages as the phone does.
+      testEnvironmentOptions: { customExportConditions: ['react-native'] },
       testMatch: ['<rootDir>/test/**/*.test.ts', '!**/*.device.test.ts'],
     },
     createPlatformProject('ios', ['<rootDir>/test/**/*.test.tsx', DEVICE_TESTS]),

@@ -28,7 +28,14 @@ function useNumericInput(
 ): NumericInput {
   const [text, setText] = useState<string | null>(null);
   if (text === null) return { ...initial, isEdited: false, setText };
-  return { ...initial, value: null, ...validateText(text), isEdited: true, setText };
+  return {
+    ...initial,
+    initialText: text,
+    value: null,
+    ...validateText(text),
+    isEdited: true,
+    setText,
+  };
 }
 
 interface LengthInputOptions {

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/config/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-import { Typography } from './Typography';
 
 interface ScreenHeaderProps {
   title: string;
@@ -25,16 +25,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
         variant="tinted"
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.titles}>
-        <Typography role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </Typography>
-        {subtitle !== undefined && (
-          <Typography variant="caption" color="secondaryForeground" numberOfLines={1}>
-            {subtitle}
-          </Typography>
-        )}
-      </View>
+      <HeaderTitle title={title} subtitle={subtitle} />
       {children}
     </View>
   );
@@ -44,8 +35,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  titles: { flex: 1, marginLeft: SPACING.xs },
 });

@@ -27,6 +27,7 @@ export const IsInSheetContext = createContext(false);
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   /** Makes closing ask for confirmation, and disables closing by dragging. */
   hasUnsavedChanges?: boolean;
@@ -42,6 +43,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 /** Open while mounted. It is as tall as its content, and scrolls beyond the window's height. */
 export function Sheet({
   title,
+  subtitle,
   onClose,
   hasUnsavedChanges = false,
   children,
@@ -84,7 +86,7 @@ export function Sheet({
           keyboardShouldPersistTaps="handled"
           style={styles.background}
         >
-          <SheetHeader title={title} onClose={requestClose} />
+          <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
           <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>

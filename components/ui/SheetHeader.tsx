@@ -2,23 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-import { Typography } from './Typography';
 
 interface SheetHeaderProps {
   title: string;
+  subtitle?: string;
   onClose: () => void;
 }
 
-export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactElement {
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.header, { backgroundColor: colors.cardBackground }]}>
       <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
       <View style={styles.titleRow}>
-        <Typography role="heading" variant="title" numberOfLines={2} style={styles.title}>
-          {title}
-        </Typography>
+        <HeaderTitle title={title} subtitle={subtitle} />
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
     </View>
@@ -35,5 +34,4 @@ const styles = StyleSheet.create({
   },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.full },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
 });

@@ -7,6 +7,7 @@ export const fakeSystemService: SystemService = {
   keepScreenAwake: () => () => {},
   getRegionCode: () => 'GB',
   getMeasurementSystem: () => 'uk',
+  getDecimalSeparator: () => '.',
   setAppearance: () => {},
   hideSplashScreen: () => {},
   openUrl: async () => {},

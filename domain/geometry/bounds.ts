@@ -31,3 +31,7 @@ export function expandBounds({ minX, minY, maxX, maxY }: Bounds, margin: number)
 export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 }
+
+export function translateBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): Bounds {
+  return { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
+}

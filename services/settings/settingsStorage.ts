@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EXPORT_FORMATS } from '@/domain/export/exportOptions';
 import { DIMENSION_STYLES } from '@/domain/plan/schema';
 import { PAPER_SIZES } from '@/domain/units/paper';
 import { DEFAULT_ROUNDING_MM } from '@/domain/units/rounding';
@@ -16,7 +17,7 @@ const settingsSchema = z.object({
   defaultRoundingMm: z.number().positive(),
   defaultDimStyle: z.enum(DIMENSION_STYLES),
   defaultPaperSize: z.enum(PAPER_SIZES),
-  lastExportFormat: z.enum(['pdf', 'eps', 'dxf', 'svg']),
+  lastExportFormat: z.enum(EXPORT_FORMATS),
   appearance: z.enum(['system', 'light', 'dark']),
   hasSeenTutorial: z.boolean(),
   isTipDismissed: z.boolean(),

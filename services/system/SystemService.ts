@@ -17,6 +17,7 @@ export interface SystemService {
   /** Returns the ISO 3166-1 alpha-2 code of the device's region. */
   getRegionCode(): string | null;
   getMeasurementSystem(): 'metric' | 'us' | 'uk' | null;
+  getDecimalSeparator(): '.' | ',';
   /** Overrides the color scheme of system UI, such as dialogs and the keyboard. */
   setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   hideSplashScreen(): void;
