@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Typography } from '@/components/ui/Typography';
+import { SPACING } from '@/config/theme';
+import type { Quantities } from '@/domain/takeoff/computeTakeoff';
+import { formatColumnValueWithUnit, type TakeoffColumn } from '@/domain/takeoff/takeoffColumns';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+
+interface QuantityCardProps {
+  title: string;
+  subtitle: string;
+  columns: TakeoffColumn[];
+  quantities: Quantities;
+}
+
+export function QuantityCard({
+  title,
+  subtitle,
+  columns,
+  quantities,
+}: QuantityCardProps): ReactElement {
+  const { units } = useOpenPlan().project;
+  const { isWide } = useScreenLayout();
+  return (
+    <Card>
+      <View>
+        <Typography role="heading" variant="headline">
+          {title}
+        </Typography>
+        <Typography variant="caption" color="secondaryForeground">
+          {subtitle}
+        </Typography>
+      </View>
+      <View style={styles.grid}>
+        {columns.map((column) => (
+          <View key={column.key} accessible style={{ width: isWide ? '25%' : '50%' }}>
+            <Typography variant="caption" color="secondaryForeground">
+              {column.label}
+            </Typography>
+            <Typography isMeasurement>
+              {formatColumnValueWithUnit(column, quantities, units)}
+            </Typography>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ExportDestinations } from '@/components/export/ExportDestinations';
+import { Sheet } from '@/components/ui/Sheet';
+import { Typography } from '@/components/ui/Typography';
+import { useServices } from '@/contexts/ServicesContext';
+import { createCsvFile } from '@/domain/export/csv/createCsvFile';
+import { writeTakeoffCsv } from '@/domain/export/csv/writeTakeoffCsv';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
+
+export function TakeoffExportSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const plan = useOpenPlan();
+  const { system } = useServices();
+  const { name } = plan.project;
+  return (
+    <Sheet title="Export takeoff" onClose={onClose}>
+      <Typography color="secondaryForeground">
+        A CSV table for Excel and other spreadsheets. For a PDF page, export the plan and choose
+        Takeoff under Include.
+      </Typography>
+      <ExportDestinations
+        mailSubject={`Takeoff: ${name}`}
+        createFile={() =>
+          createCsvFile(`${name} takeoff`, writeTakeoffCsv(plan, system.getDecimalSeparator()))
+        }
+      />
+    </Sheet>
+  );
+}

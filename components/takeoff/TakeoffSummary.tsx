@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Typography } from '@/components/ui/Typography';
+import { SPACING } from '@/config/theme';
+import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
+import type { Quantities } from '@/domain/takeoff/computeTakeoff';
+import {
+  formatFlooringAssumption,
+  formatPaintAssumption,
+  SHARED_OPENING_RULE,
+} from '@/domain/takeoff/formatAssumptions';
+import {
+  FLOORING_COLUMN,
+  formatColumnValueWithUnit,
+  MEASUREMENT_COLUMNS,
+  PAINT_COLUMN,
+} from '@/domain/takeoff/takeoffColumns';
+import { formatCount } from '@/domain/units/formatCount';
+import { formatArea } from '@/domain/units/formatQuantity';
+import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
+import { QuantityCard } from './QuantityCard';
+import { TakeoffSettingsSheet } from './TakeoffSettingsSheet';
+
+export function TakeoffSummary({ total }: { total: Quantities }): ReactElement {
+  const plan = useOpenPlan();
+  const formatLength = useLengthFormatter();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const { project } = plan;
+  const { interiorRoomCount, overlapAreaMm2 } = getProjectTotals(plan);
+  const openSettings = (): void => setIsSettingsOpen(true);
+
+  return (
+    <View style={styles.column}>
+      {overlapAreaMm2 > 0 && (
+        <Notice
+          severity="warning"
+          title={`Rooms overlap by ${formatArea(overlapAreaMm2, project.units)}`}
+          message="The totals count that floor once, and the walls of every room."
+        />
+      )}
+      <QuantityCard
+        title="Project total"
+        subtitle={formatCount(interiorRoomCount, 'room')}
+        columns={MEASUREMENT_COLUMNS}
+        quantities={total}
+      />
+      <Section title="Materials">
+        <Card isPadded={false}>
+          <RowGroup>
+            <ListRow
+              icon="grid"
+              iconColor="orange"
+              title={FLOORING_COLUMN.label}
+              subtitle={formatFlooringAssumption(project)}
+              value={formatColumnValueWithUnit(FLOORING_COLUMN, total, project.units)}
+              onPress={openSettings}
+            />
+            <ListRow
+              icon="color-fill"
+              iconColor="purple"
+              title={PAINT_COLUMN.label}
+              subtitle={formatPaintAssumption(project)}
+              value={formatColumnValueWithUnit(PAINT_COLUMN, total, project.units)}
+              onPress={openSettings}
+            />
+            <ListRow
+              icon="swap-vertical"
+              iconColor="green"
+              title="Ceiling height"
+              value={formatLength(project.ceilingHeightMm)}
+              onPress={openSettings}
+            />
+          </RowGroup>
+        </Card>
+        <Typography variant="caption" color="secondaryForeground">
+          {SHARED_OPENING_RULE}
+        </Typography>
+      </Section>
+      {isSettingsOpen && <TakeoffSettingsSheet onClose={() => setIsSettingsOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ column: { gap: SPACING.lg } });

@@ -1,0 +1,10 @@
+import { createFileName } from '../createFileName';
+import type { ExportFile } from '../exportFile';
+
+export function createCsvFile(title: string, csvText: string): ExportFile {
+  return {
+    fileName: createFileName(title, 'csv'),
+    mimeType: 'text/csv',
+    writeContents: (sink) => sink(new TextEncoder().encode(csvText)),
+  };
+}

@@ -1,0 +1,27 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { unparse } from 'papaparse';
+
+export type CsvCell = string | number | Date;
+export type DecimalSeparator = '.' | ',';
+
+/** Without it, Excel decodes the file in the system's legacy code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
+/** Text that Excel would convert to a date or another number: `1.01`, `3/4` or `007`, not `101`. */
+const COERCED_PATTERN = /^(?![1-9]\d{0,10}$)\d[\d.,:/eE+-]*[\d%]$/;
+
+function formatCell(cell: CsvCell, decimalSeparator: DecimalSeparator): string {
+  if (cell instanceof Date) return lightFormat(cell, 'yyyy-MM-dd');
+  if (typeof cell === 'number')
+    return String(Number(cell.toFixed(2))).replace('.', decimalSeparator);
+  return FORMULA_PATTERN.test(cell) || COERCED_PATTERN.test(cell) ? `'${cell}` : cell;
+}
+
+/** In a region with a decimal comma, Excel expects semicolons between fields. */
+export function writeCsv(rows: CsvCell[][], decimalSeparator: DecimalSeparator): string {
+  const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalSeparator)));
+  const body = unparse(textRows, {
+    delimiter: decimalSeparator === ',' ? ';' : ',',
+  });
+  return `${BYTE_ORDER_MARK}${body}\r\n`;
+}

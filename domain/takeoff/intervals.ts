@@ -1,0 +1,37 @@
+export interface Interval {
+  startMm: number;
+  endMm: number;
+}
+
+export interface Rectangle {
+  horizontal: Interval;
+  vertical: Interval;
+}
+
+/** An interval with endMm <= startMm is empty. */
+export function getUnionLength(intervals: readonly Interval[]): number {
+  let lengthMm = 0;
+  let coveredEndMm = -Infinity;
+  for (const { startMm, endMm } of [...intervals].sort((a, b) => a.startMm - b.startMm)) {
+    lengthMm += Math.max(0, endMm - Math.max(startMm, coveredEndMm));
+    coveredEndMm = Math.max(coveredEndMm, endMm);
+  }
+  return lengthMm;
+}
+
+/** Sweeps horizontally: between two consecutive sides, the covered height is constant. */
+export function getUnionArea(rectangles: readonly Rectangle[]): number {
+  const sidesMm = rectangles
+    .flatMap(({ horizontal }) => [horizontal.startMm, horizontal.endMm])
+    .sort((a, b) => a - b);
+  let areaMm2 = 0;
+  for (let index = 1; index < sidesMm.length; index++) {
+    const leftMm = sidesMm[index - 1];
+    const rightMm = sidesMm[index];
+    const verticalIntervals = rectangles
+      .filter(({ horizontal }) => horizontal.startMm <= leftMm && horizontal.endMm >= rightMm)
+      .map(({ vertical }) => vertical);
+    areaMm2 += (rightMm - leftMm) * getUnionLength(verticalIntervals);
+  }
+  return areaMm2;
+}

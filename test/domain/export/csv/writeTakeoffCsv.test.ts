@@ -1,0 +1,35 @@
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { writeTakeoffCsv } from '@/domain/export/csv/writeTakeoffCsv';
+
+const ROOM = { name: 'Séjour', cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
+
+function writeLines(rooms, projectFields) {
+  return writeTakeoffCsv(buildPlan(rooms, projectFields), '.').trim().split('\r\n');
+}
+
+it('writes units in the header, a row for each room, and the total', () => {
+  expect(writeLines([ROOM])).toEqual([
+    'Level,Room,Ceiling height (m),Floor area (m²),Perimeter (m),Gross wall area (m²),Net wall area (m²),Skirting (m),Volume (m³),Doors,Windows,Flooring (m²),Wall paint (L)',
+    'Ground floor,Séjour,2.4,12,14,33.6,33.6,14,28.8,0,0,13.2,6.72',
+    ',Project total,,12,14,33.6,33.6,14,28.8,0,0,13.2,6.72',
+  ]);
+});
+
+it('converts to feet and US gallons in an imperial project', () => {
+  const room = { name: 'Den', cornersMm: getRectangleCorners(0, 0, 3048, 3048) };
+
+  expect(writeLines([room], { units: 'imperial' })[1]).toBe(
+    'Ground floor,Den,8,100,40,320,320,40,800,0,0,110,1.57',
+  );
+});
+
+it('adds level totals when rooms are on several levels', () => {
+  const levels = [
+    { id: 'level-1', name: 'Ground floor' },
+    { id: 'level-2', name: 'Loft' },
+  ];
+
+  const lines = writeLines([ROOM, { ...ROOM, levelId: 'level-2' }], { levels });
+
+  expect(lines[4]).toBe('Loft,Level total,,12,14,33.6,33.6,14,28.8,0,0,13.2,6.72');
+});

@@ -1,0 +1,108 @@
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { computeTakeoff } from '@/domain/takeoff/computeTakeoff';
+
+const LEFT_CORNERS = getRectangleCorners(0, 0, 4000, 3000);
+const RIGHT_CORNERS = getRectangleCorners(4100, 0, 4000, 3000);
+const DOOR = { kind: 'door', edgeIndex: 1, positionMm: 1000, widthMm: 900, heightMm: 2100 };
+const WINDOW = { kind: 'window', edgeIndex: 0, positionMm: 1000, widthMm: 1200, heightMm: 1200 };
+
+function computeRoomTotal(roomFields) {
+  return computeTakeoff(buildPlan([{ cornersMm: LEFT_CORNERS, ...roomFields }])).total;
+}
+
+it('computes every quantity of a 4000 × 3000 room with a door and a window', () => {
+  expect(computeRoomTotal({ openings: [DOOR, WINDOW] })).toEqual({
+    floorAreaMm2: 12e6,
+    perimeterMm: 14_000,
+    grossWallAreaMm2: 33.6e6,
+    netWallAreaMm2: 30.27e6,
+    skirtingLengthMm: 13_100,
+    volumeMm3: 28.8e9,
+    doorCount: 1,
+    windowCount: 1,
+    flooringAreaMm2: expect.closeTo(13.2e6),
+    paintLitres: expect.closeTo(6.054, 6),
+  });
+});
+
+it("prefers the room's ceilingHeightMm to the project's", () => {
+  expect(computeRoomTotal({ ceilingHeightMm: 3000 }).grossWallAreaMm2).toBe(42e6);
+});
+
+it('deducts only the part of an opening that is below the ceiling', () => {
+  expect(computeRoomTotal({ ceilingHeightMm: 2000, openings: [DOOR] }).netWallAreaMm2).toBe(26.2e6);
+});
+
+it('deducts the overlap of two openings once', () => {
+  const total = computeRoomTotal({ openings: [DOOR, { ...DOOR, positionMm: 1100 }] });
+
+  expect(total).toMatchObject({ netWallAreaMm2: 31.5e6, skirtingLengthMm: 13_000 });
+});
+
+describe.each([
+  ['one room', []],
+  ['both rooms', [{ ...DOOR, edgeIndex: 3, positionMm: 1100 }]],
+])('a door in a shared wall, recorded by %s', (_, rightOpenings) => {
+  const takeoff = computeTakeoff(
+    buildPlan([
+      { cornersMm: LEFT_CORNERS, openings: [DOOR] },
+      { cornersMm: RIGHT_CORNERS, openings: rightOpenings },
+    ]),
+  );
+
+  it('is deducted from both rooms', () => {
+    const expected = { quantities: { netWallAreaMm2: 31.71e6, skirtingLengthMm: 13_100 } };
+
+    expect(takeoff.levels[0].rooms).toMatchObject([expected, expected]);
+  });
+
+  it('is counted once', () => {
+    expect(takeoff.total.doorCount).toBe(1);
+  });
+});
+
+it('counts a door that only the adjoining balcony records', () => {
+  const plan = buildPlan([
+    { cornersMm: LEFT_CORNERS, kind: 'outdoor', openings: [DOOR] },
+    { cornersMm: RIGHT_CORNERS },
+  ]);
+
+  expect(computeTakeoff(plan).total.doorCount).toBe(1);
+});
+
+it.each([{ kind: 'outdoor' }, { kind: 'buildingOutline' }, { closed: false }])(
+  'omits a room with %j',
+  (roomFields) => {
+    expect(computeTakeoff(buildPlan([{ cornersMm: LEFT_CORNERS, ...roomFields }])).levels).toEqual(
+      [],
+    );
+  },
+);
+
+it('counts overlapping floor once in the total', () => {
+  const plan = buildPlan([
+    { cornersMm: LEFT_CORNERS },
+    { cornersMm: getRectangleCorners(0, 0, 2000, 3000) },
+  ]);
+
+  expect(computeTakeoff(plan).total).toMatchObject({ floorAreaMm2: 12e6, volumeMm3: 28.8e9 });
+});
+
+it('totals each level and the project', () => {
+  const levels = [
+    { id: 'level-1', name: 'Ground floor' },
+    { id: 'level-2', name: 'Loft' },
+  ];
+  const plan = buildPlan(
+    [
+      { cornersMm: LEFT_CORNERS },
+      { cornersMm: getRectangleCorners(0, 0, 2000, 3000), levelId: 'level-2' },
+    ],
+    { levels },
+  );
+
+  expect(computeTakeoff(plan)).toMatchObject({
+    levels: [{ total: { floorAreaMm2: 12e6 } }, { total: { floorAreaMm2: 6e6 } }],
+    total: { floorAreaMm2: 18e6 },
+  });
+});
