@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { ExportDestinations } from '@/components/export/ExportDestinations';
+import { MissingCharactersNotice } from '@/components/export/MissingCharactersNotice';
+import { PagePreview } from '@/components/export/PagePreview';
+import type { Choice } from '@/components/ui/Choice';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { Typography } from '@/components/ui/Typography';
+import { useServices } from '@/contexts/ServicesContext';
+import { createCsvFile } from '@/domain/export/csv/createCsvFile';
+import { writeNotesCsv } from '@/domain/export/csv/writeNotesCsv';
+import type { ExportFile } from '@/domain/export/exportFile';
+import { createPdfFile } from '@/domain/export/writers/pdf/createPdfFile';
+import { formatNoteFilter, type NoteFilter } from '@/domain/plan/notes/noteFilter';
+import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroups';
+import { useReport } from '@/hooks/notes/useReport';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
+
+type NotesFormat = 'pdf' | 'csv';
+
+const FORMAT_CHOICES: Choice<NotesFormat>[] = [
+  { value: 'pdf', label: 'PDF report' },
+  { value: 'csv', label: 'CSV table' },
+];
+
+interface NoteQueryProps {
+  filter: NoteFilter;
+  grouping: NoteGrouping;
+}
+
+function ReportExport({ filter, grouping }: NoteQueryProps): ReactElement {
+  const { name, paperSize, orientation } = useOpenPlan().project;
+  const { status, value: report } = useReport(filter, grouping);
+  if (status === 'failed') {
+    return (
+      <Notice
+        severity="error"
+        title="Couldn't prepare the report"
+        message="Close this sheet and try again."
+      />
+    );
+  }
+
+  const createPdf = (): ExportFile => createPdfFile(report!);
+  return (
+    <>
+      <PagePreview document={report} isLoading={status === 'loading'} />
+      {report && <MissingCharactersNotice characters={report.typesetter.missingCharacters} />}
+      <ExportDestinations
+        mailSubject={`Site report: ${name}`}
+        isDisabled={status !== 'ready'}
+        createFile={createPdf}
+        printJob={{ paperSize, orientation, createPdf }}
+      />
+    </>
+  );
+}
+
+function CsvExport({ filter, grouping }: NoteQueryProps): ReactElement {
+  const plan = useOpenPlan();
+  const { system } = useServices();
+
+  function createFile(): ExportFile {
+    const entries = listNoteGroups(plan, filter, grouping).flatMap((group) => group.entries);
+    return createCsvFile(
+      `${plan.project.name} notes`,
+      writeNotesCsv(entries, system.getDecimalSeparator()),
+    );
+  }
+
+  return (
+    <>
+      <Typography color="secondaryForeground">
+        One row for each note, for Excel and other spreadsheets. Photos are not included.
+      </Typography>
+      <ExportDestinations mailSubject={`Notes: ${plan.project.name}`} createFile={createFile} />
+    </>
+  );
+}
+
+export function NotesExportSheet({
+  onClose,
+  ...query
+}: NoteQueryProps & { onClose: () => void }): ReactElement {
+  const [format, setFormat] = useState<NotesFormat>('pdf');
+  return (
+    <Sheet title="Export notes" subtitle={formatNoteFilter(query.filter)} onClose={onClose}>
+      <SegmentedControl
+        label="Format"
+        choices={FORMAT_CHOICES}
+        value={format}
+        onChange={setFormat}
+      />
+      {format === 'pdf' ? <ReportExport {...query} /> : <CsvExport {...query} />}
+    </Sheet>
+  );
+}

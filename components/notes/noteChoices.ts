@@ -1,0 +1,19 @@
+import type { Choice } from '@/components/ui/Choice';
+import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
+import { NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteEntries';
+import { NOTE_CATEGORIES, type Note } from '@/domain/plan/schema';
+
+export const CATEGORY_CHOICES: Choice<Note['category']>[] = NOTE_CATEGORIES.map((category) => ({
+  value: category,
+  label: NOTE_CATEGORY_STYLES[category].label,
+}));
+
+export const STATUS_CHOICES: Choice<Note['status']>[] = [
+  { value: 'open', label: NOTE_STATUS_LABELS.open },
+  { value: 'done', label: NOTE_STATUS_LABELS.done },
+];
+
+export const DISPLAY_MODE_CHOICES: Choice<Note['displayMode']>[] = [
+  { value: 'box', label: 'Text box' },
+  { value: 'marker', label: 'Numbered marker' },
+];

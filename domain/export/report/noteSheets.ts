@@ -1,0 +1,96 @@
+import { translateBounds } from '@/domain/geometry/bounds';
+import { sumValues } from '@/domain/geometry/scalar';
+import type { NoteGroup } from '@/domain/plan/notes/noteGroups';
+import { yieldToEventLoop } from '../exportFile';
+import type { PageFrame, Sheet } from '../layout/pageFrame';
+import { TEXT_STYLES } from '../layout/pagePrimitives';
+import { getSize } from '../layout/planSize';
+import { layoutParagraphs, type Paragraph } from '../layout/textBlock';
+import { transformPrimitives } from '../layout/transformPrimitives';
+import {
+  layoutNoteHeader,
+  layoutNotePhotos,
+  layoutNoteText,
+  type PhotoLoader,
+  type ReportBlock,
+} from './noteBlocks';
+
+const REPORT_TITLE = 'Site report';
+const HEADING_GAP_PT = 6;
+const NOTE_GAP_PT = 10;
+const GROUP_TITLE_STYLE = { ...TEXT_STYLES.heading, fontSizePt: 12 };
+
+/**
+ * Flows the notes over as many sheets as they need. A note starts a new sheet rather than being
+ * divided, unless it is taller than a whole sheet.
+ */
+export async function layoutNoteSheets(
+  groups: NoteGroup[],
+  summary: string,
+  frame: PageFrame,
+  loadPhoto: PhotoLoader,
+): Promise<Sheet[]> {
+  const { minX, minY, maxY } = frame.contentBounds;
+  const contentSize = getSize(frame.contentBounds);
+  const sheets: Sheet[] = [];
+  let cursorY = minY;
+
+  async function startSheet(): Promise<void> {
+    sheets.push({ title: REPORT_TITLE, primitives: [], images: [] });
+    cursorY = minY;
+    await yieldToEventLoop();
+  }
+
+  function appendBlock({ primitives, images = [], heightPt }: ReportBlock): void {
+    const sheet = sheets[sheets.length - 1];
+    const origin = { x: minX, y: cursorY };
+    sheet.primitives.push(...transformPrimitives(primitives, origin));
+    sheet.images?.push(
+      ...images.map((image) => ({ ...image, bounds: translateBounds(image.bounds, origin) })),
+    );
+    cursorY += heightPt;
+  }
+
+  function layoutHeading(paragraphs: Paragraph[]): ReportBlock {
+    const block = layoutParagraphs(paragraphs, contentSize.widthPt, frame.measureText);
+    return { ...block, heightPt: block.heightPt + HEADING_GAP_PT };
+  }
+
+  await startSheet();
+  appendBlock(
+    layoutHeading([
+      { text: REPORT_TITLE, style: TEXT_STYLES.title },
+      { text: summary, style: TEXT_STYLES.body },
+    ]),
+  );
+  cursorY += HEADING_GAP_PT;
+
+  for (const { title, entries } of groups) {
+    for (const entry of entries) {
+      const leadingBlocks = [
+        ...(entry === entries[0]
+          ? [layoutHeading([{ text: title, style: GROUP_TITLE_STYLE }])]
+          : []),
+        layoutNoteHeader(entry, frame),
+      ];
+      const bodyBlocks = [
+        ...layoutNoteText(entry.note.text, frame),
+        ...layoutNotePhotos(entry.note.photoFileNames, frame, loadPhoto),
+      ];
+      const heightPt = sumValues([...leadingBlocks, ...bodyBlocks].map((block) => block.heightPt));
+      const isFirstEntry = entry === groups[0].entries[0];
+      if (cursorY + heightPt > maxY && !isFirstEntry) await startSheet();
+
+      leadingBlocks.forEach(appendBlock);
+      for (const block of bodyBlocks) {
+        if (cursorY + block.heightPt > maxY) {
+          await startSheet();
+          appendBlock(layoutNoteHeader(entry, frame, true));
+        }
+        appendBlock(block);
+      }
+      cursorY += NOTE_GAP_PT;
+    }
+  }
+  return sheets;
+}

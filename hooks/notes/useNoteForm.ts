@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import type { Point } from '@/domain/geometry/point';
+import { deleteElement } from '@/domain/plan/edits/deleteElement';
+import { applyChanges, getRecord } from '@/domain/plan/edits/recordLists';
+import {
+  addNote,
+  getNewNoteContent,
+  updateNote,
+  type NoteContent,
+} from '@/domain/plan/notes/noteEdits';
+import { createNote } from '@/domain/plan/records';
+import type { Note } from '@/domain/plan/schema';
+import { useServices } from '@/contexts/ServicesContext';
+import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
+import { setSelection } from '@/store/editorSlice';
+import { useAppDispatch } from '@/store/hooks';
+
+/** An existing note, or the position of a new one on the active level. */
+export type NoteTarget = { noteId: string } | { position: Point };
+
+interface NoteForm {
+  /** The note with the form's unsaved changes. */
+  note: Note;
+  isNew: boolean;
+  hasUnsavedChanges: boolean;
+  error?: string;
+  changeContent: (changes: Partial<NoteContent>) => void;
+  appendPhoto: (photoFileName: string) => void;
+  removePhoto: (photoFileName: string) => void;
+  saveNote: () => void;
+  deleteNote: () => void;
+}
+
+export function useNoteForm(target: NoteTarget, onClose: () => void): NoteForm {
+  const { createId } = useServices();
+  const dispatch = useAppDispatch();
+  const plan = useOpenPlan();
+  const level = useActiveLevel();
+  const editPlan = useEditPlan();
+  const isNew = 'position' in target;
+
+  const [initialNote] = useState(() => {
+    if ('noteId' in target) return getRecord(plan.notes, target.noteId);
+    return createNote(plan.project, {
+      ...getNewNoteContent(plan),
+      id: createId(),
+      levelId: level.id,
+      position: target.position,
+      createdAt: new Date().toISOString(),
+    });
+  });
+  const [note, setNote] = useState(initialNote);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const isEmpty = note.text.trim() === '' && note.photoFileNames.length === 0;
+
+  function updatePhotos(getFileNames: (photoFileNames: string[]) => string[]): void {
+    setNote((current) => ({ ...current, photoFileNames: getFileNames(current.photoFileNames) }));
+  }
+
+  function saveNote(): void {
+    setWasSubmitted(true);
+    if (isEmpty) return;
+    const trimmedNote = { ...note, text: note.text.trim(), assignee: note.assignee.trim() };
+    const isSaved = editPlan((current) =>
+      isNew ? addNote(current, trimmedNote) : updateNote(current, note.id, trimmedNote),
+    );
+    if (!isSaved) return;
+    dispatch(setSelection({ kind: 'note', id: note.id }));
+    onClose();
+  }
+
+  function deleteNote(): void {
+    onClose();
+    editPlan((current) => deleteElement(current, { kind: 'note', id: note.id }));
+  }
+
+  return {
+    note,
+    isNew,
+    hasUnsavedChanges: applyChanges(initialNote, note) !== initialNote,
+    error: wasSubmitted && isEmpty ? 'Add some text or a photo' : undefined,
+    changeContent: (changes) => setNote((current) => ({ ...current, ...changes })),
+    appendPhoto: (photoFileName) => updatePhotos((fileNames) => [...fileNames, photoFileName]),
+    removePhoto: (photoFileName) =>
+      updatePhotos((fileNames) => fileNames.filter((fileName) => fileName !== photoFileName)),
+    saveNote,
+    deleteNote,
+  };
+}

@@ -1,0 +1,76 @@
+import { readFontFile } from '@/dev/fakes/readFontFile';
+import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
+import { layoutReport } from '@/domain/export/report/layoutReport';
+import { EMPTY_NOTE_FILTER } from '@/domain/plan/notes/noteFilter';
+
+async function layoutPages(notes, { filter, projectFields, loadPhoto } = {}) {
+  const report = await layoutReport({
+    plan: appendNotes(createSampleFlat(projectFields), notes),
+    filter: { ...EMPTY_NOTE_FILTER, ...filter },
+    grouping: 'room',
+    date: new Date(2027, 0, 7),
+    loadFont: readFontFile,
+    loadPhoto,
+  });
+  return report.pages;
+}
+
+function listTexts(page) {
+  return page.primitives.flatMap((primitive) => primitive.text ?? []);
+}
+
+function createPhotoNote(photoCount) {
+  return { text: 'Crack', photoFileNames: Array(photoCount).fill('a.jpg') };
+}
+
+it('starts with the plan and its key notes', async () => {
+  const [planPage] = await layoutPages([{ text: 'Crack', category: 'defect' }]);
+
+  expect(listTexts(planPage)).toEqual(
+    expect.arrayContaining(['Kitchen', 'Defect · Living room · Crack']),
+  );
+});
+
+it('omits notes that the filter excludes from every page', async () => {
+  const pages = await layoutPages([{ text: 'Crack' }, { text: 'Stain', status: 'done' }], {
+    filter: { status: 'open' },
+  });
+
+  expect(pages.flatMap(listTexts).filter((text) => /Crack|Stain/.test(text))).toEqual([
+    'General · Living room · Crack',
+    'Crack',
+  ]);
+});
+
+it('takes the next scale that fits when the plan exceeds the page', async () => {
+  const [planPage] = await layoutPages([{ text: 'Crack' }], {
+    projectFields: { scaleDenominator: 20 },
+  });
+
+  expect(listTexts(planPage)).toContain('1:50 on A4');
+});
+
+it('keeps each note on one page with its photo', async () => {
+  const [, ...notePages] = await layoutPages(Array(7).fill(createPhotoNote(1)));
+
+  const noteCounts = notePages.map(
+    (page) => listTexts(page).filter((text) => text === 'Crack').length,
+  );
+  expect(notePages.length).toBeGreaterThan(1);
+  expect(notePages.map((page) => page.images.length)).toEqual(noteCounts);
+});
+
+it('continues a note that is taller than a page', async () => {
+  const [, ...notePages] = await layoutPages([createPhotoNote(20)]);
+
+  expect(notePages.flatMap((page) => page.images)).toHaveLength(20);
+  expect(listTexts(notePages[1])).toContain('General · Open (continued)');
+});
+
+it('loads no photo during layout', async () => {
+  const loadPhoto = jest.fn();
+
+  await layoutPages([createPhotoNote(3)], { loadPhoto });
+
+  expect(loadPhoto).not.toHaveBeenCalled();
+});
