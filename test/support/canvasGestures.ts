@@ -26,7 +26,9 @@ export function tapPlan(positionMm) {
 }
 
 export async function longPressPlan(positionMm) {
-  await fireGesture('canvas-long-press', [getCanvasPosition(positionMm)]);
+  await fireGesture('canvas-long-press', [
+    { state: State.ACTIVE, ...getCanvasPosition(positionMm) },
+  ]);
   await tapPlan(positionMm);
 }
 

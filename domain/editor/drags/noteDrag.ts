@@ -1,6 +1,5 @@
 import { addPoints, subtractPoints, type Point } from '@/domain/geometry/point';
-import { updateRecord } from '@/domain/plan/edits/recordLists';
-import { isWithinCoordinateLimit } from '@/domain/plan/edits/validateOutline';
+import { updateNote } from '@/domain/plan/notes/noteEdits';
 import type { Note } from '@/domain/plan/schema';
 import type { Drag } from '../tool';
 
@@ -11,10 +10,7 @@ export function createNoteDrag(startPoint: Point, note: Note): Drag {
     getStep(point) {
       const position = addPoints(note.position, subtractPoints(point, startPoint));
       return {
-        edit: (plan) =>
-          isWithinCoordinateLimit(position)
-            ? { ...plan, notes: updateRecord(plan.notes, note.id, { position }) }
-            : { rejection: 'coordinateLimit' },
+        edit: (plan) => updateNote(plan, note.id, { position }),
         state: { selection: element },
         focusPoint: note.displayMode === 'marker' ? position : undefined,
       };

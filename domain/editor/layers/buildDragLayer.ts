@@ -15,6 +15,8 @@ import { drawCircle, drawLengthLabel, drawPolylines } from './shapes';
 
 export const MAGNIFIER_SIZE_PT = 104;
 const MAGNIFICATION = 2.5;
+/** At low zoom the magnification increases, so that the magnifier still resolves a wall. */
+const MAX_MAGNIFIED_MM_PER_PT = 15;
 const GUIDE_MARKER_RADIUS_PT = 3.5;
 
 export interface MagnifiedView {
@@ -51,7 +53,7 @@ function buildMagnifiedView(
   rest: Plan,
   draggedPrimitives: Primitive[],
 ): MagnifiedView {
-  const mmPerPt = canvasScene.mmPerPt / MAGNIFICATION;
+  const mmPerPt = Math.min(canvasScene.mmPerPt / MAGNIFICATION, MAX_MAGNIFIED_MM_PER_PT);
   const visibleBounds = expandBounds(getBounds([center]), (MAGNIFIER_SIZE_PT / 2) * mmPerPt);
   const scene = { ...canvasScene, mmPerPt, visibleBounds };
   // The scale of the canvas is retained here, so that the cached parts of its drawing are reused.

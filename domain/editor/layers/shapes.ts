@@ -1,11 +1,7 @@
 import { estimateTextWidth } from '@/domain/drawing/estimateTextWidth';
-import {
-  BASELINE_OFFSET_EM,
-  type ArcPrimitive,
-  type Primitive,
-  type Stroke,
-} from '@/domain/drawing/primitives';
-import { createBox, getBoxCorners } from '@/domain/geometry/orientedBox';
+import type { ArcPrimitive, Primitive, Stroke } from '@/domain/drawing/primitives';
+import { createBoxContour, createBoxText, RIGHTWARD } from '@/domain/drawing/shapes';
+import { createBox } from '@/domain/geometry/orientedBox';
 import { getMidpoint, type Point } from '@/domain/geometry/point';
 import { getSegmentLength, type Segment } from '@/domain/geometry/segment';
 import type { Project } from '@/domain/plan/schema';
@@ -44,32 +40,19 @@ export function drawLengthLabel(scene: Scene, segment: Segment, project: Project
   const text = formatLength(getSegmentLength(segment), project.units, project.roundingIncrementMm);
   const center = getMidpoint(segment.start, segment.end);
   const straightWidthPt = estimateTextWidth(text, LABEL_FONT_SIZE_PT, true) - LABEL_HEIGHT_PT / 3;
-  const box = createBox(
-    center,
-    { x: 1, y: 0 },
-    straightWidthPt * mmPerPt,
-    LABEL_HEIGHT_PT * mmPerPt,
-  );
+  const box = createBox(center, RIGHTWARD, straightWidthPt * mmPerPt, LABEL_HEIGHT_PT * mmPerPt);
   const fillColor = style.labelFillColor;
   return [
-    {
-      kind: 'path',
-      layer: 'page',
-      contours: [{ points: getBoxCorners(box), isClosed: true }],
-      fillColor,
-    },
+    { kind: 'path', layer: 'page', contours: [createBoxContour(box)], fillColor },
     drawCircle(scene, { x: box.minX, y: center.y }, LABEL_HEIGHT_PT / 2, { fillColor }),
     drawCircle(scene, { x: box.maxX, y: center.y }, LABEL_HEIGHT_PT / 2, { fillColor }),
-    {
-      kind: 'text',
+    createBoxText(box, { x: 0, y: 0 }, mmPerPt, {
       layer: 'page',
       text,
-      position: { x: center.x, y: center.y + BASELINE_OFFSET_EM * LABEL_FONT_SIZE_PT * mmPerPt },
       anchor: 'middle',
-      angleRad: 0,
       fontSizePt: LABEL_FONT_SIZE_PT,
       isBold: true,
       color: style.labelTextColor,
-    },
+    }),
   ];
 }

@@ -53,26 +53,27 @@ function intersectLines(a: Line, b: Line): Point {
   return offsetPoint(a.start, a.direction, distance);
 }
 
+function getEndPoints(faces: WallFace[]): Point[] {
+  return faces.flatMap(({ start, end }) => [start, end]);
+}
+
 /** Returns the nearest line of each kind that is within toleranceMm, in order of precedence. */
 function findSnapLines(point: Point, targets: SnapTargets, toleranceMm: number): Line[] {
   const { faces, ownPoints, axis } = targets;
-  const findGuides = (starts: Point[]): (Line | undefined)[] =>
-    [axis, getPerpendicular(axis)].map((direction) =>
-      findNearest(
-        starts.map((start) => ({ start, direction })),
-        (line) => getDistanceToLine(line, point),
-        toleranceMm,
-      ),
-    );
-  return [
-    findNearest(faces, (face) => getDistanceToSegment(face, point), toleranceMm),
-    ...findGuides(ownPoints),
-    ...findGuides(getEndPoints(faces)),
-  ].filter((line) => line !== undefined);
+  const getDistanceMm = (line: Line): number => getDistanceToLine(line, point);
+  const findGuides = (starts: Point[]): Line[] =>
+    [axis, getPerpendicular(axis)]
+      .map((direction) => starts.map((start) => ({ start, direction })))
+      .flatMap((lines) => findNearest(lines, getDistanceMm, toleranceMm) ?? [])
+      .sort((a, b) => getDistanceMm(a) - getDistanceMm(b));
+  const wall = findNearest(faces, (face) => getDistanceToSegment(face, point), toleranceMm);
+  return [...(wall ? [wall] : []), ...findGuides(ownPoints), ...findGuides(getEndPoints(faces))];
 }
 
-function getEndPoints(faces: WallFace[]): Point[] {
-  return faces.flatMap(({ start, end }) => [start, end]);
+/** The two guides of one point do not count, because they would snap onto that point. */
+function doLinesCross(a: Line, b: Line): boolean {
+  const sine = Math.abs(getCrossProduct(a.direction, b.direction));
+  return sine > MIN_INTERSECTION_SINE && a.start !== b.start;
 }
 
 /** Snaps to a corner, else to up to two walls or alignment guides, else to the grid. */
@@ -89,9 +90,7 @@ export function snapPoint(context: ToolContext, point: Point, targets: SnapTarge
   if (lines.length === 0) return { point: gridPoint, guides: [] };
 
   const line = lines[0];
-  const crossingLine = lines.find(
-    ({ direction }) => Math.abs(getCrossProduct(direction, line.direction)) > MIN_INTERSECTION_SINE,
-  );
+  const crossingLine = lines.find((otherLine) => doLinesCross(line, otherLine));
   const end = crossingLine ? intersectLines(line, crossingLine) : projectOntoLine(line, gridPoint);
   const activeLines = crossingLine ? [line, crossingLine] : [line];
   return { point: end, guides: activeLines.map(({ start }) => ({ start, end })) };
