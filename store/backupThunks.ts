@@ -27,6 +27,7 @@ export function importBackup(onProgress: ProgressListener): AppThunk<Promise<num
   return async (dispatch, getState, { services, repository }) => {
     const { cacheStore, documentStore, createId } = services;
     try {
+      onProgress(0);
       const projects = await readBackup(
         await openZipArchive(cacheStore, IMPORT_CACHE_PATH),
         onProgress,

@@ -1,0 +1,90 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { getScaleChoices, PAPER_CHOICES, UNITS_CHOICES } from '@/components/ui/projectChoices';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SegmentedField } from '@/components/ui/SegmentedField';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
+import { MAX_NAME_LENGTH } from '@/domain/plan/limits';
+import { getNearestScaleDenominator } from '@/domain/units/counterparts';
+import type { Units } from '@/domain/units/units';
+import { useFormFields } from '@/hooks/editor/useFormFields';
+import type { ProjectFields } from '@/hooks/projects/useProjectActions';
+
+interface ProjectFormSheetProps {
+  title: string;
+  initialFields: ProjectFields;
+  /** Called after onClose, so it may navigate. */
+  onSave: (fields: ProjectFields) => void;
+  onClose: () => void;
+  /** Further fields, above the Save button. */
+  children?: ReactNode;
+}
+
+export function ProjectFormSheet({
+  title,
+  initialFields,
+  onSave,
+  onClose,
+  children,
+}: ProjectFormSheetProps): ReactElement {
+  const { fields, isEdited, setFields } = useFormFields(initialFields);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const nameFieldRef = useRef<TextFieldHandle>(null);
+
+  function changeUnits(units: Units): void {
+    setFields({
+      units,
+      scaleDenominator: getNearestScaleDenominator(fields.scaleDenominator, units),
+    });
+  }
+
+  function submitForm(): void {
+    if (fields.name === '') {
+      setWasSubmitted(true);
+      // On a small screen, focusing also scrolls the field and its error into view.
+      nameFieldRef.current?.focus();
+      return;
+    }
+    onClose();
+    onSave(fields);
+  }
+
+  return (
+    <Sheet title={title} hasUnsavedChanges={isEdited} onClose={onClose}>
+      <TextField
+        ref={nameFieldRef}
+        label="Name"
+        placeholder="Address or job name"
+        initialText={initialFields.name}
+        onChangeText={(text) => setFields({ name: text.trim() })}
+        error={wasSubmitted && fields.name === '' ? 'Name required' : undefined}
+        maxLength={MAX_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      <SegmentedField
+        label="Units"
+        choices={UNITS_CHOICES}
+        value={fields.units}
+        onChange={changeUnits}
+      />
+      <RowGroup>
+        <ChoiceRow
+          title="Scale"
+          choices={getScaleChoices(fields.units)}
+          value={fields.scaleDenominator}
+          onChange={(scaleDenominator) => setFields({ scaleDenominator })}
+        />
+        <ChoiceRow
+          title="Paper"
+          choices={PAPER_CHOICES}
+          value={fields.paperSize}
+          onChange={(paperSize) => setFields({ paperSize })}
+        />
+      </RowGroup>
+      {children}
+      <Button label="Save" onPress={submitForm} />
+    </Sheet>
+  );
+}
