@@ -6,7 +6,7 @@ import type { Plan, Room } from '@/domain/plan/schema';
 import { getEmMm } from './dimensions/dimensionLayout';
 import { drawDimensions, getDimensionRegions, OVERSHOOT_EM } from './dimensions/drawDimensions';
 import { getOutsideReachMm } from './dimensions/placeOutside';
-import { drawDimensionHalos, drawSelectionOutline } from './drawHighlights';
+import { drawSelectionOutline } from './drawSelectionOutline';
 import type { Drawing, DrawingContent, DrawingContext, DrawingOptions, Region } from './drawing';
 import { estimateTextWidth } from './estimateTextWidth';
 import { layoutLabels, type LabelLayout } from './labels/layoutLabels';
@@ -110,7 +110,6 @@ export function buildDrawing(plan: Plan, options: DrawingOptions): Drawing {
     ...drawPartitionLines(context, rooms),
     ...drawOpenings(context, openings),
     ...drawSelectionOutline(context, rooms, regions),
-    ...drawDimensionHalos(context, labels.dimensions),
     ...drawDimensions(context, labels.dimensions),
     ...labels.roomLabels.flatMap((label) => drawRoomLabel(context, label)),
     ...labels.notes.flatMap((note) => drawNote(context, note)),

@@ -5,8 +5,7 @@ const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const MAX_CHANNEL = 255;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
-/** Thin light strokes on a dark background need more than the WCAG minimum of 4.5. */
-const MIN_CONTRAST_ON_DARK = 6;
+const MIN_CONTRAST_ON_DARK = 4.5;
 /** Low, so that a color the user chose is changed only when it would be almost invisible. */
 const MIN_CONTRAST_ON_LIGHT = 1.6;
 const MIX_STEP_COUNT = 20;

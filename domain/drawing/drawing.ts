@@ -24,7 +24,7 @@ export interface DrawingOptions {
   measureText?: TextMeasurer;
   /** Defaults to everything except levelBelow. */
   content?: Partial<DrawingContent>;
-  /** Elements outside these bounds may be omitted. Label positions do not depend on them. */
+  /** The drawing is complete only inside these bounds. Label positions do not depend on them. */
   visibleBounds?: Bounds;
   selection?: ElementRef | null;
 }

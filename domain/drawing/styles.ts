@@ -1,3 +1,5 @@
+import { DEFAULT_DIMENSION_COLOR } from '@/domain/plan/records';
+
 /** Colors, text sizes and line weights of a drawing. Sizes are output points. */
 export interface DrawingStyle {
   /** A screen also shows editing aids, such as the warning on a stale dimension. */
@@ -8,6 +10,8 @@ export interface DrawingStyle {
   lineColor: string;
   textColor: string;
   secondaryTextColor: string;
+  /** Replaces DEFAULT_DIMENSION_COLOR. */
+  dimensionColor: string;
   levelBelowColor: string;
   noteBackgroundColor: string;
   selectionColor: string;
@@ -17,6 +21,9 @@ export interface DrawingStyle {
   /** In ascending order; a room label uses the largest size that fits. */
   roomNameFontSizesPt: number[];
   dimensionFontSizePt: number;
+  /** Replaces dimensionFontSizePt when mmPerPt exceeds compactMmPerPt. */
+  compactDimensionFontSizePt: number;
+  compactMmPerPt: number;
   noteFontSizePt: number;
   thinLineWidthPt: number;
   mediumLineWidthPt: number;
@@ -37,6 +44,7 @@ export const PAPER_STYLE: DrawingStyle = {
   lineColor: '#0F172A',
   textColor: '#0F172A',
   secondaryTextColor: '#475569',
+  dimensionColor: DEFAULT_DIMENSION_COLOR,
   levelBelowColor: '#C3CEDC',
   noteBackgroundColor: '#FFFFFF',
   selectionColor: '#2563EB',
@@ -45,12 +53,14 @@ export const PAPER_STYLE: DrawingStyle = {
   warningFillColor: '#FDD9A0',
   roomNameFontSizesPt: [6, 7.5, 9],
   dimensionFontSizePt: 7,
+  compactDimensionFontSizePt: 5.7,
+  compactMmPerPt: 30,
   noteFontSizePt: 7.5,
   thinLineWidthPt: 0.35,
   mediumLineWidthPt: 0.6,
   thickLineWidthPt: 1.2,
   dimensionLineWidthFactor: 1,
-  dimensionGapPt: 17,
+  dimensionGapPt: 19,
   maxNoteLineCount: 60,
   maxNoteBoxMmPerPt: Infinity,
 };
@@ -61,12 +71,13 @@ export const LIGHT_SCREEN_STYLE: DrawingStyle = {
   backgroundColor: '#F8FAFC',
   roomNameFontSizesPt: [9, 11, 13],
   dimensionFontSizePt: 11,
+  compactDimensionFontSizePt: 9.5,
+  compactMmPerPt: 40,
   noteFontSizePt: 12,
   thinLineWidthPt: 0.6,
   mediumLineWidthPt: 1,
   thickLineWidthPt: 1.6,
   dimensionLineWidthFactor: 1.4,
-  dimensionGapPt: 19,
   maxNoteLineCount: 8,
   maxNoteBoxMmPerPt: 80,
 };
@@ -78,6 +89,7 @@ export const DARK_SCREEN_STYLE: DrawingStyle = {
   lineColor: '#D1D1D6',
   textColor: '#FFFFFF',
   secondaryTextColor: '#AEAEB2',
+  dimensionColor: '#B8BCC4',
   levelBelowColor: '#48484A',
   noteBackgroundColor: '#1C1C1F',
   selectionColor: '#409CFF',

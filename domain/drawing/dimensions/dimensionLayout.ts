@@ -84,9 +84,15 @@ const createAutoLabels = memoizeByIdentity(
   },
 );
 
+export function getDimensionFontSizePt({ style, mmPerPt }: DrawingContext): number {
+  return mmPerPt > style.compactMmPerPt
+    ? style.compactDimensionFontSizePt
+    : style.dimensionFontSizePt;
+}
+
 /** Returns the size of one em of dimension text on the plan. */
-export function getEmMm({ style, mmPerPt }: DrawingContext): number {
-  return style.dimensionFontSizePt * mmPerPt;
+export function getEmMm(context: DrawingContext): number {
+  return getDimensionFontSizePt(context) * context.mmPerPt;
 }
 
 /** Returns the auto dimensions of room whose text is no wider than their edge, longest first. */

@@ -1,5 +1,7 @@
 import { getBoxPoint } from '@/domain/geometry/orientedBox';
 import { getEdgePoint } from '@/domain/plan/adjacency/roomGeometry';
+import { findRoomById } from '@/domain/plan/adjacency/roomIndex';
+import { isDimensionStale } from '@/domain/plan/edits/dimensions';
 import { DEFAULT_DIMENSION_COLOR } from '@/domain/plan/records';
 import type { Dimension } from '@/domain/plan/schema';
 import { getLegibleColor } from '../colors';
@@ -7,7 +9,12 @@ import { isSelected, type DrawingContext, type Region } from '../drawing';
 import type { Contour, Primitive, TextPrimitive } from '../primitives';
 import { getBackdropColor } from '../rooms/drawRooms';
 import { createBoxContour, createBoxText, createPolyline } from '../shapes';
-import { getEmMm, getLeftOffsetMm, type PlacedDimension } from './dimensionLayout';
+import {
+  getDimensionFontSizePt,
+  getEmMm,
+  getLeftOffsetMm,
+  type PlacedDimension,
+} from './dimensionLayout';
 
 /** Half the extent of a tick, along and across the line. */
 const TICK_SIZE_EM = 0.28;
@@ -15,6 +22,7 @@ const TICK_SIZE_EM = 0.28;
 export const OVERSHOOT_EM = 0.4;
 const ARROW_LENGTH_EM = 0.75;
 const ARROW_HALF_WIDTH_EM = 0.2;
+const HALO_WIDTH_PT = 7;
 const BOX_CENTER = { x: 0, y: 0 };
 
 /** Returns an extension line and a 45° tick for each end. */
@@ -51,7 +59,7 @@ function createArrowheads({ lineBox }: PlacedDimension, emMm: number, strokeMm: 
   }));
 }
 
-export function createDimensionLine({ label: { edge }, lineOffsetMm }: PlacedDimension): Contour {
+function createDimensionLine({ label: { edge }, lineOffsetMm }: PlacedDimension): Contour {
   return createPolyline(
     getEdgePoint(edge, 0, lineOffsetMm),
     getEdgePoint(edge, edge.lengthMm, lineOffsetMm),
@@ -60,8 +68,18 @@ export function createDimensionLine({ label: { edge }, lineOffsetMm }: PlacedDim
 
 /** The dimensions of the selected room are highlighted, unless the user has chosen their color. */
 function getDimensionColor(context: DrawingContext, { color, roomId }: Dimension): string {
-  const isHighlighted = color === DEFAULT_DIMENSION_COLOR && isSelected(context, 'room', roomId);
-  return isHighlighted ? context.style.selectionColor : color;
+  if (color !== DEFAULT_DIMENSION_COLOR) return color;
+  const { selectionColor, dimensionColor } = context.style;
+  return isSelected(context, 'room', roomId) ? selectionColor : dimensionColor;
+}
+
+/** A selected or stale dimension gets a halo, which leaves its own color visible. */
+function getHaloColor(context: DrawingContext, dimension: Dimension): string | null {
+  const { plan, style } = context;
+  if (isSelected(context, 'dimension', dimension.id)) return style.selectionHaloColor;
+  if (dimension.auto || style.medium !== 'screen') return null;
+  const room = findRoomById(plan, dimension.roomId);
+  return room && isDimensionStale(dimension, room) ? style.warningFillColor : null;
 }
 
 /** Returns all lines, then all fills, then all text, so that no line crosses a text background. */
@@ -86,7 +104,14 @@ export function drawDimensions(
       widthPt: dimension.lineWidthPt * style.dimensionLineWidthFactor,
     };
 
-    const contours = [createDimensionLine(placement)];
+    const line = createDimensionLine(placement);
+    const haloColor = getHaloColor(context, dimension);
+    if (haloColor) {
+      const haloStroke = { color: haloColor, widthPt: stroke.widthPt + HALO_WIDTH_PT };
+      lines.unshift({ kind: 'path', layer, contours: [line], stroke: haloStroke });
+    }
+
+    const contours = [line];
     if (dimension.style === 'offset') {
       contours.push(...createEndMarks(placement, emMm));
     } else {
@@ -95,8 +120,8 @@ export function drawDimensions(
     }
     lines.push({ kind: 'path', layer, contours, stroke });
 
-    const fillColor = dimension.textBgColor ?? backdropColor;
-    if (dimension.textBgColor || needsMask) {
+    const fillColor = dimension.textBgColor ?? haloColor ?? backdropColor;
+    if (dimension.textBgColor || haloColor || needsMask) {
       fills.push({ kind: 'path', layer, contours: [createBoxContour(labelBox)], fillColor });
     }
     texts.push(
@@ -104,7 +129,7 @@ export function drawDimensions(
         layer,
         text: label.text,
         anchor: 'middle',
-        fontSizePt: style.dimensionFontSizePt,
+        fontSizePt: getDimensionFontSizePt(context),
         isBold: label.isMeasured,
         color: getLegibleColor(color, fillColor),
       }),

@@ -1,5 +1,6 @@
-import { overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { createBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
 import { COSTS, getLabelCost, type Obstacles } from '../labels/obstacles';
@@ -23,7 +24,7 @@ export const LABEL_SHIFTS = [0, -0.3, 0.3, -0.6, 0.6, -0.9, 0.9];
 type Side = -1 | 1;
 
 /** Returns the offset at which the dimension is as near to its edge as its text allows. */
-export function getNearOffsetMm({ textSide }: DimensionLabel, side: Side, emMm: number): number {
+function getNearOffsetMm({ textSide }: DimensionLabel, side: Side, emMm: number): number {
   return side * emMm * (textSide === side ? LINE_GAP_EM : LINE_HEIGHT_EM + TEXT_GAP_EM);
 }
 
@@ -31,6 +32,14 @@ export function getNearOffsetMm({ textSide }: DimensionLabel, side: Side, emMm: 
 export function getPreferredBoxes(label: DimensionLabel, emMm: number): OrientedBox[] {
   const offsetMm = getNearOffsetMm(label, -1, emMm);
   return [createBandBox(label.edge, 0, offsetMm), createLabelBox(label, emMm, offsetMm, 0)];
+}
+
+function isLineBlocked(lineBox: OrientedBox, { labels, rooms }: Obstacles, emMm: number): boolean {
+  if (overlapsAnyBox(lineBox, labels)) return true;
+  if (rooms.length === 0) return false;
+  // The line may end on the outline of an abutting room.
+  const trimmedBox = createBox(lineBox.center, lineBox.direction, 2 * lineBox.halfWidth - emMm, 0);
+  return rooms.some((room) => overlapsAnyBox(trimmedBox, getRoomGeometry(room).edgeBoxes));
 }
 
 /**
@@ -52,7 +61,7 @@ export function placeBesideEdge(
   for (const side of sides) {
     const lineOffsetMm = getNearOffsetMm(label, side, emMm);
     const lineBox = createBandBox(label.edge, lineOffsetMm, lineOffsetMm);
-    if (overlapsAnyBox(lineBox, obstacles.labels)) continue;
+    if (isLineBlocked(lineBox, obstacles, emMm)) continue;
 
     for (const shift of LABEL_SHIFTS) {
       if (bestCost === COSTS.clear) break;

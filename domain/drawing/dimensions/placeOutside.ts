@@ -34,9 +34,15 @@ function getBandDepthMm(context: DrawingContext): number {
   return context.style.dimensionGapPt * context.mmPerPt + LINE_HEIGHT_EM * getEmMm(context);
 }
 
+/** The overall dimensions of a building outline go beyond those of the rooms inside it. */
+function getSecondRowStartMm(context: DrawingContext): number {
+  const gapMm = EXTENSION_GAP_EM * getEmMm(context);
+  return context.plan.project.exteriorWallThicknessMm + getBandDepthMm(context) + gapMm;
+}
+
 /** Returns the greatest distance from a room at which one of its dimensions is drawn. */
 export function getOutsideReachMm(context: DrawingContext): number {
-  return context.plan.project.exteriorWallThicknessMm + 2 * getBandDepthMm(context);
+  return getSecondRowStartMm(context) + getBandDepthMm(context);
 }
 
 function isClearOfRooms({ plan }: DrawingContext, box: OrientedBox, rooms: Room[]): boolean {
@@ -58,8 +64,7 @@ function createCandidate(
   const { exteriorWallThicknessMm } = plan.project;
   const emMm = getEmMm(context);
   const faceMm = hasWalls(room) ? exteriorWallThicknessMm : 0;
-  // Overall dimensions go in a second row, beyond those of the rooms inside the outline.
-  const bandStartMm = room.kind === 'buildingOutline' ? getBandDepthMm(context) : faceMm;
+  const bandStartMm = room.kind === 'buildingOutline' ? getSecondRowStartMm(context) : faceMm;
   const lineOffsetMm = bandStartMm + style.dimensionGapPt * mmPerPt;
   const bandEndMm = label.textSide > 0 ? bandStartMm + getBandDepthMm(context) : lineOffsetMm;
   const band = createBandBox(label.edge, bandStartMm, bandEndMm);

@@ -1,10 +1,16 @@
 import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
 import { mergeBounds } from '@/domain/geometry/mergeBounds';
+import { expandBox } from '@/domain/geometry/orientedBox';
 import { getCoveringRooms } from '@/domain/plan/adjacency/overlaps';
 import { getRoomGeometry, hasFloor, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import { findNearbyRooms, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Room } from '@/domain/plan/schema';
-import { getAutoLabels, getEmMm, type PlacedDimension } from '../dimensions/dimensionLayout';
+import {
+  getAutoLabels,
+  getEmMm,
+  type DimensionLabel,
+  type PlacedDimension,
+} from '../dimensions/dimensionLayout';
 import { getPreferredBoxes, placeBesideEdge } from '../dimensions/placeBesideEdge';
 import { createOutsidePlacer, getOutsideReachMm } from '../dimensions/placeOutside';
 import type { DrawingContext } from '../drawing';
@@ -12,6 +18,8 @@ import type { PlacedNote } from '../notes/layoutNotes';
 import { placeRoomLabel, type PlacedRoomLabel } from '../rooms/placeRoomLabel';
 import { addDoorSwings, getWallBoxes, type Obstacles } from './obstacles';
 import { placeFixedLabels, type ObstacleSearch } from './placeFixedLabels';
+
+const SCREEN_NAME_MARGIN_EM = 0.3;
 
 export interface LabelLayout {
   notes: PlacedNote[];
@@ -41,13 +49,33 @@ function getRoomObstacles(
 }
 
 /**
+ * Places the label of room and adds it to obstacles. On paper it makes way for insideLabels. On a
+ * screen it keeps its position and a margin, because zooming in reveals the omitted dimensions.
+ */
+function placeName(
+  context: DrawingContext,
+  room: Room,
+  insideLabels: DimensionLabel[],
+  obstacles: Obstacles,
+): PlacedRoomLabel | null {
+  const isPaper = context.style.medium === 'paper';
+  const emMm = getEmMm(context);
+  const reservedBoxes = isPaper
+    ? insideLabels.flatMap((label) => getPreferredBoxes(label, emMm))
+    : [];
+  const roomLabel = placeRoomLabel(context, room, obstacles, reservedBoxes);
+  const marginMm = isPaper ? 0 : SCREEN_NAME_MARGIN_EM * emMm;
+  if (roomLabel) obstacles.labels.push(expandBox(roomLabel.box, marginMm));
+  return roomLabel;
+}
+
+/**
  * Places labels in order of priority: those that the user positioned, dimensions outside the
  * building, and then each room's name and inside dimensions. The last two stay within their room,
  * so rooms are independent and only those in view are laid out.
  */
 export function layoutLabels(context: DrawingContext, rooms: Room[], bounds: Bounds): LabelLayout {
-  const { plan, levelId, content } = context;
-  const emMm = getEmMm(context);
+  const { plan, levelId, style, content } = context;
   const reachMm = getOutsideReachMm(context);
   const roomBounds = mergeBounds(rooms.map((room) => getRoomGeometry(room).bounds));
   const layoutBounds = mergeBounds([bounds, expandBounds(roomBounds, 2 * reachMm)]);
@@ -74,12 +102,10 @@ export function layoutLabels(context: DrawingContext, rooms: Room[], bounds: Bou
       }
     }
 
-    const reservedBoxes = insideLabels.flatMap((label) => getPreferredBoxes(label, emMm));
-    const roomLabel = content.roomLabels && placeRoomLabel(context, room, obstacles, reservedBoxes);
-    if (roomLabel) {
-      roomLabels.push(roomLabel);
-      obstacles.labels.push(roomLabel.box);
-    }
+    const roomLabel = content.roomLabels ? placeName(context, room, insideLabels, obstacles) : null;
+    if (roomLabel) roomLabels.push(roomLabel);
+    // On a screen, a room that is too small for its name is not filled with dimensions instead.
+    if (content.roomLabels && !roomLabel && style.medium === 'screen') continue;
     for (const label of insideLabels) {
       const placement = placeBesideEdge(context, room, label, obstacles);
       if (placement) dimensions.push(placement);

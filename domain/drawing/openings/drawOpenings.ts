@@ -1,19 +1,41 @@
 import type { DrawingContext, Region } from '../drawing';
-import type { Primitive } from '../primitives';
+import type { Primitive, Stroke } from '../primitives';
 import { createPolyline } from '../shapes';
 import { SWING_ANGLE_RAD } from './doorLeaves';
 import type { OpeningSymbol } from './openingSymbols';
 
-export function drawOpenings({ style }: DrawingContext, symbols: OpeningSymbol[]): Primitive[] {
-  const arcStroke = { color: style.lineColor, widthPt: style.thinLineWidthPt };
-  const windowStroke = { color: style.lineColor, widthPt: style.mediumLineWidthPt };
-  const leafStroke = { color: style.lineColor, widthPt: style.thickLineWidthPt };
+/** On the plan, so that strokes become thinner rather than cover the walls at a low zoom. */
+const MAX_ARC_WIDTH_MM = 30;
+const MAX_FRAME_WIDTH_MM = 35;
+const MAX_LEAF_THICKNESS_MM = 50;
+
+export function drawOpenings(
+  { style, mmPerPt }: DrawingContext,
+  symbols: OpeningSymbol[],
+): Primitive[] {
+  const createStroke = (widthPt: number, maxWidthMm: number): Stroke => ({
+    color: style.lineColor,
+    widthPt: Math.min(widthPt, maxWidthMm / mmPerPt),
+  });
+  const arcStroke = createStroke(style.thinLineWidthPt, MAX_ARC_WIDTH_MM);
+  const frameStroke = createStroke(style.mediumLineWidthPt, MAX_FRAME_WIDTH_MM);
+  const leafStroke = createStroke(style.thickLineWidthPt, MAX_LEAF_THICKNESS_MM);
   const primitives: Primitive[] = [];
-  for (const { opening, gapContour, panels, leaves } of symbols) {
+  for (const { opening, gapContour, isInWall, panels, leaves } of symbols) {
     if (opening.kind === 'window') {
       const contours = [gapContour, ...panels];
-      primitives.push({ kind: 'path', layer: 'windows', contours, stroke: windowStroke });
-    } else if (panels.length > 0) {
+      primitives.push({ kind: 'path', layer: 'windows', contours, stroke: frameStroke });
+      continue;
+    }
+    if (!isInWall) {
+      primitives.push({
+        kind: 'path',
+        layer: 'doors',
+        contours: [gapContour],
+        stroke: frameStroke,
+      });
+    }
+    if (panels.length > 0) {
       primitives.push({ kind: 'path', layer: 'doors', contours: panels, stroke: leafStroke });
     }
     for (const { hinge, tip, widthMm, startAngleRad } of leaves) {

@@ -8,7 +8,6 @@ import type { Contour } from '../primitives';
 import { createBoxContour, createPolyline } from '../shapes';
 import { getDoorLeaves, isSlidingDoor, type DoorLeaf } from './doorLeaves';
 
-/** Keeps an opening visible in an outline that has no wall. */
 const MIN_GAP_DEPTH_MM = 50;
 /** A shared wall that overlaps an opening by less than this does not affect it. */
 const JAMB_TOLERANCE_MM = 1;
@@ -19,6 +18,8 @@ export interface OpeningSymbol {
   /** The part of the wall that the opening removes. */
   gap: OrientedBox;
   gapContour: Contour;
+  /** False in an outline that has no wall, where the gap alone would be invisible. */
+  isInWall: boolean;
   /** The glass of a window or the panels of a sliding door. */
   panels: Contour[];
   leaves: DoorLeaf[];
@@ -66,7 +67,8 @@ const createSymbol = memoizeByIdentity(
     const panels = kind === 'window' ? [createPanel(0, 1, 0)] : [];
     if (isSlidingDoor(opening)) panels.push(createPanel(0, 0.55, -0.2), createPanel(0.45, 1, 0.2));
     const leaves = getDoorLeaves(opening, edge, opening.opensOutward ? outerFaceMm : innerFaceMm);
-    return { opening, gap, gapContour: createBoxContour(gap), panels, leaves };
+    const isInWall = outerFaceMm - innerFaceMm >= MIN_GAP_DEPTH_MM;
+    return { opening, gap, gapContour: createBoxContour(gap), isInWall, panels, leaves };
   },
 );
 

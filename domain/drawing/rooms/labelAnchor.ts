@@ -13,6 +13,8 @@ const POLE_PRECISION_RATIO = 0.3;
 const MIN_POLE_PRECISION_RATIO = 0.002;
 /** Centering may reduce the distance to the nearest wall to this share of the pole's. */
 const MIN_CLEARANCE_RATIO = 0.75;
+/** A direction within about 3° of horizontal is not tried separately. */
+const MIN_ROTATION_SINE = 0.05;
 
 export interface LabelOrientation {
   direction: Point;
@@ -23,7 +25,7 @@ export interface LabelOrientation {
 
 export interface LabelAnchor {
   center: Point;
-  /** Horizontal first, then along the longest edge if that differs. */
+  /** Horizontal first, then along and across the longest edge. */
   orientations: LabelOrientation[];
 }
 
@@ -72,7 +74,8 @@ export const getLabelAnchor = memoizeByIdentity((room: Room): LabelAnchor => {
   const center = findCenter(room, edges, axis);
   const getSpanMm = (direction: Point): number =>
     2 * Math.min(...measureChord(edges, center, direction));
-  const directions = axis.x === RIGHTWARD.x ? [RIGHTWARD] : [RIGHTWARD, axis];
+  const roomAxes = [axis, getTextDirection(getPerpendicular(axis))];
+  const directions = [RIGHTWARD, ...roomAxes.filter(({ y }) => Math.abs(y) > MIN_ROTATION_SINE)];
   return {
     center,
     orientations: directions.map((direction) => ({

@@ -1,46 +1,13 @@
 import { expandBox } from '@/domain/geometry/orientedBox';
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
-import { findRoomById } from '@/domain/plan/adjacency/roomIndex';
-import { isDimensionStale } from '@/domain/plan/edits/dimensions';
 import type { Room } from '@/domain/plan/schema';
-import type { PlacedDimension } from './dimensions/dimensionLayout';
-import { createDimensionLine } from './dimensions/drawDimensions';
-import { isSelected, type DrawingContext, type Region } from './drawing';
+import type { DrawingContext, Region } from './drawing';
 import type { Contour, PathPrimitive } from './primitives';
 import { getRoomContour } from './rooms/drawRooms';
 import { createBoxContour } from './shapes';
 
-const HALO_WIDTH_PT = 8;
 const OUTLINE_WIDTH_PT = 2;
 const OUTLINE_GAP_PT = 3;
-
-function getHaloColor(context: DrawingContext, { label }: PlacedDimension): string | null {
-  const { plan, style } = context;
-  const { dimension } = label;
-  if (isSelected(context, 'dimension', dimension.id)) return style.selectionHaloColor;
-  if (dimension.auto || style.medium !== 'screen') return null;
-  const room = findRoomById(plan, dimension.roomId);
-  return room && isDimensionStale(dimension, room) ? style.warningFillColor : null;
-}
-
-/** Draws a halo, which leaves its own color visible, beneath a selected or stale dimension. */
-export function drawDimensionHalos(
-  context: DrawingContext,
-  placements: PlacedDimension[],
-): PathPrimitive[] {
-  const primitives: PathPrimitive[] = [];
-  for (const placement of placements) {
-    const color = getHaloColor(context, placement);
-    if (color === null) continue;
-    const layer = 'dimensions';
-    const stroke = { color, widthPt: HALO_WIDTH_PT };
-    primitives.push(
-      { kind: 'path', layer, contours: [createDimensionLine(placement)], stroke },
-      { kind: 'path', layer, contours: [createBoxContour(placement.labelBox)], fillColor: color },
-    );
-  }
-  return primitives;
-}
 
 /** Returns the id of the record that is drawn for an opening, which may be its counterpart's. */
 function getDrawnOpeningId({ plan }: DrawingContext, rooms: Room[], openingId: string): string {
