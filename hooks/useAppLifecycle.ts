@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
-import { flushSaves } from '@/store/autosave';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { flushSaves, startAutosave } from '@/store/autosave';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { startApp } from '@/store/startApp';
 
-/** Runs start-up, applies the appearance setting to system UI, and saves on backgrounding. */
+/** Runs start-up, applies the appearance setting to system UI, and runs autosave. */
 export function useAppLifecycle(): { isReady: boolean } {
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const { system } = useServices();
   const appearance = useAppSelector((state) => state.settings.appearance);
@@ -23,6 +24,8 @@ export function useAppLifecycle(): { isReady: boolean } {
   useEffect(() => {
     system.setAppearance(appearance);
   }, [appearance, system]);
+
+  useEffect(() => startAutosave(store), [store]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -1,6 +1,6 @@
+import './textInputShims';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { fakeSystemService } from '@/dev/fakes/fakeSystemService';
 import { seedProject } from '@/dev/samples/seedProject';
@@ -13,9 +13,6 @@ import type { SystemService } from '@/services/system/SystemService';
 import { browserPhotoService } from './browserPhotoService';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserTransferService } from './createBrowserTransferService';
-
-// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 function getRegionCode(): string | null {
   return new Intl.Locale(navigator.language).region ?? null;

@@ -63,16 +63,27 @@ function areAntiparallel(a: Segment, b: Segment): boolean {
 
 /** True when non-adjacent edges cross or touch, or an edge reverses onto the adjacent one. */
 export function hasSelfIntersection(corners: readonly Point[], isClosed: boolean): boolean {
-  const edges = getEdges(corners, isClosed);
-  for (let index = 0; index < edges.length; index++) {
-    for (let otherIndex = index + 1; otherIndex < edges.length; otherIndex++) {
-      const areAdjacent =
-        otherIndex === index + 1 || (isClosed && index === 0 && otherIndex === edges.length - 1);
+  const lastEdgeIndex = corners.length - 1;
+  // Sorted by minX, so each edge is compared only with those that overlap it horizontally.
+  const entries = getEdges(corners, isClosed)
+    .map((edge, edgeIndex) => ({ edge, edgeIndex, minX: Math.min(edge.start.x, edge.end.x) }))
+    .sort((a, b) => a.minX - b.minX);
+
+  return entries.some(({ edge, edgeIndex }, sortedIndex) => {
+    const maxX = Math.max(edge.start.x, edge.end.x);
+    for (
+      let index = sortedIndex + 1;
+      index < entries.length && entries[index].minX <= maxX;
+      index++
+    ) {
+      const other = entries[index];
+      const indexDistance = Math.abs(other.edgeIndex - edgeIndex);
+      const areAdjacent = indexDistance === 1 || indexDistance === lastEdgeIndex;
       const hasConflict = areAdjacent
-        ? areAntiparallel(edges[index], edges[otherIndex])
-        : doSegmentsIntersect(edges[index], edges[otherIndex]);
+        ? areAntiparallel(edge, other.edge)
+        : doSegmentsIntersect(edge, other.edge);
       if (hasConflict) return true;
     }
-  }
-  return false;
+    return false;
+  });
 }

@@ -11,11 +11,15 @@ import {
   MAX_NOTE_COUNT,
   MAX_NOTE_LENGTH,
   MAX_ROOM_COUNT,
+  MAX_WALL_THICKNESS_MM,
   MIN_GRID_SPACING_MM,
 } from './limits';
 
 export const DIMENSION_STYLES = ['arrow', 'offset'] as const;
 export const NOTE_CATEGORIES = ['general', 'defect', 'punch', 'safety', 'progress'] as const;
+
+/** Exceeds the diagonal of the coordinate range. */
+const MAX_LENGTH_MM = 3 * MAX_COORDINATE_MM;
 
 /** Ids and photo file names become path segments, so they exclude separators and dots. */
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -25,14 +29,15 @@ const colorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
 const timestampSchema = z.iso.datetime();
 const edgeIndexSchema = z.int().nonnegative();
 const coordinateSchema = z.number().min(-MAX_COORDINATE_MM).max(MAX_COORDINATE_MM);
+const lengthSchema = z.number().positive().max(MAX_LENGTH_MM);
 const pointSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 
 const levelSchema = z.object({ id: idSchema, name: nameSchema });
 
 const takeoffSettingsSchema = z.object({
   flooringWastePercent: z.number().min(0).max(100),
-  paintCoatCount: z.int().positive(),
-  paintCoverageM2PerLitre: z.number().positive(),
+  paintCoatCount: z.int().min(1).max(10),
+  paintCoverageM2PerLitre: z.number().min(0.1).max(100),
 });
 
 const projectSchema = z.object({
@@ -50,9 +55,9 @@ const projectSchema = z.object({
   updatedAt: timestampSchema,
   /** From the lowest to the highest. */
   levels: z.array(levelSchema).min(1),
-  interiorWallThicknessMm: z.number().positive(),
-  exteriorWallThicknessMm: z.number().positive(),
-  ceilingHeightMm: z.number().positive(),
+  interiorWallThicknessMm: z.number().positive().max(MAX_WALL_THICKNESS_MM),
+  exteriorWallThicknessMm: z.number().positive().max(MAX_WALL_THICKNESS_MM),
+  ceilingHeightMm: lengthSchema,
   nextNoteNumber: z.int().positive(),
   address: z.string().max(MAX_ADDRESS_LENGTH),
   clientName: z.string().max(MAX_NAME_LENGTH),
@@ -62,7 +67,7 @@ const projectSchema = z.object({
 
 const measuredLengthSchema = z.object({
   edgeIndex: edgeIndexSchema,
-  lengthMm: z.number().positive(),
+  lengthMm: lengthSchema,
 });
 
 const roomSchema = z.object({
@@ -81,7 +86,7 @@ const roomSchema = z.object({
   /** Cached from corners. */
   perimeterMm: z.number().nonnegative(),
   /** Null selects the project's ceilingHeightMm. */
-  ceilingHeightMm: z.number().positive().nullable(),
+  ceilingHeightMm: lengthSchema.nullable(),
   measuredLengths: z.array(measuredLengthSchema),
   capture: roomCaptureSchema.nullable(),
 });
@@ -102,7 +107,7 @@ const dimensionSchema = z.object({
    */
   offsetMm: coordinateSchema,
   color: colorSchema,
-  lineWidthPt: z.number().positive(),
+  lineWidthPt: z.number().positive().max(10),
   textBgColor: colorSchema.nullable(),
   auto: z.boolean(),
   angleLockDeg: z.literal([0, 15, 45, 90]).nullable(),
@@ -113,9 +118,9 @@ const openingSchema = z.object({
   roomId: idSchema,
   edgeIndex: edgeIndexSchema,
   positionMm: z.number().nonnegative(),
-  widthMm: z.number().positive(),
-  heightMm: z.number().positive(),
-  sillHeightMm: z.number().nonnegative(),
+  widthMm: lengthSchema,
+  heightMm: lengthSchema,
+  sillHeightMm: z.number().nonnegative().max(MAX_LENGTH_MM),
   kind: z.enum(['door', 'window']),
   /** The hinge side, as seen from inside the room when facing the wall. */
   swing: z.enum(['left', 'right', 'none']),
@@ -142,7 +147,7 @@ const quickMeasurementSchema = z.object({
   id: idSchema,
   projectId: idSchema.nullable(),
   label: nameSchema,
-  lengthMm: z.number().positive(),
+  lengthMm: lengthSchema,
   kind: z.enum(['line', 'wall']),
   createdAt: timestampSchema,
 });

@@ -4,7 +4,6 @@ import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroup
 import type { Note, Plan } from '@/domain/plan/schema';
 import type { FontLoader } from '@/domain/text/fontIds';
 import { loadTypesetter, type Typesetter } from '@/domain/text/typesetter';
-import { DRAWING_SCALES } from '@/domain/units/scales';
 import { getDefaultExportOptions, getExportedLevels, type ExportOptions } from '../exportOptions';
 import { findFitAlternatives } from '../layout/fitAlternatives';
 import { layoutLevelSheets } from '../layout/levelSheets';
@@ -31,12 +30,11 @@ export interface Report {
 
 /** A level that exceeds the page takes the next scale that fits, or is tiled at the smallest. */
 function layoutPlanSheets(options: ExportOptions, frame: PageFrame): Sheet[] {
-  const scales = DRAWING_SCALES[frame.plan.project.units];
   return getExportedLevels(frame.plan, options).flatMap((level) => {
     const sheets = layoutLevelSheets(level, options, frame);
     if (!sheets.some((sheet) => sheet.viewport)) return sheets;
     const alternatives = findFitAlternatives({ ...options, levelIds: [level.id] }, frame);
-    const scaleDenominator = alternatives.scaleDenominator ?? scales[scales.length - 1].denominator;
+    const scaleDenominator = alternatives.scaleDenominator ?? options.scaleDenominator;
     return layoutLevelSheets(level, { ...options, scaleDenominator }, frame);
   });
 }
