@@ -55,6 +55,7 @@ export function createDeviceSystemService(): SystemService {
     keepScreenAwake,
     getRegionCode: () => getLocales()[0].regionCode,
     getMeasurementSystem: () => getLocales()[0].measurementSystem,
+    getDecimalSeparator: () => (getLocales()[0].decimalSeparator === ',' ? ',' : '.'),
     setAppearance(appearance) {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
     },

@@ -1,7 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
 import { Alert, Appearance } from 'react-native';
 import { createDeviceSystemService } from '@/services/system/createDeviceSystemService';
 
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
@@ -57,4 +59,14 @@ it('removes the color scheme override for the system appearance', () => {
   system.setAppearance('system');
 
   expect(setColorScheme).toHaveBeenCalledWith('unspecified');
+});
+
+it.each([
+  [',', ','],
+  ['٫', '.'],
+  [null, '.'],
+])('maps the decimal separator %p to %p', (decimalSeparator, expected) => {
+  jest.mocked(getLocales).mockReturnValue([{ decimalSeparator }] as never);
+
+  expect(system.getDecimalSeparator()).toBe(expected);
 });
