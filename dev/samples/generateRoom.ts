@@ -4,6 +4,7 @@ import { sampleGaussian, type RandomSource } from './random';
 import type { TrueRoom } from './simulateCapture';
 
 const OCCLUSION_PROBABILITY = 0.2;
+const STEP_SIZE_MM = 1500;
 
 type Outline = [number, number][];
 
@@ -45,4 +46,17 @@ export function generateRoom(family: RoomFamily, getRandom: RandomSource): TrueR
     () => getRandom() < OCCLUSION_PROBABILITY,
   );
   return { corners, occludedCornerIndexes };
+}
+
+/** Generates a right-angled outline with one stepped side. cornerCount must be even. */
+export function generateSteppedRoom(cornerCount: number): TrueRoom {
+  const stepCount = cornerCount / 2 - 1;
+  const steps = Array.from({ length: stepCount }, (_, index) => {
+    const x = (stepCount - index) * STEP_SIZE_MM;
+    return [index, index + 1].map((row) => ({ x, y: row * STEP_SIZE_MM }));
+  });
+  return {
+    corners: [{ x: 0, y: 0 }, ...steps.flat(), { x: 0, y: stepCount * STEP_SIZE_MM }],
+    occludedCornerIndexes: [2],
+  };
 }

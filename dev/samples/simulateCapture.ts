@@ -3,7 +3,13 @@ import type { CapturedRoom } from '@/domain/capture/capturedRoom';
 import type { Observation } from '@/domain/capture/observation';
 import { convertToWorldPoint } from '@/domain/capture/worldSpace';
 import { normalizeVector } from '@/domain/geometry/edgeVectors';
-import { addPoints, offsetPoint, rotatePoint, type Point } from '@/domain/geometry/point';
+import {
+  addPoints,
+  getDirection,
+  offsetPoint,
+  rotatePoint,
+  type Point,
+} from '@/domain/geometry/point';
 import { getOutwardNormals, isPointInPolygon } from '@/domain/geometry/polygon';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { addVectors, scaleVector, subtractVectors, type Vector3 } from '@/domain/geometry/vector3';
@@ -11,6 +17,7 @@ import { createRandomSource, sampleGaussian, type RandomSource } from './random'
 
 const CAMERA_HEIGHT_M = 1.35;
 const CAMERA_HEIGHT_DEVIATION_M = 0.08;
+const ARM_REACH_MM = 350;
 const MIN_STANDOFF_MM = 1000;
 const STANDOFF_RANGE_MM = 1200;
 const BEARING_RANGE_RAD = convertToRadians(50);
@@ -19,18 +26,25 @@ export interface TrueRoom {
   /** In millimetres, on a floor at world height 0. */
   corners: Point[];
   occludedCornerIndexes: number[];
+  /** When set, the user aims at every corner from here instead of walking to it. */
+  standingPosition?: Point;
 }
 
-/** For each corner, a camera position inside the room and near the corner's bisector. */
-function sampleCameraPositions(corners: Point[], getRandom: RandomSource): Vector3[] {
+/** Returns one position for each corner. A walking user stops near the corner's bisector. */
+function sampleCameraPositions(room: TrueRoom, getRandom: RandomSource): Vector3[] {
+  const { corners, standingPosition } = room;
   const normals = getOutwardNormals(corners);
   return corners.map((corner, index) => {
+    const heightM = CAMERA_HEIGHT_M + sampleGaussian(getRandom, CAMERA_HEIGHT_DEVIATION_M);
+    if (standingPosition) {
+      const direction = getDirection(standingPosition, corner);
+      return convertToWorldPoint(offsetPoint(standingPosition, direction, ARM_REACH_MM), heightM);
+    }
     const previousNormal = normals[(index + corners.length - 1) % corners.length];
     const bisector = normalizeVector(addPoints(previousNormal, normals[index]));
     const outward = rotatePoint(bisector, (getRandom() - 0.5) * BEARING_RANGE_RAD);
     let standoffMm = MIN_STANDOFF_MM + getRandom() * STANDOFF_RANGE_MM;
     while (!isPointInPolygon(offsetPoint(corner, outward, -standoffMm), corners)) standoffMm /= 2;
-    const heightM = CAMERA_HEIGHT_M + sampleGaussian(getRandom, CAMERA_HEIGHT_DEVIATION_M);
     return convertToWorldPoint(offsetPoint(corner, outward, -standoffMm), heightM);
   });
 }
@@ -52,14 +66,14 @@ function observeCorner(
   return { cameraPosition, hitPoint, isOccluded };
 }
 
-/** Simulates one AR session in which a user walks to each corner in turn and closes each room. */
+/** Simulates one AR session in which a user marks each corner in turn and closes each room. */
 export function simulateCapture(
   rooms: TrueRoom[],
   { seed, noiseLevel }: { seed: number; noiseLevel: number },
 ): CapturedRoom[] {
   // The complement gives the walk a random sequence that differs from the tracker's.
   const getRandom = createRandomSource(~seed);
-  const cameraPositions = rooms.map(({ corners }) => sampleCameraPositions(corners, getRandom));
+  const cameraPositions = rooms.map((room) => sampleCameraPositions(room, getRandom));
   const tracker = createNoisyTracker({ seed, noiseLevel, startPosition: cameraPositions[0][0] });
   return rooms.map((room, roomIndex) => ({
     observations: cameraPositions[roomIndex].map((camera, cornerIndex) =>

@@ -1,14 +1,21 @@
 import { getMagnitude, getPerpendicular, normalizeVector } from '@/domain/geometry/edgeVectors';
 import { scalePoint, type Point } from '@/domain/geometry/point';
+import { convertToRadians } from '@/domain/geometry/scalar';
 import { MIN_EDGE_LENGTH_MM } from '@/domain/geometry/simpleOutline';
 import { getSkew } from '@/domain/geometry/skew';
 import { CONSTRUCTION_DEVIATION_RAD } from './errorModel';
+import type { MergePrior } from './mergePrior';
 import { propagateCovariance, type Gradient, type Problem } from './solver';
+
+/** Keeps a 45° wall oblique even when it is so short that any direction is within its error. */
+const MAX_SKEW_RAD = convertToRadians(40);
 
 /** The estimate of the direction in which each edge was meant to be built. */
 export interface Directions {
   anglesRad: number[];
   covariance: number[][];
+  /** The number of edges that each direction represents, its own included. */
+  groupSizes: number[];
 }
 
 export interface EdgePair {
@@ -17,6 +24,7 @@ export interface EdgePair {
   /** From the reference edge to the other edge. */
   angleRad: number;
   angleVariance: number;
+  logPriorOdds: number;
 }
 
 function getAngleGradient(edge: Point, edgeIndex: number): Gradient {
@@ -29,20 +37,24 @@ function getAngleGradient(edge: Point, edgeIndex: number): Gradient {
 export function estimateDirections(problem: Problem, edges: readonly Point[]): Directions {
   const covariance = propagateCovariance(problem, edges, getAngleGradient).to2DArray();
   covariance.forEach((row, index) => (row[index] += CONSTRUCTION_DEVIATION_RAD ** 2));
-  return { anglesRad: edges.map(({ x, y }) => Math.atan2(y, x)), covariance };
+  return {
+    anglesRad: edges.map(({ x, y }) => Math.atan2(y, x)),
+    covariance,
+    groupSizes: edges.map(() => 1),
+  };
 }
 
 /**
- * Returns the pair with the highest probability density at zero skew, or null when every skew
- * exceeds maxSkewRad. The reference is the edge that comes first in edgeIndexes.
+ * Returns the pair that is most confidently square, or null when every skew exceeds
+ * MAX_SKEW_RAD. The reference is the edge that comes first in edgeIndexes.
  */
 export function findSquarestPair(
-  { anglesRad, covariance }: Directions,
+  { anglesRad, covariance, groupSizes }: Directions,
   edgeIndexes: readonly number[],
-  maxSkewRad: number,
+  getLogPriorOdds: MergePrior,
 ): EdgePair | null {
   let squarestPair: EdgePair | null = null;
-  let minCost = Infinity;
+  let maxLogDensity = -Infinity;
   for (const edgeIndex of edgeIndexes) {
     const row = covariance[edgeIndex];
     for (const referenceIndex of edgeIndexes) {
@@ -51,10 +63,12 @@ export function findSquarestPair(
       const skewRad = getSkew(angleRad);
       const angleVariance =
         row[edgeIndex] - 2 * row[referenceIndex] + covariance[referenceIndex][referenceIndex];
-      const cost = skewRad ** 2 / angleVariance + Math.log(angleVariance);
-      if (cost < minCost && Math.abs(skewRad) <= maxSkewRad) {
-        minCost = cost;
-        squarestPair = { edgeIndex, referenceIndex, angleRad, angleVariance };
+      const logPriorOdds = getLogPriorOdds(groupSizes[edgeIndex], groupSizes[referenceIndex]);
+      const logDensity =
+        logPriorOdds - (skewRad ** 2 / angleVariance + Math.log(angleVariance)) / 2;
+      if (logDensity > maxLogDensity && Math.abs(skewRad) <= MAX_SKEW_RAD) {
+        maxLogDensity = logDensity;
+        squarestPair = { edgeIndex, referenceIndex, angleRad, angleVariance, logPriorOdds };
       }
     }
   }
@@ -63,10 +77,11 @@ export function findSquarestPair(
 
 /** A Kalman update, in place, of the directions at edgeIndexes, given that pair is square. */
 export function conditionDirections(
-  { anglesRad, covariance }: Directions,
+  { anglesRad, covariance, groupSizes }: Directions,
   edgeIndexes: readonly number[],
   pair: EdgePair,
 ): void {
+  groupSizes[pair.referenceIndex] += groupSizes[pair.edgeIndex];
   const pairCovariances = covariance.map((row) => row[pair.edgeIndex] - row[pair.referenceIndex]);
   for (const rowIndex of edgeIndexes) {
     const gain = pairCovariances[rowIndex] / pair.angleVariance;

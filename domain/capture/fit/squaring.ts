@@ -1,6 +1,5 @@
 import { getMagnitude } from '@/domain/geometry/edgeVectors';
 import type { Point } from '@/domain/geometry/point';
-import { convertToRadians } from '@/domain/geometry/scalar';
 import { getSkew, RIGHT_ANGLE_RAD } from '@/domain/geometry/skew';
 import type { SquareRelation } from './constraints';
 import {
@@ -9,22 +8,20 @@ import {
   findSquarestPair,
   type EdgePair,
 } from './directions';
+import { createMergePrior } from './mergePrior';
 import { getLogLikelihood, type Misfit } from './noiseLevel';
 import type { Problem } from './solver';
-
-/** At a known noise level, a relation is accepted up to this many standard deviations of skew. */
-const MAX_STANDARD_SCORE = 3.5;
-/** Keeps a 45° wall oblique even when it is so short that any direction is within its error. */
-const MAX_SKEW_RAD = convertToRadians(40);
 
 /** A claim about which edges are square to each other. */
 export interface Hypothesis {
   relations: SquareRelation[];
   misfit: Misfit;
+  /** Relative to the claim that no edges are square. */
+  logPriorOdds: number;
 }
 
 /** Moves the group of pair.edgeIndex into the group of pair.referenceIndex. */
-function mergeGroups({ relations, misfit }: Hypothesis, pair: EdgePair): Hypothesis {
+function mergeGroups({ relations, misfit, logPriorOdds }: Hypothesis, pair: EdgePair): Hypothesis {
   const { edgeIndex, referenceIndex, angleRad, angleVariance } = pair;
   const isPerpendicular = Math.round(angleRad / RIGHT_ANGLE_RAD) % 2 !== 0;
   const rebasedRelations = relations.map((relation) =>
@@ -42,11 +39,12 @@ function mergeGroups({ relations, misfit }: Hypothesis, pair: EdgePair): Hypothe
       chiSquare: misfit.chiSquare + getSkew(angleRad) ** 2 / angleVariance,
       constraintCount: misfit.constraintCount + 1,
     },
+    logPriorOdds: logPriorOdds + pair.logPriorOdds,
   };
 }
 
-function getLogPosterior({ relations, misfit }: Hypothesis): number {
-  return getLogLikelihood(misfit) + (relations.length * MAX_STANDARD_SCORE ** 2) / 2;
+function getLogPosterior({ misfit, logPriorOdds }: Hypothesis): number {
+  return getLogLikelihood(misfit) + logPriorOdds;
 }
 
 /**
@@ -61,17 +59,18 @@ export function rankHypotheses(
   unsquared: Hypothesis,
 ): Hypothesis[] {
   const directions = estimateDirections(problem, edges);
+  const mergePrior = createMergePrior(edges.length);
   const hypotheses = [unsquared];
   // Longest first, so that the reference of each group is its longest edge.
   const referenceIndexes = [...edges.keys()].sort(
     (a, b) => getMagnitude(edges[b]) - getMagnitude(edges[a]),
   );
-  let pair = findSquarestPair(directions, referenceIndexes, MAX_SKEW_RAD);
+  let pair = findSquarestPair(directions, referenceIndexes, mergePrior);
   while (pair) {
     hypotheses.push(mergeGroups(hypotheses[hypotheses.length - 1], pair));
     referenceIndexes.splice(referenceIndexes.indexOf(pair.edgeIndex), 1);
     conditionDirections(directions, referenceIndexes, pair);
-    pair = findSquarestPair(directions, referenceIndexes, MAX_SKEW_RAD);
+    pair = findSquarestPair(directions, referenceIndexes, mergePrior);
   }
   return hypotheses.sort((a, b) => getLogPosterior(b) - getLogPosterior(a));
 }

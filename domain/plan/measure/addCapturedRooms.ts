@@ -4,19 +4,18 @@ import { convertToPlanPoint } from '@/domain/capture/worldSpace';
 import type { Point } from '@/domain/geometry/point';
 import { getEdge } from '@/domain/geometry/polygon';
 import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
-import { hasFloor } from '../adjacency/roomGeometry';
 import { findNearbyRooms } from '../adjacency/roomIndex';
-import { isRejected, type EditResult, type IdFactory } from '../edit';
+import { isRejected, type EditResult, type IdFactory, type PlanEdit } from '../edit';
 import { addRoom } from '../edits/addRoom';
+import { combineEdits } from '../edits/combineEdits';
 import { getFreeTranslation } from '../edits/freePosition';
 import { addOpening } from '../edits/openings';
 import { transformRoom } from '../edits/transformRoom';
 import { MAX_CORNER_COUNT } from '../limits';
 import type { Plan, Room } from '../schema';
-import { applyEdits } from './applyEdits';
 import { placeAfterRooms, rotateOntoGrid } from './placeCapturedOutline';
 import { getCaptureRooms, getScaleFactor } from './roomCapture';
-import { separateOutline } from './separateOutline';
+import { separateRooms, separateRoomsAround } from './separateRooms';
 
 interface CaptureFields extends Pick<Room, 'levelId' | 'kind'> {
   /** All observations with the same captureId are in one world frame. */
@@ -53,11 +52,9 @@ function addCapturedRoom(
   if (!fit) return { rejection: 'selfIntersection' };
 
   const outline = { corners: fit.corners, closed: isClosed };
-  let corners = previousRoom
+  const corners = previousRoom
     ? placeAfterRooms(outline, earlierRooms, scaleFactor ?? 1)
     : rotateOntoGrid(outline);
-  if (isClosed && kind !== 'buildingOutline')
-    corners = separateOutline(corners, earlierRooms.filter(hasFloor));
 
   const roomId = createId();
   const capture = { ...fitFields, captureId, edgeUncertaintyMm: fit.edgeUncertaintyMm };
@@ -75,10 +72,20 @@ function addCapturedRoom(
     },
     createId,
   );
-  return applyEdits(result, openings, (currentPlan, opening) => {
+  if (isRejected(result)) return result;
+  return openings.reduce((currentPlan, opening) => {
     const positionMm = getFittedPositionMm(opening, capturedRoom, fit.corners);
     return addOpening(currentPlan, { ...opening, id: createId(), roomId, positionMm });
-  });
+  }, result);
+}
+
+/** Undoes overlaps that drift has caused. Earlier rooms yield only if the last cannot fit. */
+function separateLastRoom(plan: Plan, captureId: string): EditResult {
+  const earlierRooms = getCaptureRooms(plan, captureId).slice(0, -1);
+  const result = separateRooms(plan, earlierRooms, plan.rooms.slice(-1));
+  if (isRejected(result)) return result;
+  const lastRoom = result.rooms[result.rooms.length - 1];
+  return separateRoomsAround(result, lastRoom, earlierRooms);
 }
 
 function moveBesideOtherRooms(plan: Plan, { levelId, captureId }: CaptureFields): EditResult {
@@ -86,9 +93,12 @@ function moveBesideOtherRooms(plan: Plan, { levelId, captureId }: CaptureFields)
   const otherRooms = plan.rooms.filter(({ capture }) => capture?.captureId !== captureId);
   const corners = captureRooms.flatMap((room) => room.corners);
   const translation = getFreeTranslation({ ...plan, rooms: otherRooms }, levelId, corners);
-  return applyEdits(plan, captureRooms, (currentPlan, { id }) =>
-    transformRoom(currentPlan, { roomId: id, translation }),
+  const edits = captureRooms.map(
+    ({ id }): PlanEdit =>
+      (current) =>
+        transformRoom(current, { roomId: id, translation }),
   );
+  return combineEdits(edits)(plan);
 }
 
 /**
@@ -101,9 +111,11 @@ export function addCapturedRooms(
   createId: IdFactory,
 ): EditResult {
   if (fields.rooms.length === 0) return plan;
-  const result = applyEdits(plan, fields.rooms, (currentPlan, room) =>
-    addCapturedRoom(currentPlan, room, fields, createId),
-  );
+  const edits = fields.rooms.flatMap((room): PlanEdit[] => [
+    (current) => addCapturedRoom(current, room, fields, createId),
+    (current) => separateLastRoom(current, fields.captureId),
+  ]);
+  const result = combineEdits(edits)(plan);
   if (isRejected(result)) return result;
 
   const isNewCapture = getCaptureRooms(plan, fields.captureId).length === 0;

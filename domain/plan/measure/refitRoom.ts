@@ -1,4 +1,5 @@
 import { fitRoom } from '@/domain/capture/fit/fitRoom';
+import type { RoomCapture } from '@/domain/capture/observation';
 import type { EditResult } from '../edit';
 import { replaceCorners } from '../edits/replaceCorners';
 import type { MeasuredLength, Plan, Room } from '../schema';

@@ -1,13 +1,14 @@
 import { getMeanPoint } from '@/domain/geometry/edgeVectors';
 import { offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
-import { isRejected, type EditResult } from '../edit';
+import { isRejected, type EditResult, type PlanEdit } from '../edit';
+import { combineEdits } from '../edits/combineEdits';
 import { getRecord } from '../edits/recordLists';
 import { transformRoom } from '../edits/transformRoom';
 import type { Plan } from '../schema';
 import { getPivot, selectFixedEdges } from './alignment';
-import { applyEdits } from './applyEdits';
 import { refitRoom } from './refitRoom';
 import { getCaptureRooms, getScaleFactor, hasCapture, type RoomWithCapture } from './roomCapture';
+import { separateRoomsAround } from './separateRooms';
 
 /** Returns the other rooms of the same capture that have no measured length of their own. */
 export function getScaleCorrectionTargets(plan: Plan, roomId: string): RoomWithCapture[] {
@@ -45,7 +46,12 @@ export function applyScaleCorrection(plan: Plan, roomId: string): EditResult {
   if (!hasCapture(room)) return plan;
   const scaleFactor = getScaleFactor(room);
   const pivot = getPivot(room.corners, selectFixedEdges(plan, room));
-  return applyEdits(plan, getScaleCorrectionTargets(plan, roomId), (currentPlan, target) =>
-    rescaleRoom(currentPlan, target, scaleFactor, pivot),
+  const edits = getScaleCorrectionTargets(plan, roomId).map(
+    (target): PlanEdit =>
+      (current) =>
+        rescaleRoom(current, target, scaleFactor, pivot),
   );
+  const result = combineEdits(edits)(plan);
+  if (isRejected(result)) return result;
+  return separateRoomsAround(result, room, getScaleCorrectionTargets(result, roomId));
 }

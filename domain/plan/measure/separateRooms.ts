@@ -1,0 +1,72 @@
+import { getMagnitude, getMeanPoint, ZERO_VECTOR } from '@/domain/geometry/edgeVectors';
+import { createSegmentBox, expandBox, overlapsAnyBox } from '@/domain/geometry/orientedBox';
+import { addPoints, getDistance, type Point } from '@/domain/geometry/point';
+import { getRoomGeometry, hasFloor } from '../adjacency/roomGeometry';
+import type { EditResult, PlanEdit } from '../edit';
+import { combineEdits } from '../edits/combineEdits';
+import { transformRoom } from '../edits/transformRoom';
+import type { Plan, Room } from '../schema';
+
+/** The thinnest plausible partition, then bare contact for a room between two close neighbours. */
+const CLEARANCES_MM = [50, 0.5];
+const SEARCH_STEP_MM = 20;
+/** A larger overlap is not drift: the user has captured the same floor area twice. */
+const MAX_SHIFT_MM = 400;
+
+/** Returns a square grid of translations, the shortest first. */
+function listTranslations(): Point[] {
+  const offsetsMm = Array.from(
+    { length: (2 * MAX_SHIFT_MM) / SEARCH_STEP_MM + 1 },
+    (_, index) => index * SEARCH_STEP_MM - MAX_SHIFT_MM,
+  );
+  return offsetsMm
+    .flatMap((x) => offsetsMm.map((y) => ({ x, y })))
+    .sort((a, b) => getMagnitude(a) - getMagnitude(b));
+}
+
+/** Returns the shortest translation that leaves space for a wall, or zero when there is none. */
+function findClearTranslation(room: Room, neighbors: readonly Room[]): Point {
+  const { edges } = getRoomGeometry(room);
+  const neighborBoxes = neighbors.flatMap((neighbor) => getRoomGeometry(neighbor).edgeBoxes);
+  for (const clearanceMm of CLEARANCES_MM) {
+    const obstacles = neighborBoxes.map((box) => expandBox(box, clearanceMm));
+    const isClear = (translation: Point): boolean =>
+      edges.every(({ start, end }) => {
+        const edge = { start: addPoints(start, translation), end: addPoints(end, translation) };
+        return !overlapsAnyBox(createSegmentBox(edge), obstacles);
+      });
+    const translation = isClear(ZERO_VECTOR) ? ZERO_VECTOR : listTranslations().find(isClear);
+    if (translation) return translation;
+  }
+  return ZERO_VECTOR;
+}
+
+/** Shifts each of movableRooms, in order, clear of fixedRooms and of the rooms before it. */
+export function separateRooms(
+  plan: Plan,
+  fixedRooms: readonly Room[],
+  movableRooms: readonly Room[],
+): EditResult {
+  const placedRooms = fixedRooms.filter(hasFloor);
+  const edits = movableRooms.filter(hasFloor).map((room): PlanEdit => {
+    const translation = findClearTranslation(room, placedRooms);
+    placedRooms.push({
+      ...room,
+      corners: room.corners.map((corner) => addPoints(corner, translation)),
+    });
+    return (current) => transformRoom(current, { roomId: room.id, translation });
+  });
+  return combineEdits(edits)(plan);
+}
+
+/** Like separateRooms, working outward from fixedRoom so that no room is enclosed before its turn. */
+export function separateRoomsAround(
+  plan: Plan,
+  fixedRoom: Room,
+  movableRooms: readonly Room[],
+): EditResult {
+  const center = getMeanPoint(fixedRoom.corners);
+  const getDistanceMm = ({ corners }: Room): number => getDistance(center, getMeanPoint(corners));
+  const nearestFirst = [...movableRooms].sort((a, b) => getDistanceMm(a) - getDistanceMm(b));
+  return separateRooms(plan, [fixedRoom], nearestFirst);
+}

@@ -1,0 +1,190 @@
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { simulateCapture } from '@/dev/samples/simulateCapture';
+import { FLAT_ROOMS } from '@/dev/simulator/flat';
+import { getRoomOverlap } from '@/domain/plan/adjacency/overlaps';
+import { planSchema } from '@/domain/plan/schema';
+import { captureOutline, getLengths, matchCorners, RECTANGLE } from '../../capture/fit/fixtures';
+import { buildRectanglePlan } from '../edits/fixtures';
+import { addCapture, RIGHT_NEIGHBOR, tryAddCapture, typeLengths } from './fixtures';
+
+describe('one room', () => {
+  it('arrives at the origin, parallel to the grid', () => {
+    const plan = addCapture([captureOutline(getRectangleCorners(700, -900, 4000, 3000), 25)]);
+
+    expect(plan.rooms[0].corners).toEqual(matchCorners(RECTANGLE));
+  });
+
+  it('arrives beside the existing rooms', () => {
+    const plan = addCapture([captureOutline(RECTANGLE)], buildRectanglePlan());
+
+    expect(plan.rooms[1].corners).toEqual(matchCorners(getRectangleCorners(6000, 0, 4000, 3000)));
+  });
+
+  it('retains its observations', () => {
+    const room = captureOutline(RECTANGLE);
+
+    expect(addCapture([room]).rooms[0]).toMatchObject({
+      source: 'ar',
+      capture: { captureId: 'capture-1', observations: room.observations, scaleFactor: null },
+    });
+  });
+
+  it('gets one auto dimension for each side', () => {
+    const { dimensions } = addCapture([captureOutline(RECTANGLE)]);
+
+    expect(dimensions).toMatchObject([0, 1, 2, 3].map((edgeIndex) => ({ edgeIndex, auto: true })));
+  });
+
+  it('keeps its openings', () => {
+    const opening = {
+      kind: 'window',
+      edgeIndex: 2,
+      positionMm: 700,
+      widthMm: 1400,
+      heightMm: 1100,
+      sillHeightMm: 850,
+    } as const;
+
+    const plan = addCapture([{ ...captureOutline(RECTANGLE, 25), openings: [opening] }]);
+
+    expect(plan.openings).toMatchObject([
+      { ...opening, positionMm: expect.closeTo(700), roomId: plan.rooms[0].id },
+    ]);
+  });
+
+  it('keeps its ceiling height', () => {
+    const plan = addCapture([{ ...captureOutline(RECTANGLE), ceilingHeightMm: 2650 }]);
+
+    expect(plan.rooms[0].ceilingHeightMm).toBe(2650);
+  });
+
+  it.each([
+    [2, 4000],
+    [3, 7000],
+  ])('becomes an open chain when interrupted after %d corners', (cornerCount, lengthMm) => {
+    const room = {
+      ...captureOutline(RECTANGLE.slice(0, cornerCount)),
+      closingObservation: null,
+      isClosed: false,
+    };
+
+    expect(addCapture([room]).rooms[0]).toMatchObject({
+      closed: false,
+      perimeterMm: expect.closeTo(lengthMm),
+    });
+  });
+
+  it.each([
+    ['tooFewCorners', RECTANGLE.slice(0, 2)],
+    ['selfIntersection', [0, 2, 1, 3].map((index) => RECTANGLE[index])],
+    ['cornerLimit', Array(501).fill([0, 0])],
+  ])('is rejected with %s', (rejection, cornersMm) => {
+    expect(tryAddCapture([captureOutline(cornersMm)])).toEqual({ rejection });
+  });
+});
+
+describe('several rooms', () => {
+  const firstRoom = captureOutline(RECTANGLE, 25);
+
+  it('keep their relative positions', () => {
+    const plan = addCapture([firstRoom, captureOutline(RIGHT_NEIGHBOR, 25)]);
+
+    expect(plan.rooms[1].corners).toEqual(matchCorners(RIGHT_NEIGHBOR));
+  });
+
+  it('keep their relative positions when added one at a time', () => {
+    const plan = addCapture([captureOutline(RIGHT_NEIGHBOR, 25)], addCapture([firstRoom]));
+
+    expect(plan.rooms[1].corners).toEqual(matchCorners(RIGHT_NEIGHBOR));
+  });
+
+  it('are parallel despite heading drift', () => {
+    const { corners } = addCapture([firstRoom, captureOutline(RIGHT_NEIGHBOR, 27)]).rooms[1];
+
+    expect(corners[1].y - corners[0].y).toBeCloseTo(0);
+  });
+
+  it('keep a room oblique that truly is', () => {
+    const obliqueRoom = [
+      [6000, 0],
+      [8400, 700],
+      [7700, 3100],
+      [5300, 2400],
+    ];
+
+    const plan = addCapture([firstRoom, captureOutline(obliqueRoom, 25)]);
+
+    expect(plan.rooms[1].corners).toEqual(matchCorners(obliqueRoom));
+  });
+
+  it('are separated when drift makes them overlap', () => {
+    const plan = addCapture([
+      firstRoom,
+      captureOutline(getRectangleCorners(3900, 0, 2000, 3000), 25),
+    ]);
+
+    expect(plan.rooms[1].corners).toEqual(matchCorners(getRectangleCorners(4060, 0, 2000, 3000)));
+  });
+
+  it('make space for a corridor that is wider than the gap between its neighbours', () => {
+    const outlines = [
+      RECTANGLE,
+      getRectangleCorners(5000, 0, 3000, 3000),
+      getRectangleCorners(3960, 0, 1080, 3000),
+    ];
+
+    const plan = addCapture(outlines.map((outline) => captureOutline(outline)));
+
+    expect(plan.rooms.map(({ corners }) => Math.round(corners[0].x))).toEqual([0, 5200, 4060]);
+  });
+
+  it('move together when a later one would land on a room of the plan', () => {
+    const leftNeighbor = captureOutline(getRectangleCorners(-3100, 0, 3000, 3000), 25);
+
+    const plan = addCapture([leftNeighbor], addCapture([firstRoom], buildRectanglePlan()));
+
+    expect(plan.rooms.map(({ corners }) => Math.round(corners[0].x))).toEqual([0, 9100, 6000]);
+  });
+
+  it('leave a building outline around the rooms of its capture', () => {
+    const outline = getRectangleCorners(-30, -200, 4230, 3400);
+
+    const plan = addCapture(
+      [captureOutline(outline, 25)],
+      addCapture([firstRoom]),
+      'buildingOutline',
+    );
+
+    expect(plan.rooms[1].corners).toEqual(matchCorners(outline));
+  });
+
+  it('inherit the correction of a length that was typed for the previous room', () => {
+    const measuredPlan = typeLengths(addCapture([firstRoom]), [0, 4080], [1, 3060]);
+
+    const plan = addCapture([captureOutline(RIGHT_NEIGHBOR, 25)], measuredPlan);
+
+    expect(getLengths(plan.rooms[1].corners)[0]).toBeCloseTo(2040);
+  });
+
+  it('leave the plan unchanged when there are none', () => {
+    const plan = buildPlan([]);
+
+    expect(addCapture([], plan)).toBe(plan);
+  });
+});
+
+describe('noisy captures of the simulated flat', () => {
+  const plans = Array.from({ length: 25 }, (_, seed) =>
+    addCapture(simulateCapture(FLAT_ROOMS, { seed, noiseLevel: 2 })),
+  );
+
+  it('have no overlapping rooms', () => {
+    expect(
+      plans.flatMap((plan) => plan.rooms.filter((room) => getRoomOverlap(plan, room))),
+    ).toEqual([]);
+  });
+
+  it('satisfy the plan schema', () => {
+    expect(plans.flatMap((plan) => planSchema.safeParse(plan).error?.issues ?? [])).toEqual([]);
+  });
+});
