@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { formatTotals } from '@/components/editor/labels';
+import { formatProjectTotal } from '@/components/editor/labels';
 import { RoomList } from '@/components/editor/roomList/RoomList';
 import { EditorSheet } from '@/components/editor/sheets/EditorSheet';
 import type { SheetRequest } from '@/components/editor/sheets/SheetRequest';
@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { undoEdit } from '@/store/editThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -24,10 +23,7 @@ export function RoomsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Rooms"
-        subtitle={formatTotals(getProjectTotals(plan), plan.project.units)}
-      >
+      <ScreenHeader title="Rooms" subtitle={formatProjectTotal(plan)}>
         <IconButton
           icon="arrow-undo"
           label="Undo"

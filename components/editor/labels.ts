@@ -1,7 +1,7 @@
 import type { Point } from '@/domain/geometry/point';
-import type { AreaTotals } from '@/domain/plan/adjacency/levelTotals';
+import { getProjectTotals, type AreaTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getDistanceFromLeftMm } from '@/domain/plan/edits/openingPosition';
-import type { Opening, Project, Room } from '@/domain/plan/schema';
+import type { Opening, Plan, Project, Room } from '@/domain/plan/schema';
 import { formatCount } from '@/domain/units/formatCount';
 import { formatLength } from '@/domain/units/formatLength';
 import { formatArea } from '@/domain/units/formatQuantity';
@@ -56,6 +56,10 @@ export function formatOpeningSize(opening: Opening, room: Room, project: Project
     getDistanceFromLeftMm(opening, room),
   ].map((lengthMm) => formatLength(lengthMm, project.units, project.roundingIncrementMm));
   return `${width} × ${height}${SEPARATOR}${distance} from left`;
+}
+
+export function formatProjectTotal(plan: Plan): string {
+  return `Total ${formatArea(getProjectTotals(plan).interiorAreaMm2, plan.project.units)}`;
 }
 
 /** Outdoor areas and building outlines follow the interior total when there are any. */

@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from './renderApp';
 
 export async function openMenuItem(name) {
@@ -16,8 +15,4 @@ export async function expandRoom(roomName = 'Room 1') {
 export async function selectRoom(roomName = 'Room 1') {
   await expandRoom(roomName);
   await pressButton('Show on plan');
-}
-
-export async function setSwitch(name, value) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
 }

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { Selection } from '@/domain/editor/selection';
-import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
-import { formatArea } from '@/domain/units/formatQuantity';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { useContinueChain } from '@/hooks/useSelectTool';
-import { formatRoomSize, formatWallName, SEPARATOR } from '../labels';
+import { formatProjectTotal, formatRoomSize, formatWallName, SEPARATOR } from '../labels';
 import { RoomActions } from '../RoomActions';
 import type { OpenSheet } from '../sheets/SheetRequest';
 import { CornerActions, WallActions } from './OutlineActions';
@@ -23,10 +21,7 @@ interface RoomInfoProps {
 
 function RoomHeading({ room, selection, onOpenSheet }: RoomInfoProps): ReactElement {
   const plan = useOpenPlan();
-  const details = [
-    formatRoomSize(room, plan.project),
-    `Total ${formatArea(getProjectTotals(plan).interiorAreaMm2, plan.project.units)}`,
-  ];
+  const details = [formatRoomSize(room, plan.project), formatProjectTotal(plan)];
 
   // Undo can remove the selected corner or edge.
   if (selection.kind === 'corner' && selection.cornerIndex < room.corners.length) {

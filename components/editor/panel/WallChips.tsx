@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/config/theme';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
@@ -51,11 +52,10 @@ export function WallChips({ room, onOpenSheet }: WallChipsProps): ReactElement {
     return <View style={styles.wrapped}>{edges.map((_, edgeIndex) => renderChip(edgeIndex))}</View>;
   }
   return (
-    <FlatList
+    <FlashList
       horizontal
       data={edges}
-      renderItem={({ index }) => renderChip(index)}
-      windowSize={5}
+      renderItem={({ index }) => <View style={styles.listItem}>{renderChip(index)}</View>}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.listContent}
@@ -66,5 +66,6 @@ export function WallChips({ room, onOpenSheet }: WallChipsProps): ReactElement {
 const styles = StyleSheet.create({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   list: { marginHorizontal: -SPACING.lg },
-  listContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  listContent: { paddingHorizontal: SPACING.md },
+  listItem: { paddingHorizontal: SPACING.xs },
 });

@@ -5,6 +5,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStartCapture } from '@/hooks/capture/useStartCapture';
 import { useSelectTool } from '@/hooks/useSelectTool';
+import { setSelection } from '@/store/editorSlice';
+import { useAppDispatch } from '@/store/hooks';
 import type { OpenSheet } from './SheetRequest';
 
 interface AddRoomSheetProps {
@@ -16,10 +18,14 @@ export function AddRoomSheet({ onOpenSheet, onClose }: AddRoomSheetProps): React
   const navigation = useNavigation();
   const selectTool = useSelectTool();
   const startCapture = useStartCapture();
+  const dispatch = useAppDispatch();
 
   async function openCamera(): Promise<void> {
     onClose();
-    if (await selectTool('select')) startCapture();
+    if (!(await selectTool('select'))) return;
+    // A selection would hide MeasurePrompt when the capture returns.
+    dispatch(setSelection(null));
+    startCapture();
   }
 
   async function startDrawing(): Promise<void> {

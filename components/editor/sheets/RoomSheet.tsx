@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,7 +13,7 @@ import { combineEdits } from '@/domain/plan/edits/combineEdits';
 import { getUndimensionedEdgeIndexes, restoreDimensions } from '@/domain/plan/edits/dimensions';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
-import { updateRoom } from '@/domain/plan/edits/updateRoom';
+import { setRoomLevel, updateRoom } from '@/domain/plan/edits/updateRoom';
 import { setSquaringEnabled } from '@/domain/plan/measure/setSquaringEnabled';
 import { ROOM_FILL_COLORS } from '@/domain/plan/records';
 import type { Room } from '@/domain/plan/schema';
@@ -36,13 +37,14 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
   const formatLength = useLengthFormatter();
   const { createId } = useServices();
   const room = getRecord(openPlan.rooms, roomId);
-  const defaultHeightMm = openPlan.project.ceilingHeightMm;
+  const { levels, ceilingHeightMm: defaultHeightMm } = openPlan.project;
   const deletedDimensionCount = getUndimensionedEdgeIndexes(openPlan, room).length;
 
   const { fields, isEdited, setFields } = useFormFields({
     name: room.name,
     fillColor: room.fillColor,
     kind: room.kind,
+    levelId: room.levelId,
     isSquaringEnabled: room.capture?.isSquaringEnabled ?? false,
     shouldRestoreDimensions: false,
   });
@@ -56,8 +58,11 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
     fields.name !== '' && rotation.value !== null && (!hasCeiling || height.value !== null);
 
   function saveRoom(): void {
-    const { isSquaringEnabled, shouldRestoreDimensions, ...changes } = fields;
-    const edits: PlanEdit[] = [(plan) => updateRoom(plan, roomId, changes)];
+    const { levelId, isSquaringEnabled, shouldRestoreDimensions, ...changes } = fields;
+    const edits: PlanEdit[] = [
+      (plan) => updateRoom(plan, roomId, changes),
+      (plan) => setRoomLevel(plan, roomId, levelId),
+    ];
     if (hasCeiling && height.isEdited) {
       const ceilingHeightMm = height.value === defaultHeightMm ? null : height.value;
       edits.push((plan) => updateRoom(plan, roomId, { ceilingHeightMm }));
@@ -105,6 +110,14 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
             onChange={(kind) => setFields({ kind })}
           />
         </>
+      )}
+      {levels.length > 1 && (
+        <ChoiceRow
+          title="Level"
+          choices={levels.map(({ id, name }) => ({ value: id, label: name }))}
+          value={fields.levelId}
+          onChange={(levelId) => setFields({ levelId })}
+        />
       )}
       {room.capture && (
         <SwitchRow

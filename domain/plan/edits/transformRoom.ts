@@ -3,7 +3,7 @@ import { addPoints, rotatePoint, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { findRoomAtPoint } from '../adjacency/roomIndex';
 import type { EditResult } from '../edit';
-import type { Note, Plan } from '../schema';
+import type { Note, Plan, Room } from '../schema';
 import { getRecord, mapRecords, updateRecord } from './recordLists';
 import { isWithinCoordinateLimit } from './validateOutline';
 
@@ -14,6 +14,13 @@ interface RoomTransform {
   /** The centre of rotation. The default is the centre of the room's bounds. */
   center?: Point;
   translation?: Point;
+}
+
+export function isNoteInRoom(plan: Plan, { levelId, position }: Note, room: Room): boolean {
+  // The first test is cheap; the second excludes other levels and smaller rooms inside this one.
+  return (
+    isPointInPolygon(position, room.corners) && findRoomAtPoint(plan, levelId, position) === room
+  );
 }
 
 /** Moves a room rigidly, with its openings, its dimensions and the notes that lie in it. */
@@ -29,9 +36,6 @@ export function transformRoom(plan: Plan, transform: RoomTransform): EditResult 
     isWithinLimit &&= isWithinCoordinateLimit(movedPoint);
     return movedPoint;
   };
-  // The first test is cheap; the second excludes other levels and smaller rooms inside this one.
-  const isInRoom = ({ levelId, position }: Note): boolean =>
-    isPointInPolygon(position, room.corners) && findRoomAtPoint(plan, levelId, position) === room;
 
   const movedPlan = {
     ...plan,
@@ -46,7 +50,7 @@ export function transformRoom(plan: Plan, transform: RoomTransform): EditResult 
         : dimension,
     ),
     notes: mapRecords(plan.notes, (note) =>
-      isInRoom(note) ? { ...note, position: transformPoint(note.position) } : note,
+      isNoteInRoom(plan, note, room) ? { ...note, position: transformPoint(note.position) } : note,
     ),
   };
   return isWithinLimit ? movedPlan : { rejection: 'coordinateLimit' };

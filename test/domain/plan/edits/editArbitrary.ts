@@ -19,6 +19,7 @@ import { moveEdge } from '@/domain/plan/edits/moveEdge';
 import { addOpening, updateOpening } from '@/domain/plan/edits/openings';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
 import { updateProject } from '@/domain/plan/edits/updateProject';
+import { setRoomLevel } from '@/domain/plan/edits/updateRoom';
 import { applyScaleCorrection } from '@/domain/plan/measure/scaleCorrection';
 import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
 import type { Plan } from '@/domain/plan/schema';
@@ -111,6 +112,7 @@ const EDITS: Record<string, (context: ReturnType<typeof createContext>) => EditR
   restoreDimensions: ({ plan, roomId, createId }) => restoreDimensions(plan, roomId, createId),
   duplicateLevel: ({ plan, levelId, createId }) =>
     duplicateLevel(plan, { levelId, copyId: createId() }, createId),
+  setRoomLevel: ({ plan, roomId }) => setRoomLevel(plan, roomId, plan.project.levels[0].id),
   deleteLevel: ({ plan, levelId }) => deleteLevel(plan, levelId),
   switchUnits: ({ plan, angleDeg }) =>
     updateProject(plan, { units: angleDeg > 0 ? 'metric' : 'imperial' }),

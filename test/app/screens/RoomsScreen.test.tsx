@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { buildPlan } from '@/dev/samples/buildPlan';
+import { generateStorey } from '@/dev/samples/generateStorey';
+import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/domain/plan/edits/fixtures';
+import { expandRoom, openMenuItem } from '@/test/support/editorActions';
+import { pressButton, readSavedPlan, renderEditor, typeText } from '@/test/support/renderApp';
+
+it('adds a typed rectangle to an empty plan', async () => {
+  await renderEditor(buildPlan([]));
+  await openMenuItem('Room list');
+
+  await pressButton('Add a room');
+  await pressButton(/^Rectangle/);
+  await typeText('Width', '4');
+  await typeText('Length', '3');
+  await pressButton('Add to plan');
+
+  expect(
+    await screen.findByRole('button', { name: 'Room 1, 12.00 m² · Perimeter 14.00 m' }),
+  ).toBeOnTheScreen();
+});
+
+it('names the side and the neighbor of a wall', async () => {
+  await renderEditor(buildSharedDoorPlan());
+
+  await expandRoom();
+
+  expect(
+    screen.getByRole('button', { name: 'Wall 2 · 3.00 m, Right · Next to Room 2' }),
+  ).toBeOnTheScreen();
+});
+
+it('deletes a door', async () => {
+  const services = await renderEditor(buildSharedDoorPlan());
+  await expandRoom();
+
+  await pressButton('Delete Door in Wall 2');
+
+  expect((await readSavedPlan(services)).openings).toEqual([]);
+});
+
+it('undoes the deletion of a room', async () => {
+  await renderEditor(buildRectanglePlan());
+  await expandRoom();
+  await pressButton('Delete room');
+  await screen.findByText('No rooms yet');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: /^Room 1,/ })).toBeOnTheScreen();
+});
+
+it('switches to the level of the room that it shows on the plan', async () => {
+  const levels = [
+    { id: 'level-1', name: 'Ground floor' },
+    { id: 'level-2', name: 'Attic' },
+  ];
+  const cornersMm: [number, number][] = [
+    [0, 0],
+    [2000, 0],
+    [0, 2000],
+  ];
+  await renderEditor(buildPlan([{ cornersMm }, { cornersMm, levelId: 'level-2' }], { levels }));
+  await expandRoom('Room 2');
+
+  await pressButton('Show on plan');
+
+  expect(await screen.findByRole('button', { name: /^Unit 4B, Attic/ })).toBeOnTheScreen();
+});
+
+it('mounts only the rows near the viewport', async () => {
+  await renderEditor(generateStorey(116));
+
+  await openMenuItem('Room list');
+
+  expect((await screen.findAllByText(/Perimeter/)).length).toBeLessThan(50);
+});
