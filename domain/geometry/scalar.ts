@@ -1,3 +1,5 @@
+const TIE_TOLERANCE = 1e-7;
+
 export function clampValue(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
@@ -7,8 +9,9 @@ export function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+/** A tie rounds up, even when floating-point error leaves value just below it. */
 export function roundToIncrement(value: number, increment: number): number {
-  return Math.round(value / increment) * increment;
+  return Math.round(value / increment + TIE_TOLERANCE) * increment;
 }
 
 export function convertToRadians(angleDeg: number): number {

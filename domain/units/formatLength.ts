@@ -3,8 +3,6 @@ import { INCHES_PER_FOOT, MM_PER_INCH, MM_PER_METRE, type Units } from './units'
 
 const SIXTEENTHS_PER_INCH = 16;
 const SIXTEENTHS_PER_FOOT = SIXTEENTHS_PER_INCH * INCHES_PER_FOOT;
-/** Makes a tie round up even when floating-point error leaves lengthMm just below it. */
-const TIE_TOLERANCE_MM = 1e-6;
 
 function formatFraction(numerator: number, denominator: number): string {
   if (numerator % 2 === 0) return formatFraction(numerator / 2, denominator / 2);
@@ -22,7 +20,7 @@ function formatFeetAndInches(lengthMm: number): string {
 
 /** Formats a non-negative lengthMm as metres (`4.00 m`) or feet and inches (`13' 1 1/2"`). */
 export function formatLength(lengthMm: number, units: Units, roundingIncrementMm: number): string {
-  const roundedMm = roundToIncrement(lengthMm + TIE_TOLERANCE_MM, roundingIncrementMm);
+  const roundedMm = roundToIncrement(lengthMm, roundingIncrementMm);
   if (units === 'imperial') return formatFeetAndInches(roundedMm);
   const decimalCount = roundingIncrementMm >= 10 ? 2 : 3;
   return `${(roundedMm / MM_PER_METRE).toFixed(decimalCount)} m`;

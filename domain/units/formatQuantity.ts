@@ -1,3 +1,4 @@
+import { roundToIncrement } from '@/domain/geometry/scalar';
 import { MM_PER_FOOT, MM_PER_METRE, type Units } from './units';
 
 export type Quantity = 'length' | 'area' | 'volume';
@@ -17,7 +18,9 @@ export function convertQuantity(value: number, quantity: Quantity, units: Units)
 
 /** Two decimals with thousands separators. Intl is not used, because its output varies by OS. */
 export function formatDecimal(value: number): string {
-  return value.toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ',');
+  return roundToIncrement(value, 0.01)
+    .toFixed(2)
+    .replace(/\B(?=(\d{3})+\.)/g, ',');
 }
 
 export function formatQuantity(value: number, quantity: Quantity, units: Units): string {

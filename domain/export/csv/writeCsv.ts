@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { unparse } from 'papaparse';
+import { roundToIncrement } from '@/domain/geometry/scalar';
 
 export type CsvCell = string | number | Date;
 export type DecimalSeparator = '.' | ',';
@@ -12,8 +13,10 @@ const COERCED_PATTERN = /^(?![1-9]\d{0,10}$)\d[\d.,:/eE+-]*[\d%]$/;
 
 function formatCell(cell: CsvCell, decimalSeparator: DecimalSeparator): string {
   if (cell instanceof Date) return lightFormat(cell, 'yyyy-MM-dd');
-  if (typeof cell === 'number')
-    return String(Number(cell.toFixed(2))).replace('.', decimalSeparator);
+  if (typeof cell === 'number') {
+    const roundedValue = Number(roundToIncrement(cell, 0.01).toFixed(2));
+    return String(roundedValue).replace('.', decimalSeparator);
+  }
   return FORMULA_PATTERN.test(cell) || COERCED_PATTERN.test(cell) ? `'${cell}` : cell;
 }
 
