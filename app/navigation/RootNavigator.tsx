@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Dimensions } from 'react-native';
 import { AppInfoScreen } from '@/app/screens/AppInfoScreen';
 import { CaptureScreen } from '@/app/screens/CaptureScreen';
 import { EditorScreen } from '@/app/screens/EditorScreen';
@@ -17,9 +18,17 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** The iOS back swipe would conflict with these screens' own horizontal gestures. */
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
+const MIN_TABLET_SIDE_PT = 600;
+
+/** Only tablets rotate. Android's manifest cannot express that, so the navigator sets it. */
+function getOrientation(): 'default' | 'portrait_up' {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIDE_PT ? 'default' : 'portrait_up';
+}
+
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, orientation: getOrientation() }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Editor" component={EditorScreen} options={NO_BACK_SWIPE} />
       <Stack.Screen name="Capture" component={CaptureScreen} options={NO_BACK_SWIPE} />
