@@ -24,8 +24,8 @@ export function getLevelBounds(plan: Plan, levelId: string): Bounds {
   const levelPoints = getLevelPoints(plan, levelId);
   const points =
     levelPoints.length > 0 ? levelPoints : plan.rooms.flatMap(({ corners }) => corners);
-  if (points.length === 0) return EMPTY_PLAN_BOUNDS;
-  return expandBounds(getBounds(points), plan.project.exteriorWallThicknessMm);
+  const bounds = points.length > 0 ? getBounds(points) : EMPTY_PLAN_BOUNDS;
+  return expandBounds(bounds, plan.project.exteriorWallThicknessMm);
 }
 
 /** Falls back to the bounds of the level when element is on another level. */

@@ -10,7 +10,7 @@ export interface Viewport {
 }
 
 /** A zoom of 100% shows the plan at 1:100. */
-const UNIT_ZOOM_PT_PER_MM = PT_PER_MM / 100;
+export const UNIT_ZOOM_PT_PER_MM = PT_PER_MM / 100;
 const MIN_PT_PER_MM = UNIT_ZOOM_PT_PER_MM * 0.1;
 const MAX_PT_PER_MM = UNIT_ZOOM_PT_PER_MM * 64;
 /** Keeps the surroundings of a small element visible when it is fitted. */

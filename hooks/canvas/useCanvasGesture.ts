@@ -8,7 +8,9 @@ import type { ViewportControls } from './useViewport';
 
 /** A touch that moves further is a drag or a pan. */
 const TOUCH_SLOP_PT = 8;
-const LONG_PRESS_DURATION_MS = 450;
+const LONG_PRESS_DURATION_MS = 500;
+/** Below TOUCH_SLOP_PT, so that the slow start of a precise drag is not a long press. */
+const LONG_PRESS_SLOP_PT = 5;
 /** Any release without movement is a tap, including the release that ends a long press. */
 const MAX_TAP_DURATION_MS = 600_000;
 
@@ -25,6 +27,7 @@ export function useCanvasGesture(
   const canPanWithOneFinger = useSharedValue(false);
   const isMultiTouch = useSharedValue(false);
   const appliedTranslation = useSharedValue<Point>({ x: 0, y: 0 });
+  const focalPoint = useSharedValue<Point>({ x: 0, y: 0 });
 
   const handleTouchDown = (point: Point): void => {
     canPanWithOneFinger.set(!handlers.handleTouchDown(point));
@@ -91,16 +94,23 @@ export function useCanvasGesture(
 
   const pinch = Gesture.Pinch()
     .withTestId('canvas-pinch')
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    // Touch positions are relative to the view on every platform; focalX and focalY are not.
+    .onTouchesMove(({ allTouches }) => {
       'worklet';
-      moveViewport(zoomViewport(liveViewport.get(), scaleChange, { x: focalX, y: focalY }));
+      if (allTouches.length < 2) return;
+      const [first, second] = allTouches;
+      focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      'worklet';
+      moveViewport(zoomViewport(liveViewport.get(), scaleChange, focalPoint.get()));
     })
     .onEnd(renderLiveViewport);
 
   const longPress = Gesture.LongPress()
     .withTestId('canvas-long-press')
     .minDuration(LONG_PRESS_DURATION_MS)
-    .maxDistance(TOUCH_SLOP_PT)
+    .maxDistance(LONG_PRESS_SLOP_PT)
     .onStart((event) => {
       'worklet';
       if (isMultiTouch.get()) return;

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { OVERSCAN_PT } from '@/domain/editor/viewport';
+import { OVERSCAN_PT, UNIT_ZOOM_PT_PER_MM } from '@/domain/editor/viewport';
 
 /** Gives the canvas its size, because Jest performs no layout. */
 export async function layoutCanvas({ width = 390, height = 700 } = {}) {
@@ -14,7 +14,11 @@ export async function layoutCanvas({ width = 390, height = 700 } = {}) {
 export function getCanvasPosition([xMm, yMm]) {
   const { transform } = StyleSheet.flatten(screen.getByTestId('rendered-to-plan').props.style);
   const { scale, translateX, translateY } = Object.assign({}, ...transform);
-  return { x: xMm / scale - translateX - OVERSCAN_PT, y: yMm / scale - translateY - OVERSCAN_PT };
+  const ptPerMm = UNIT_ZOOM_PT_PER_MM / scale;
+  return {
+    x: xMm * ptPerMm - translateX - OVERSCAN_PT,
+    y: yMm * ptPerMm - translateY - OVERSCAN_PT,
+  };
 }
 
 function fireGesture(testId, events) {
@@ -54,7 +58,9 @@ export function dragPlan(startMm, endMm) {
 
 /** Each of scales is one frame, relative to the start of the pinch. */
 export function pinchPlan(focalPointMm, scales) {
-  const { x: focalX, y: focalY } = getCanvasPosition(focalPointMm);
-  const frames = [1, ...scales].map((scale) => ({ state: State.ACTIVE, scale, focalX, focalY }));
+  const touch = getCanvasPosition(focalPointMm);
+  // fireGestureHandler sends no touch events.
+  getByGestureTestId('canvas-pinch').handlers.onTouchesMove({ allTouches: [touch, touch] });
+  const frames = [1, ...scales].map((scale) => ({ state: State.ACTIVE, scale }));
   return fireGesture('canvas-pinch', [{ state: State.BEGAN }, ...frames, { state: State.END }]);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { MIN_TOUCH_SIZE_PT, SPACING } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 import { countUnsavedPoints } from '@/domain/editor/draft';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { removeLastDraftPoint } from '@/store/editorSlice';
@@ -9,9 +9,6 @@ import { redoEdit, undoEdit } from '@/store/editThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCanRedo, selectCanUndo } from '@/store/openProjectSlice';
 import { AngleLockButton } from './AngleLockButton';
-
-/** The width of the canvas that the buttons and their margin cover. */
-export const BUTTON_COLUMN_WIDTH_PT = MIN_TOUCH_SIZE_PT + SPACING.sm;
 
 interface CanvasButtonsProps {
   onFit: () => void;

@@ -1,42 +1,32 @@
 import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getLevelBounds } from '@/domain/editor/contentBounds';
 import type { DragSession } from '@/domain/editor/dragSession';
-import { buildPlanLayer } from '@/domain/editor/layers/buildPlanLayer';
+import { buildDragBackdrop, buildPlanLayer } from '@/domain/editor/layers/buildPlanLayer';
 import { createScene } from '@/domain/editor/layers/scene';
 import type { ToolRequest } from '@/domain/editor/tool';
-import { fitViewport, OVERSCAN_PT, type Viewport } from '@/domain/editor/viewport';
-import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
+import { OVERSCAN_PT, zoomViewport } from '@/domain/editor/viewport';
+import { expandBounds, getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import { useAutoFit } from '@/hooks/canvas/useAutoFit';
 import { useViewport } from '@/hooks/canvas/useViewport';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useAppSelector } from '@/store/hooks';
-import { BUTTON_COLUMN_WIDTH_PT, CanvasButtons } from './CanvasButtons';
+import { CanvasButtons } from './CanvasButtons';
+import { fitBetweenControls } from './canvasLayout';
 import { DARK_CANVAS_STYLE, LIGHT_CANVAS_STYLE } from './canvasStyles';
 import { DraftView } from './DraftView';
 import { ScaleBar } from './ScaleBar';
 import { SceneView } from './SceneView';
 import { TouchLayer } from './TouchLayer';
 import { ViewportTransform } from './ViewportTransform';
-
-/** Space around a fitted plan for its outer dimensions and the rotation handle. */
-const FIT_MARGIN_PT = 42;
-const SCALE_BAR_HEIGHT_PT = 20;
+import { ZoomButtons } from './ZoomButtons';
 
 interface CanvasLayersProps {
   /** The whole canvas, in points from its top left. */
   canvasBounds: Bounds;
   bottomInset: number;
   onRequest: (request: ToolRequest) => void;
-}
-
-function fitBesideControls(planBounds: Bounds, uncoveredBounds: Bounds): Viewport {
-  const freeBounds = {
-    ...uncoveredBounds,
-    maxX: uncoveredBounds.maxX - BUTTON_COLUMN_WIDTH_PT,
-    maxY: uncoveredBounds.maxY - SCALE_BAR_HEIGHT_PT,
-  };
-  return fitViewport(planBounds, expandBounds(freeBounds, -FIT_MARGIN_PT));
 }
 
 export function CanvasLayers({
@@ -50,15 +40,20 @@ export function CanvasLayers({
   const selection = useAppSelector((state) => state.editor.selection);
   const [session, setSession] = useState<DragSession | null>(null);
 
-  const uncoveredBounds = { ...canvasBounds, maxY: canvasBounds.maxY - bottomInset };
+  const coveredHeightPt = Math.max(bottomInset, useSafeAreaInsets().bottom);
+  const uncoveredBounds = { ...canvasBounds, maxY: canvasBounds.maxY - coveredHeightPt };
   const [viewport, controls] = useViewport(
-    () => fitBesideControls(getLevelBounds(plan, levelId), uncoveredBounds),
+    () => fitBetweenControls(getLevelBounds(plan, levelId), uncoveredBounds),
     canvasBounds,
   );
   const touchScene = createScene(levelId, style, viewport, uncoveredBounds);
 
   function fitBounds(planBounds: Bounds): void {
-    controls.showViewport(fitBesideControls(planBounds, uncoveredBounds));
+    controls.showViewport(fitBetweenControls(planBounds, uncoveredBounds));
+  }
+
+  function zoomAboutCenter(factor: number): void {
+    controls.showViewport(zoomViewport(viewport, factor, getBoundsCenter(uncoveredBounds)));
   }
 
   // Only the first measurement of the panel fits again; later changes of height move nothing.
@@ -67,13 +62,13 @@ export function CanvasLayers({
 
   const scene = createScene(levelId, style, viewport, expandBounds(canvasBounds, OVERSCAN_PT));
   const { primitives, regions } = session
-    ? buildPlanLayer(scene, session.rest, null)
+    ? buildDragBackdrop(scene, session)
     : buildPlanLayer(scene, plan, selection);
 
   return (
     <>
       <ViewportTransform renderedViewport={viewport} liveViewport={controls.liveViewport}>
-        <SceneView scene={scene} primitives={primitives} />
+        <SceneView scene={scene} primitives={primitives} isFaded={session !== null} />
         {!session && <DraftView scene={scene} />}
       </ViewportTransform>
       <TouchLayer
@@ -89,8 +84,9 @@ export function CanvasLayers({
         units={plan.project.units}
         renderedViewport={viewport}
         liveViewport={controls.liveViewport}
-        bottomInset={bottomInset}
+        bottomInset={coveredHeightPt}
       />
+      <ZoomButtons bottomInset={coveredHeightPt} onZoom={zoomAboutCenter} />
       {!session && <CanvasButtons onFit={() => fitBounds(getLevelBounds(plan, levelId))} />}
     </>
   );

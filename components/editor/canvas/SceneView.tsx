@@ -7,13 +7,14 @@ import type { Scene } from '@/domain/editor/layers/scene';
 interface SceneViewProps {
   scene: Scene;
   primitives: readonly Primitive[];
+  isFaded?: boolean;
 }
 
 /** Shows scene.visibleBounds from the top left of its parent. */
-export function SceneView({ scene, primitives }: SceneViewProps): ReactElement {
+export function SceneView({ scene, primitives, isFaded = false }: SceneViewProps): ReactElement {
   const { minX, minY, maxX, maxY } = scene.visibleBounds;
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, isFaded && styles.faded]}>
       <DrawingView
         primitives={primitives}
         origin={{ x: minX, y: minY }}
@@ -27,4 +28,5 @@ export function SceneView({ scene, primitives }: SceneViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  faded: { opacity: 0.55 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { OVERSCAN_PT, type Viewport } from '@/domain/editor/viewport';
+import { OVERSCAN_PT, UNIT_ZOOM_PT_PER_MM, type Viewport } from '@/domain/editor/viewport';
 
 interface ViewportTransformProps {
   /** The viewport at which children are drawn, with OVERSCAN_PT on each side. */
@@ -11,9 +11,12 @@ interface ViewportTransformProps {
 }
 
 /**
- * The inner view maps children to plan coordinates, and the outer view maps those to the screen on
- * the UI thread. React commits the inner transform together with children, so the image does not
- * jump when it is rendered again. A single transform would be updated by two threads.
+ * The inner view maps children to the plan at 100% zoom, and the outer view maps that to the screen
+ * on the UI thread. React commits the inner transform together with children, so the image does not
+ * jump when it is rendered again, as it would with one transform that two threads update.
+ *
+ * The space between them is not millimetres, because Android ignores a transform whose determinant
+ * is below 1e-5, which ptPerMm squared is at 10% zoom.
  */
 export function ViewportTransform({
   renderedViewport,
@@ -22,10 +25,16 @@ export function ViewportTransform({
 }: ViewportTransformProps): ReactElement {
   const planToScreenStyle = useAnimatedStyle(() => {
     const { ptPerMm, offset } = liveViewport.get();
-    return { transform: [{ translateX: offset.x }, { translateY: offset.y }, { scale: ptPerMm }] };
+    return {
+      transform: [
+        { translateX: offset.x },
+        { translateY: offset.y },
+        { scale: ptPerMm / UNIT_ZOOM_PT_PER_MM },
+      ],
+    };
   });
   const renderedToPlanTransform = [
-    { scale: 1 / renderedViewport.ptPerMm },
+    { scale: UNIT_ZOOM_PT_PER_MM / renderedViewport.ptPerMm },
     { translateX: -renderedViewport.offset.x - OVERSCAN_PT },
     { translateY: -renderedViewport.offset.y - OVERSCAN_PT },
   ];

@@ -33,7 +33,6 @@ export function createOpeningDrag(context: ToolContext, startPoint: Point, openi
         edit: (plan) => updateOpening(plan, id, { positionMm }),
         state: { selection: { kind: 'opening', id } },
         guides: isCentered ? [{ start: center, end: center }] : [],
-        focusPoint: center,
         measurements: [
           { start: getInsetPoint(0), end: getInsetPoint(positionMm) },
           { start: getInsetPoint(positionMm + widthMm), end: getInsetPoint(face.lengthMm) },

@@ -1,3 +1,4 @@
+import { UNIT_ZOOM_PT_PER_MM } from '@/domain/editor/viewport';
 import { dragFingers, startTouch } from './touch';
 
 /** Converts plan millimetres to page coordinates, through the transform that is on screen. */
@@ -10,7 +11,7 @@ export function getScreenPosition(page, [xMm, yMm]) {
       const { x, y } = new DOMMatrix(getComputedStyle(element).transform).transformPoint(planPoint);
       return { x: left + x, y: top + y };
     },
-    { x: xMm, y: yMm },
+    { x: xMm * UNIT_ZOOM_PT_PER_MM, y: yMm * UNIT_ZOOM_PT_PER_MM },
   );
 }
 

@@ -47,6 +47,19 @@ it('keeps the Svg near the canvas size for a 30 m plan at 6400%', async () => {
   expect(svgViews.map(({ props }) => [props.width, props.height])).toEqual([[582, 892]]);
 });
 
+it.each([
+  ['Zoom in', 1.6],
+  ['Zoom out', 0.625],
+])('scales the plan on "%s"', async (buttonName, expectedFactor) => {
+  await renderCanvas();
+  const getRoomWidthPt = () => getCanvasPosition([4000, 0]).x - getCanvasPosition([0, 0]).x;
+  const fittedWidthPt = getRoomWidthPt();
+
+  await pressButton(buttonName);
+
+  expect(getRoomWidthPt() / fittedWidthPt).toBeCloseTo(expectedFactor);
+});
+
 it('fits the plan again on "Fit to screen"', async () => {
   await renderCanvas();
   const fittedPosition = getCanvasPosition([4000, 3000]);
