@@ -2,7 +2,8 @@
 // Reports label overlaps and coverage for each kind of plan, and fails if any labels overlap.
 // The overlap test shares no code with the layout: it uses Noto Sans metrics and polygon clipping.
 import { areaPathsD, FillRule, intersectD, type PathD } from 'clipper2-ts';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import { buildDrawing } from '@/domain/drawing/buildDrawing';
 import type { TextPrimitive } from '@/domain/drawing/primitives';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
@@ -17,9 +18,13 @@ import { PT_PER_MM } from '@/domain/units/units';
 import { readPlansFile } from './readPlansFile';
 
 const MIN_WALL_LENGTH_MM = 1000;
-const FONT_DIRECTORY = 'node_modules/@expo-google-fonts/noto-sans';
-const REGULAR_FONT = openSync(`${FONT_DIRECTORY}/400Regular/NotoSans_400Regular.ttf`) as Font;
-const BOLD_FONT = openSync(`${FONT_DIRECTORY}/700Bold/NotoSans_700Bold.ttf`) as Font;
+const REGULAR_FONT = readFont('400Regular');
+const BOLD_FONT = readFont('700Bold');
+
+function readFont(weight: string): Font {
+  const filePath = `node_modules/@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`;
+  return create(readFileSync(filePath)) as Font;
+}
 
 const measureText: TextMeasurer = (text, fontSizePt, isBold) => {
   const font = isBold ? BOLD_FONT : REGULAR_FONT;

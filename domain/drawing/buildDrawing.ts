@@ -10,11 +10,11 @@ import { drawSelectionOutline } from './drawSelectionOutline';
 import type { Drawing, DrawingContent, DrawingContext, DrawingOptions, Region } from './drawing';
 import { estimateTextWidth } from './estimateTextWidth';
 import { layoutLabels, type LabelLayout } from './labels/layoutLabels';
-import { drawNote } from './notes/drawNote';
+import { drawNotes } from './notes/drawNotes';
 import { MAX_LEAF_WIDTH_MM } from './openings/doorLeaves';
 import { drawOpenings, getOpeningRegions } from './openings/drawOpenings';
 import { getOpeningSymbols } from './openings/openingSymbols';
-import type { Contour, PathPrimitive, Primitive } from './primitives';
+import type { PathPrimitive, Primitive } from './primitives';
 import { drawRoomLabel } from './rooms/drawRoomLabel';
 import {
   drawOverlaps,
@@ -55,20 +55,24 @@ function drawLevelBelow(context: DrawingContext): PathPrimitive[] {
 
 interface DrawingParts {
   rooms: Room[];
-  wallContours: Contour[];
+  walls: PathPrimitive[];
   labels: LabelLayout;
   regions: Region[];
 }
 
 function getDrawingBounds(context: DrawingContext, parts: DrawingParts): Bounds | null {
-  const { rooms, wallContours, labels, regions } = parts;
+  const { rooms, walls, labels, regions } = parts;
   if (rooms.length === 0 && regions.length === 0) return null;
+  const wallContours = walls
+    .filter(({ fillColor }) => fillColor === context.style.wallColor)
+    .flatMap(({ contours }) => contours);
   const lineBounds = mergeBounds(labels.dimensions.map(({ lineBox }) => lineBox));
   return mergeBounds([
     ...rooms.map((room) => getRoomGeometry(room).bounds),
     ...wallContours.map(({ points }) => getBounds(points)),
     ...regions.map(({ box }) => box),
     ...labels.dimensions.map(({ label }) => label.edge.bounds),
+    ...labels.notes.map(({ note }) => getBounds([note.position])),
     expandBounds(lineBounds, OVERSHOOT_EM * getEmMm(context)),
   ]);
 }
@@ -88,11 +92,7 @@ export function buildDrawing(plan: Plan, options: DrawingOptions): Drawing {
   const lowerRooms = rooms.filter((room) => isBeneathWalls(plan, room));
   const upperRooms = rooms.filter((room) => !isBeneathWalls(plan, room));
   const openings = rooms.flatMap((room) => getOpeningSymbols(plan, room));
-  const walls = drawWalls(
-    context,
-    rooms,
-    openings.map(({ gap }) => gap),
-  );
+  const walls = drawWalls(context, rooms);
   const labels = layoutLabels(context, rooms, options.visibleBounds ?? UNBOUNDED);
 
   const regions: Region[] = [
@@ -112,9 +112,8 @@ export function buildDrawing(plan: Plan, options: DrawingOptions): Drawing {
     ...drawSelectionOutline(context, rooms, regions),
     ...drawDimensions(context, labels.dimensions),
     ...labels.roomLabels.flatMap((label) => drawRoomLabel(context, label)),
-    ...labels.notes.flatMap((note) => drawNote(context, note)),
+    ...drawNotes(context, labels.notes),
   ];
-  const wallContours = walls.at(0)?.contours ?? [];
-  const bounds = getDrawingBounds(context, { rooms, wallContours, labels, regions });
+  const bounds = getDrawingBounds(context, { rooms, walls, labels, regions });
   return { primitives, regions, bounds };
 }

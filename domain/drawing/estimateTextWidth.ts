@@ -5,8 +5,8 @@ const WIDTH_CLASSES: [characters: string, widthEm: number][] = [
   [` .,:;'!ijl`, 0.29],
   ['()[]/\\Ift²', 0.39],
   ['"-r', 0.45],
-  ['acekszvxyFJLàáâäçèéêë', 0.57],
-  ['0123456789bdghnopquEPRSTYZñòóôöùúûü', 0.62],
+  ['acekszvxyFJL', 0.57],
+  ['0123456789bdghnopquEPRSTYZ', 0.62],
   ['wмыжюфωψ…', 0.81],
   ['mMW@%æœÆŒшщМЖФЫΜΦΨ', 0.95],
   ['ШЩЮ', 1.04],
@@ -16,6 +16,7 @@ const WIDTHS_EM = new Map(
     [...characters].map((character) => [character, widthEm] as const),
   ),
 );
+const LOWERCASE_WIDTH_EM = 0.64;
 const DEFAULT_WIDTH_EM = 0.78;
 /** Hangul jamo and most later blocks: symbols, kana, ideographs and Hangul syllables. */
 const FIRST_FULL_WIDTH_CHARACTER = '\u1100';
@@ -26,7 +27,8 @@ const BOLD_WIDTH_FACTOR = 1.07;
 
 function getCharacterWidthEm(character: string): number {
   if (character.length > 1) return SUPPLEMENTARY_WIDTH_EM;
-  return character >= FIRST_FULL_WIDTH_CHARACTER ? FULL_WIDTH_EM : DEFAULT_WIDTH_EM;
+  if (character >= FIRST_FULL_WIDTH_CHARACTER) return FULL_WIDTH_EM;
+  return character === character.toUpperCase() ? DEFAULT_WIDTH_EM : LOWERCASE_WIDTH_EM;
 }
 
 /** Overestimates slightly and needs no font, for output whose font the app does not control. */

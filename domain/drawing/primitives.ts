@@ -24,8 +24,8 @@ export interface Contour {
 }
 
 /**
- * Contours are filled together. Outer contours run clockwise and holes counterclockwise, so the
- * even-odd and nonzero rules agree. Strokes have butt caps and miter joins.
+ * Contours are filled together with the nonzero rule: outer contours run clockwise and holes
+ * counterclockwise. On paper they do not overlap, so the even-odd rule gives the same result.
  */
 export interface PathPrimitive {
   kind: 'path';

@@ -1,8 +1,8 @@
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
-import { getRecord, removeRecords } from '@/domain/plan/edits/recordLists';
+import { getRecord, mapRecords, removeRecords } from '@/domain/plan/edits/recordLists';
 import type { ElementRef } from '@/domain/plan/elementRef';
-import type { Plan, Room } from '@/domain/plan/schema';
+import type { Opening, Plan, Room } from '@/domain/plan/schema';
 
 type PlanRecords = Pick<Plan, 'rooms' | 'dimensions' | 'openings' | 'notes'>;
 
@@ -44,17 +44,22 @@ function omitRecords<T>(records: T[], omittedRecords: T[]): T[] {
  */
 export function splitPlan(plan: Plan, element: ElementRef): { dragged: Plan; rest: Plan } {
   const records = getDraggedRecords(plan, element);
-  // Without the dragged room, a neighbor would draw its own record of a shared door as a second leaf.
   const counterparts = records.rooms
     .flatMap((room) => getOpeningConnections(plan, room))
-    .flatMap(({ counterpart }) => counterpart ?? []);
+    .map(({ counterpart }) => counterpart);
+  // A neighbor's record of a shared door keeps its gap, but must not add a second leaf.
+  const otherOpenings = mapRecords(
+    omitRecords(plan.openings, records.openings),
+    (opening): Opening =>
+      counterparts.includes(opening) ? { ...opening, swing: 'none' } : opening,
+  );
   return {
     dragged: { ...plan, ...records },
     rest: {
       ...plan,
       rooms: omitRecords(plan.rooms, records.rooms),
       dimensions: omitRecords(plan.dimensions, records.dimensions),
-      openings: omitRecords(plan.openings, [...records.openings, ...counterparts]),
+      openings: otherOpenings,
       notes: omitRecords(plan.notes, records.notes),
     },
   };

@@ -33,8 +33,8 @@ export interface DrawingStyle {
   /** The distance from the outer face of a wall to the line of its auto dimension. */
   dimensionGapPt: number;
   maxNoteLineCount: number;
-  /** Above this value of mmPerPt a note box would hide the plan, and is drawn as a marker. */
-  maxNoteBoxMmPerPt: number;
+  /** Above this mmPerPt, note boxes become markers and short manual dimensions are omitted. */
+  overviewMmPerPt: number;
 }
 
 export const PAPER_STYLE: DrawingStyle = {
@@ -62,7 +62,7 @@ export const PAPER_STYLE: DrawingStyle = {
   dimensionLineWidthFactor: 1,
   dimensionGapPt: 19,
   maxNoteLineCount: 60,
-  maxNoteBoxMmPerPt: Infinity,
+  overviewMmPerPt: Infinity,
 };
 
 export const LIGHT_SCREEN_STYLE: DrawingStyle = {
@@ -79,7 +79,7 @@ export const LIGHT_SCREEN_STYLE: DrawingStyle = {
   thickLineWidthPt: 1.6,
   dimensionLineWidthFactor: 1.4,
   maxNoteLineCount: 8,
-  maxNoteBoxMmPerPt: 80,
+  overviewMmPerPt: 80,
 };
 
 export const DARK_SCREEN_STYLE: DrawingStyle = {

@@ -10,7 +10,7 @@ import {
 import { isDimensionStale } from '@/domain/plan/edits/dimensions';
 import type { Dimension } from '@/domain/plan/schema';
 import { formatLength } from '@/domain/units/formatLength';
-import type { DrawingContext } from '../drawing';
+import { isSelected, type DrawingContext } from '../drawing';
 import { getWallBoxes, isBlocked, type Obstacles } from '../labels/obstacles';
 import {
   createBandBox,
@@ -22,7 +22,9 @@ import {
 } from './dimensionLayout';
 import { LABEL_SHIFTS } from './placeBesideEdge';
 
-export interface ManualLine {
+const TYPICAL_TEXT_WIDTH_EM = 3;
+
+interface ManualLine {
   dimension: Dimension;
   /** Its normal points to the left, like Dimension.offsetMm. */
   edge: RoomEdge;
@@ -49,7 +51,20 @@ export const getManualLine = memoizeByIdentity((dimension: Dimension): ManualLin
   };
 });
 
-/** The line stays where the user put it. The text is always shown, and slides to a free position. */
+/** Paper shows every manual dimension; a zoomed-out screen omits those shorter than their text. */
+export function isTooSmallToShow(
+  context: DrawingContext,
+  { dimension, edge }: ManualLine,
+): boolean {
+  const { style, mmPerPt } = context;
+  return (
+    mmPerPt > style.overviewMmPerPt &&
+    edge.lengthMm < TYPICAL_TEXT_WIDTH_EM * getEmMm(context) &&
+    !isSelected(context, 'dimension', dimension.id)
+  );
+}
+
+/** The line stays where the user put it, and the text slides along it to a free position. */
 export function placeManualDimension(
   context: DrawingContext,
   { dimension, edge, lineOffsetMm, lineBox }: ManualLine,

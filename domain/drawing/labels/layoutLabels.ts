@@ -82,6 +82,7 @@ export function layoutLabels(context: DrawingContext, rooms: Room[], bounds: Bou
   const { notes, dimensions, findObstacles } = placeFixedLabels(context, layoutBounds);
   const placeOutside = createOutsidePlacer(context, findObstacles);
   const roomLabels: PlacedRoomLabel[] = [];
+  if (!content.dimensions && !content.roomLabels) return { notes, dimensions, roomLabels };
 
   for (const room of rooms) {
     if (!room.closed) continue;

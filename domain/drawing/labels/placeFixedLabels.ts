@@ -11,9 +11,10 @@ import {
   type PlacedDimension,
 } from '../dimensions/dimensionLayout';
 import { placeBesideEdge } from '../dimensions/placeBesideEdge';
-import { getManualLine, placeManualDimension } from '../dimensions/placeManual';
+import { getManualLine, isTooSmallToShow, placeManualDimension } from '../dimensions/placeManual';
 import type { DrawingContext } from '../drawing';
 import { layoutNotes, type PlacedNote } from '../notes/layoutNotes';
+import { separateNotes } from '../notes/separateNotes';
 import { addDoorSwings, createObstacles, getWallBoxes, type Obstacles } from './obstacles';
 
 /** The text of a manual dimension or of an open chain is within this distance of its line. */
@@ -61,11 +62,11 @@ export function placeFixedLabels(context: DrawingContext, bounds: Bounds): Fixed
   const { plan, levelId, content } = context;
   const reachMm = LABEL_REACH_EM * getEmMm(context);
   const searchBounds = expandBounds(bounds, reachMm);
-  const notes = layoutNotes(context, searchBounds);
+  const notes = separateNotes(context, layoutNotes(context, searchBounds));
   const manualElements = (content.dimensions ? getManualDimensions(plan) : [])
     .filter((dimension) => dimension.levelId === levelId)
     .map((dimension) => getManualLine(dimension))
-    .filter(({ band }) => doBoundsOverlap(band, searchBounds))
+    .filter((line) => doBoundsOverlap(line.band, searchBounds) && !isTooSmallToShow(context, line))
     .map((line): FixedElement => ({
       bounds: expandBounds(line.lineBox, reachMm),
       shapes: [line.lineBox],

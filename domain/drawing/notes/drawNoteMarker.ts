@@ -23,7 +23,7 @@ const CHECK_MARK = [
 /** The distance from the center of a marker to the far side of its badge. */
 export const MARKER_EXTENT_EM = MARKER_RADIUS_EM * (BADGE_OFFSET.x + BADGE_RADIUS);
 
-function createDisc(
+export function createDisc(
   center: Point,
   radius: number,
   fillColor: string,

@@ -1,15 +1,15 @@
+import { doBoundsOverlap, expandBounds, type Bounds } from '@/domain/geometry/bounds';
 import { createBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { clampValue } from '@/domain/geometry/scalar';
-import { doBoundsOverlap, expandBounds, type Bounds } from '@/domain/geometry/bounds';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import type { Note } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { wrapText } from '@/domain/text/wrapText';
-import type { DrawingContext } from '../drawing';
+import { isSelected, type DrawingContext } from '../drawing';
 import { LINE_HEIGHT_EM, RIGHTWARD } from '../shapes';
 import { MARKER_EXTENT_EM, MARKER_RADIUS_EM } from './drawNoteMarker';
 
-export const BOX_PADDING_EM = 0.45;
+const BOX_PADDING_EM = 0.45;
 /** From the left side of a box to its text; the marker is between them. */
 export const TEXT_INDENT_EM = 2 * (BOX_PADDING_EM + MARKER_RADIUS_EM) + 0.1;
 /** From the top of a box to the middle of its first line, and of its marker. */
@@ -39,21 +39,25 @@ const wrapNoteText = memoizeByIdentity(
   },
 );
 
-function layoutNote({ style, mmPerPt, measureText }: DrawingContext, note: Note): PlacedNote {
-  const emMm = style.noteFontSizePt * mmPerPt;
+export function layoutMarker({ style, mmPerPt }: DrawingContext, note: Note): PlacedNote {
+  const sizeMm = 2 * MARKER_EXTENT_EM * style.noteFontSizePt * mmPerPt;
+  return { note, box: createBox(note.position, RIGHTWARD, sizeMm, sizeMm), lines: [] };
+}
+
+function layoutNote(context: DrawingContext, note: Note): PlacedNote {
+  const { style, mmPerPt, measureText } = context;
   const isBox =
-    note.displayMode === 'box' && mmPerPt <= style.maxNoteBoxMmPerPt && note.text.trim() !== '';
-  if (!isBox) {
-    const sizeMm = 2 * MARKER_EXTENT_EM * emMm;
-    return { note, box: createBox(note.position, RIGHTWARD, sizeMm, sizeMm), lines: [] };
-  }
+    note.displayMode === 'box' && mmPerPt <= style.overviewMmPerPt && note.text.trim() !== '';
+  if (!isBox) return layoutMarker(context, note);
+
+  const emMm = style.noteFontSizePt * mmPerPt;
   const { lines, widthEm } = wrapNoteText(note, style.maxNoteLineCount, measureText);
   const widthMm = (TEXT_INDENT_EM + widthEm + BOX_PADDING_EM) * emMm;
   const heightMm = (2 * FIRST_LINE_EM + (lines.length - 1) * LINE_HEIGHT_EM) * emMm;
   return { note, box: createBox(note.position, RIGHTWARD, widthMm, heightMm), lines };
 }
 
-/** Lays out the notes of the level that reach into bounds. */
+/** Lays out the notes of the level that reach into bounds, with a selected note on top. */
 export function layoutNotes(context: DrawingContext, bounds: Bounds): PlacedNote[] {
   const { plan, levelId, style, mmPerPt, content } = context;
   if (!content.notes) return [];
@@ -62,11 +66,13 @@ export function layoutNotes(context: DrawingContext, bounds: Bounds): PlacedNote
     TEXT_INDENT_EM + Math.max(MAX_WRAP_WIDTH_EM + 2, style.maxNoteLineCount * LINE_HEIGHT_EM);
   const reachMm = (maxSizeEm / 2) * style.noteFontSizePt * mmPerPt;
   const { minX, minY, maxX, maxY } = expandBounds(bounds, reachMm);
+  const getPaintRank = ({ id }: Note): number => (isSelected(context, 'note', id) ? 1 : 0);
   return plan.notes
     .filter((note) => {
       const { x, y } = note.position;
       return note.levelId === levelId && x >= minX && x <= maxX && y >= minY && y <= maxY;
     })
+    .sort((a, b) => getPaintRank(a) - getPaintRank(b))
     .map((note) => layoutNote(context, note))
     .filter(({ box }) => doBoundsOverlap(box, bounds));
 }

@@ -16,8 +16,7 @@ import type { Plan, Room } from '@/domain/plan/schema';
 const CLOSING_RADIUS_MM = MAX_WALL_THICKNESS_MM / 2 + 0.2;
 const MITER_LIMIT = 2;
 /** The footprint is cached for each cell of a grid, so that an edit recomputes only a few cells. */
-const CELL_SIZE_MM = 8000;
-const CELLS_PER_ROW = (2 * MAX_COORDINATE_MM) / CELL_SIZE_MM + 1;
+export const CELL_SIZE_MM = 8000;
 
 function offsetPaths(paths: Paths64, distanceMm: number): Paths64 {
   const delta = distanceMm * CLIPPER_UNITS_PER_MM;
@@ -35,10 +34,14 @@ const closeRooms = memoizeByIdentity((_cacheKey: Room, rooms: Room[], thicknessM
   return offsetPaths(union(inflatedPaths, FillRule.NonZero), thicknessMm - radiusMm);
 });
 
-const getCellIndex = memoizeByIdentity((room: Room) => {
+/** Returns the row-major index of the square of sizeMm that contains the center of room. */
+export function getGridIndex(room: Room, sizeMm: number): number {
   const { x, y } = getBoundsCenter(getRoomGeometry(room).bounds);
-  return Math.floor(y / CELL_SIZE_MM) * CELLS_PER_ROW + Math.floor(x / CELL_SIZE_MM);
-});
+  const columnCount = 2 * Math.ceil(MAX_COORDINATE_MM / sizeMm) + 1;
+  return Math.floor(y / sizeMm) * columnCount + Math.floor(x / sizeMm);
+}
+
+const getCellIndex = memoizeByIdentity((room: Room) => getGridIndex(room, CELL_SIZE_MM));
 
 const groupRoomsByCell = memoizeByIdentity((levelRooms: Room[]) =>
   groupByKey(levelRooms.filter(hasWalls), (room) => getCellIndex(room)),
@@ -61,7 +64,9 @@ function getCellFootprint(plan: Plan, cellIndex: number, cellRooms: Room[]): Pat
  */
 export function getFootprint(plan: Plan, levelId: string, rooms: Room[]): Paths64 {
   const cellIndexes = new Set(rooms.map((room) => getCellIndex(room)));
-  return [...groupRoomsByCell(getLevelRooms(plan, levelId))]
-    .filter(([cellIndex]) => cellIndexes.has(cellIndex))
-    .flatMap(([cellIndex, cellRooms]) => getCellFootprint(plan, cellIndex, cellRooms));
+  const roomsByCell = groupRoomsByCell(getLevelRooms(plan, levelId));
+  return [...cellIndexes].flatMap((cellIndex) => {
+    const cellRooms = roomsByCell.get(cellIndex);
+    return cellRooms ? getCellFootprint(plan, cellIndex, cellRooms) : [];
+  });
 }

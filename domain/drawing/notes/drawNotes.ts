@@ -1,13 +1,15 @@
-import { getBoxPoint } from '@/domain/geometry/orientedBox';
+import { getBoxPoint, getDistanceToBox } from '@/domain/geometry/orientedBox';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import { getLegibleColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Primitive } from '../primitives';
-import { createBoxContour, createBoxText, LINE_HEIGHT_EM } from '../shapes';
-import { drawNoteMarker } from './drawNoteMarker';
+import { createBoxContour, createBoxText, createPolyline, LINE_HEIGHT_EM } from '../shapes';
+import { createDisc, drawNoteMarker } from './drawNoteMarker';
 import { FIRST_LINE_EM, TEXT_INDENT_EM, type PlacedNote } from './layoutNotes';
 
-export function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Primitive[] {
+const LEADER_DOT_RADIUS_PT = 1.5;
+
+function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Primitive[] {
   if (lines.length === 0) return drawNoteMarker(note, note.position, context);
 
   const { style, mmPerPt } = context;
@@ -44,5 +46,23 @@ export function drawNote(context: DrawingContext, { note, box, lines }: PlacedNo
     frame,
     ...drawNoteMarker(note, markerCenter, context),
     ...texts.filter(({ text }) => text !== ''),
+  ];
+}
+
+/** Connects a box that separateNotes has displaced to the position of its note. */
+function drawLeader({ style, mmPerPt }: DrawingContext, { note, box }: PlacedNote): Primitive[] {
+  if (getDistanceToBox(box, note.position) === 0) return [];
+  const { color } = NOTE_CATEGORY_STYLES[note.category];
+  const contours = [createPolyline(note.position, box.center)];
+  return [
+    { kind: 'path', layer: 'notes', contours, stroke: { color, widthPt: style.mediumLineWidthPt } },
+    createDisc(note.position, LEADER_DOT_RADIUS_PT * mmPerPt, color),
+  ];
+}
+
+export function drawNotes(context: DrawingContext, notes: PlacedNote[]): Primitive[] {
+  return [
+    ...notes.flatMap((note) => drawLeader(context, note)),
+    ...notes.flatMap((note) => drawNote(context, note)),
   ];
 }

@@ -1,0 +1,40 @@
+import { buildPlan } from '@/dev/samples/buildPlan';
+import { splitPlan } from '@/domain/drawing/splitPlan';
+import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from './drawingQueries';
+
+const PLAN = buildPlan([
+  { ...ROOM, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 500 }] },
+  { ...NEIGHBOR, openings: [{ kind: 'door', edgeIndex: 3, positionMm: 1600 }] },
+]);
+
+describe('splitPlan', () => {
+  it.each([
+    { kind: 'room', id: 'room-1' },
+    { kind: 'opening', id: 'opening-1' },
+  ])('separates one room and its records for a dragged $kind', (element) => {
+    const { dragged, rest } = splitPlan(PLAN, element);
+
+    expect(dragged).toMatchObject({
+      rooms: [{ id: 'room-1' }],
+      openings: [{ id: 'opening-1' }],
+      dimensions: PLAN.dimensions.slice(0, 4),
+    });
+    expect(rest).toMatchObject({
+      rooms: [{ id: 'room-2' }],
+      openings: [{ id: 'opening-2' }],
+      dimensions: PLAN.dimensions.slice(4),
+    });
+  });
+
+  it('keeps the identity of rooms for a dragged dimension', () => {
+    expect(splitPlan(PLAN, { kind: 'dimension', id: 'dimension-1' }).rest.rooms).toBe(PLAN.rooms);
+  });
+
+  it('leaves a shared door one arc in the two parts together', () => {
+    const { dragged, rest } = splitPlan(PLAN, { kind: 'room', id: 'room-1' });
+
+    expect(
+      [dragged, rest].flatMap((plan) => getPrimitives(drawPlan(plan), 'doors', 'arc')),
+    ).toHaveLength(1);
+  });
+});
