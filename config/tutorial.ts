@@ -9,13 +9,13 @@ export const TUTORIAL_PAGES = [
     illustration: 'corners',
     title: 'Mark each corner',
     message:
-      'Walk round the room, aim where two walls meet the floor and tap Add corner. If furniture is in the way, tap Corner is hidden first.',
+      'Aim where two walls meet the floor and tap Add corner. If furniture is in the way, tap Corner is hidden first.',
   },
   {
     illustration: 'plan',
     title: 'Close the shape',
     message:
-      'The room appears on your plan with its dimensions. Measure the longest wall with a tape and type it in: the other walls adjust to match.',
+      'Your plan is ready. Measure the longest wall with a tape and type it in: the other walls adjust to match.',
   },
 ] as const;
 

@@ -6,6 +6,7 @@ import {
   writeCaptureDraft,
   type CaptureDraft,
 } from '@/services/capture/captureDrafts';
+import { ignoreFailure } from '@/services/projects/ignoreFailure';
 import { flushSaves } from './autosave';
 import type { AppThunk } from './createAppStore';
 import { editPlan } from './editThunks';
@@ -23,7 +24,7 @@ export function discardCaptureDraft(canDelete = Promise.resolve(true)): AppThunk
   return (_dispatch, getState, { services }) => {
     const projectId = selectOpenPlan(getState()).project.id;
     // A draft that cannot be deleted now is handled by the next recoverCaptureDraft.
-    deleteCaptureDraft(services.documentStore, projectId, canDelete).catch(() => undefined);
+    void ignoreFailure(deleteCaptureDraft(services.documentStore, projectId, canDelete));
   };
 }
 

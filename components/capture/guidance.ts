@@ -28,15 +28,15 @@ const GUIDANCE_BY_STATUS: Record<Exclude<ArStatus, 'ready'>, Guidance> = {
   relocalizing: {
     severity: 'error',
     title: 'Tracking lost',
-    message: 'Go back to where you were and look around',
+    message: 'Go back to where you were',
   },
   farAway: { severity: 'warning', title: 'Far away', message: 'Move closer for better accuracy' },
   outOfRange: { severity: 'error', title: 'Too far', message: 'Move closer, or aim lower' },
   aboveHorizon: { severity: 'warning', title: 'Aim lower', message: 'Point at the floor' },
   atFirstCorner: {
     severity: 'ok',
-    title: 'Back at the start',
-    message: 'Add this corner again to close the shape',
+    title: 'First corner',
+    message: 'Add it again to close the shape',
   },
   noSurface: {
     severity: 'warning',

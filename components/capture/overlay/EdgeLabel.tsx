@@ -14,7 +14,7 @@ const SIDE_MARGIN_PT = 56;
 const MIN_LABELLED_LENGTH_PT = 80;
 const MIN_LIVE_LENGTH_PT = 8;
 /** The label of a live edge shorter than this moves up, clear of the reticle. */
-const RETICLE_OVERLAP_LENGTH_PT = 200;
+const RETICLE_OVERLAP_LENGTH_PT = 160;
 const RETICLE_CLEARANCE_PT = 52;
 
 interface EdgeLabelProps {
@@ -42,8 +42,10 @@ export function EdgeLabel({
     return {
       opacity: 1,
       transform: [
-        { translateX: clampValue(edge.center.x, SIDE_MARGIN_PT, viewWidthPt - SIDE_MARGIN_PT) },
-        { translateY: edge.center.y - clampValue(overlapPt, 0, RETICLE_CLEARANCE_PT) },
+        {
+          translateX: clampValue(edge.labelCenter.x, SIDE_MARGIN_PT, viewWidthPt - SIDE_MARGIN_PT),
+        },
+        { translateY: edge.labelCenter.y - clampValue(overlapPt, 0, RETICLE_CLEARANCE_PT) },
       ],
     };
   });

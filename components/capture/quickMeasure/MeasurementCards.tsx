@@ -62,7 +62,7 @@ export function MeasurementCards({
             </Typography>
           </View>
           <Typography variant="label" color="brandText">
-            Save
+            {cardIndex === 0 ? 'Save to project' : 'Save'}
           </Typography>
         </Touchable>
       ))}

@@ -1,11 +1,15 @@
 import { getMidpoint, type Point } from '@/domain/geometry/point';
-import { getSegmentLength } from '@/domain/geometry/segment';
+import { clampValue } from '@/domain/geometry/scalar';
+import { getPointAlong, getSegmentLength, type Segment } from '@/domain/geometry/segment';
 import { getVectorDistance, type Vector3 } from '@/domain/geometry/vector3';
 import { MM_PER_METRE } from '@/domain/units/units';
 import { projectPoint, projectSegment, type ViewSize } from './projection';
 
 /** Each edge and marker is a native view, so only the most recent ones are drawn. */
 export const MAX_SCENE_ITEM_COUNT = 32;
+
+/** The fractions of the view's height between which no control covers a label. */
+const LABEL_BAND_FRACTIONS = [0.25, 0.66];
 
 export interface SceneEdge {
   start: Vector3;
@@ -25,6 +29,7 @@ export interface Scene {
 /** The visible part of an edge, in view coordinates. */
 export interface ProjectedEdge {
   center: Point;
+  labelCenter: Point;
   lengthPt: number;
   angleRad: number;
 }
@@ -40,6 +45,15 @@ export function createLabelledEdge(start: Vector3, end: Vector3): SceneEdge {
   return { start, end, lengthMm: getVectorDistance(start, end) * MM_PER_METRE };
 }
 
+/** Returns the middle of the part of segment inside the label band or, without one, of segment. */
+function getLabelCenter(segment: Segment, viewHeightPt: number): Point {
+  const { start, end } = segment;
+  const [topPt, bottomPt] = LABEL_BAND_FRACTIONS.map((fraction) => fraction * viewHeightPt);
+  const [startY, endY] = [start.y, end.y].map((y) => clampValue(y, topPt, bottomPt));
+  const fraction = startY === endY ? 0.5 : ((startY + endY) / 2 - start.y) / (end.y - start.y);
+  return getPointAlong(segment, fraction * getSegmentLength(segment));
+}
+
 export function projectScene(
   scene: Scene,
   matrix: readonly number[],
@@ -51,6 +65,7 @@ export function projectScene(
     const { start, end } = segment;
     return {
       center: getMidpoint(start, end),
+      labelCenter: getLabelCenter(segment, viewSize.height),
       lengthPt: getSegmentLength(segment),
       angleRad: Math.atan2(end.y - start.y, end.x - start.x),
     };

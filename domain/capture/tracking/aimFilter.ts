@@ -1,7 +1,7 @@
 import type { Vector3 } from '@/domain/geometry/vector3';
 import type { Observation } from '../observation';
 
-/** Long enough to outvote the jolt of a tap, and short enough to exclude the sweep before it. */
+/** Long enough to reject the motion of a tap, and short enough to exclude the turn before it. */
 const FILTER_WINDOW_MS = 250;
 
 export type AimSample = Pick<Observation, 'cameraPosition' | 'hitPoint'>;

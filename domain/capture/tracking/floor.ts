@@ -2,6 +2,8 @@ import type { ArFrame, ArPlane } from '../arFrame';
 
 /** Excludes stair treads and the fragments that reflections produce. */
 const MIN_FLOOR_AREA_M2 = 0.3;
+/** Excludes ceilings, and most tables and worktops. */
+const MIN_CAMERA_HEIGHT_M = 0.7;
 /** Excludes the storey below, which a stairwell reveals. */
 const MAX_CAMERA_HEIGHT_M = 2.2;
 /** Planes that differ in height by less than this are parts of the same floor. */
@@ -21,8 +23,9 @@ function createFloor(plane: ArPlane): Floor {
 function findFloorPlane({ planes, cameraPosition }: ArFrame): ArPlane | undefined {
   const candidates = planes.filter(({ alignment, areaM2, center }) => {
     const cameraHeightM = cameraPosition.y - center.y;
-    const isUnderfoot = cameraHeightM > 0 && cameraHeightM <= MAX_CAMERA_HEIGHT_M;
-    return alignment === 'horizontal' && areaM2 >= MIN_FLOOR_AREA_M2 && isUnderfoot;
+    const isInHeightRange =
+      cameraHeightM >= MIN_CAMERA_HEIGHT_M && cameraHeightM <= MAX_CAMERA_HEIGHT_M;
+    return alignment === 'horizontal' && areaM2 >= MIN_FLOOR_AREA_M2 && isInHeightRange;
   });
   candidates.sort((a, b) => a.center.y - b.center.y);
   return candidates.find((plane) => plane.isClassifiedAsFloor) ?? candidates.at(0);

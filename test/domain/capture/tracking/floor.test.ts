@@ -36,6 +36,7 @@ it('prefers a classified floor to a lower plane', () => {
 
 it.each([
   ['a ceiling', createPlaneAt('ceiling', 1.1)],
+  ['a worktop', createPlaneAt('worktop', -0.5)],
   ['a wall', createPlaneAt('wall', -1, { alignment: 'vertical' })],
   ['a stair tread', createPlaneAt('tread', -1.6, { areaM2: 0.2 })],
   ['the storey below', createPlaneAt('landing', -4.1)],

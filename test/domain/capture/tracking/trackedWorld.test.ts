@@ -38,7 +38,7 @@ it.each([
   );
 });
 
-it('filters out the jolt of a tap', () => {
+it('rejects an outlier in the frame of the tap', () => {
   const frames = [1002, 998, 1000, 999, 1150].map((xMm) => createFrameAt(xMm));
 
   expect(getFilteredX(frames)).toBeCloseTo(1, 6);
