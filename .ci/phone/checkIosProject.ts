@@ -27,4 +27,7 @@ for (const key of usageKeys) {
 // `arkit` in this list would prevent installation on devices without ARKit.
 assert.deepEqual(infoPlist.UIRequiredDeviceCapabilities, ['arm64']);
 
+// An app that is built with the iOS 27 SDK terminates at launch without the scene life cycle.
+assert(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
+
 assert.equal(podfileProperties[BARCODE_SCANNER_PROPERTY], 'false', 'The barcode scanner is linked');
