@@ -11,14 +11,29 @@ import {
   describeReadError,
   isReadable,
   summarizeProject,
+  type ProjectListEntry,
+  type UnreadableProject,
 } from '@/services/projects/projectSummary';
 import { flushSaves } from './autosave';
-import type { AppThunk } from './createAppStore';
+import type { AppThunk, RootState } from './createAppStore';
 import { editPlan } from './editThunks';
 import { openPlanMarkedDirty, projectOpened, selectLoadedPlan } from './openProjectSlice';
 import { entriesUpdated, projectsDeleted, selectProjectEntries } from './projectListSlice';
 import { toastShown } from './toastSlice';
 import { UNREADABLE_MESSAGES } from './unreadableMessages';
+
+function selectListEntry(state: RootState, projectId: string): ProjectListEntry | undefined {
+  return selectProjectEntries(state).find(({ id }) => id === projectId);
+}
+
+/** The list is built from the index, which does not detect damage that retains a file's size. */
+function markUnreadable(projectId: string, error: unknown): AppThunk<UnreadableProject> {
+  return (dispatch, getState) => {
+    const entry = describeReadError(projectId, error, selectListEntry(getState(), projectId)?.name);
+    dispatch(entriesUpdated([entry]));
+    return entry;
+  };
+}
 
 /** Resolves with false, after showing a toast, when the project cannot be read. */
 export function openProject(projectId: string): AppThunk<Promise<boolean>> {
@@ -28,11 +43,12 @@ export function openProject(projectId: string): AppThunk<Promise<boolean>> {
       const plan = getLoadedPlan() ?? (await repository.loadProjectForEditing(projectId));
       // A concurrent call may have opened and edited the project during the load.
       dispatch(projectOpened(getLoadedPlan() ?? plan));
-      const entry = selectProjectEntries(getState()).find(({ id }) => id === projectId);
+      const entry = selectListEntry(getState(), projectId);
       if (entry && !isReadable(entry)) dispatch(entriesUpdated([summarizeProject(plan)]));
       return true;
     } catch (error) {
-      dispatch(toastShown(UNREADABLE_MESSAGES[describeReadError(projectId, error).reason]));
+      const { reason } = dispatch(markUnreadable(projectId, error));
+      dispatch(toastShown(UNREADABLE_MESSAGES[reason]));
       return false;
     }
   };
@@ -40,8 +56,14 @@ export function openProject(projectId: string): AppThunk<Promise<boolean>> {
 
 /** Resolves with the project's latest plan, saved or not, without opening it. */
 export function readPlan(projectId: string): AppThunk<Promise<Plan>> {
-  return async (_dispatch, getState, { repository }) =>
-    selectLoadedPlan(getState(), projectId) ?? repository.loadProject(projectId);
+  return async (dispatch, getState, { repository }) => {
+    try {
+      return selectLoadedPlan(getState(), projectId) ?? (await repository.loadProject(projectId));
+    } catch (error) {
+      dispatch(markUnreadable(projectId, error));
+      throw error;
+    }
+  };
 }
 
 /** Creates and opens a project, and returns its id. Omitted fields come from the settings. */

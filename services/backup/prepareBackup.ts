@@ -21,6 +21,12 @@ import { computeCrc32 } from './crc32';
 import { createProgressCounter } from './createProgressCounter';
 import { STORED_METHOD } from './extractZipEntry';
 
+/**
+ * Bit 3 of an entry's flags, in fflate's `flag`, which starts at bit 1. fflate sets that bit only in
+ * the local header, and 7-Zip reports a header error unless the central directory has it too.
+ */
+const DATA_DESCRIPTOR_FLAG = 0b100;
+
 export interface PreparedBackup {
   file: ExportFile;
   photoCount: number;
@@ -78,6 +84,7 @@ async function writeArchive(
       size: bytes.length,
       crc: computeCrc32(bytes),
       compression: STORED_METHOD,
+      flag: DATA_DESCRIPTOR_FLAG,
     };
     zip.add(file);
     file.ondata?.(null, bytes, true);

@@ -55,7 +55,7 @@ export function createProjectRepository({
       await index.writeEntry({ fingerprint, summary });
       return summary;
     } catch (error) {
-      return describeReadError(projectId, error);
+      return describeReadError(projectId, error, indexEntry?.summary.name);
     }
   }
 

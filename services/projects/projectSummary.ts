@@ -6,8 +6,6 @@ import type { UnreadableReason } from '@/domain/plan/projectFile';
 import { planSchema, type Plan } from '@/domain/plan/schema';
 import { UnreadableProjectError } from './revisions';
 
-const UNKNOWN_NAME = 'Unreadable project';
-
 export const projectSummarySchema = planSchema.shape.project
   .pick({
     id: true,
@@ -33,10 +31,15 @@ export function isReadable(entry: ProjectListEntry): entry is ProjectSummary {
   return !('reason' in entry);
 }
 
-export function describeReadError(projectId: string, error: unknown): UnreadableProject {
+/** lastKnownName applies when the file is too damaged to contain a name. */
+export function describeReadError(
+  projectId: string,
+  error: unknown,
+  lastKnownName = 'Unreadable project',
+): UnreadableProject {
   return error instanceof UnreadableProjectError
-    ? { id: projectId, name: error.projectName ?? UNKNOWN_NAME, reason: error.reason }
-    : { id: projectId, name: UNKNOWN_NAME, reason: 'readFailure' };
+    ? { id: projectId, name: error.projectName ?? lastKnownName, reason: error.reason }
+    : { id: projectId, name: lastKnownName, reason: 'readFailure' };
 }
 
 export const summarizeProject = memoizeByIdentity((plan: Plan): ProjectSummary => {

@@ -1,0 +1,147 @@
+import { serializeProjectFile } from '@/domain/plan/projectFile';
+import { createProjectRepository } from '@/services/projects/projectRepository';
+import { createRenameEdit, createSeededServices, FIXTURE_PLAN } from '@/test/support/storage';
+
+const DIRECTORY = 'projects/format-1';
+const NEWER_FILE = '{"formatVersion":2}';
+
+const createRenamedPlan = (name) => createRenameEdit(name)(FIXTURE_PLAN);
+
+async function setUpRepository() {
+  const services = await createSeededServices();
+  const listFiles = async () => (await services.documentStore.listDirectory(DIRECTORY)).sort();
+  return { ...services, repository: createProjectRepository(services), listFiles };
+}
+
+describe('loading', () => {
+  it('orders revisions numerically', async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await documentStore.writeFile(
+      `${DIRECTORY}/10.json`,
+      serializeProjectFile(createRenamedPlan('Tenth')),
+    );
+    await documentStore.writeFile(
+      `${DIRECTORY}/9.json`,
+      serializeProjectFile(createRenamedPlan('Ninth')),
+    );
+
+    expect((await repository.loadProject('format-1')).project.name).toBe('Tenth');
+  });
+
+  it('falls back from a truncated revision', async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await documentStore.writeFile(`${DIRECTORY}/2.json`, '{"formatVersion":1,"proj');
+
+    expect(await repository.loadProject('format-1')).toEqual(FIXTURE_PLAN);
+  });
+
+  it('falls back from a revision that the platform cannot decode', async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await documentStore.writeFile(`${DIRECTORY}/2.json`, Uint8Array.of(123, 34, 195));
+    jest.spyOn(documentStore, 'readText').mockRejectedValueOnce(new Error('invalid UTF-8'));
+
+    expect(await repository.loadProject('format-1')).toEqual(FIXTURE_PLAN);
+  });
+
+  it('does not fall back from a newer version', async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await documentStore.writeFile(`${DIRECTORY}/2.json`, NEWER_FILE);
+
+    await expect(repository.loadProject('format-1')).rejects.toMatchObject({
+      reason: 'newerVersion',
+    });
+  });
+
+  it('does not fall back from an inaccessible revision', async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await repository.saveProject(createRenamedPlan('Latest'));
+    jest.spyOn(documentStore, 'readText').mockRejectedValueOnce(new Error('access denied'));
+    jest.spyOn(documentStore, 'readBytes').mockRejectedValueOnce(new Error('access denied'));
+
+    await expect(repository.loadProject('format-1')).rejects.toThrow('access denied');
+  });
+
+  it("refuses a file with another project's id", async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await documentStore.copyFile(`${DIRECTORY}/1.json`, 'projects/other/1.json');
+
+    await expect(repository.loadProject('other')).rejects.toMatchObject({ reason: 'damaged' });
+  });
+});
+
+describe('saving', () => {
+  it('retains the base revision, the previous one and the latest', async () => {
+    const { repository, listFiles } = await setUpRepository();
+
+    for (const name of ['B', 'C', 'D', 'E']) await repository.saveProject(createRenamedPlan(name));
+
+    expect(await listFiles()).toEqual(['1.json', '4.json', '5.json', 'photos']);
+  });
+
+  it('moves the base revision when the project is loaded for editing', async () => {
+    const { repository, listFiles } = await setUpRepository();
+    await repository.saveProject(createRenamedPlan('B'));
+
+    await repository.loadProjectForEditing('format-1');
+    await repository.saveProject(createRenamedPlan('C'));
+
+    expect(await listFiles()).toEqual(['2.json', '3.json', 'photos']);
+  });
+
+  it('deletes damaged revisions and temporary files, and no other file', async () => {
+    const { documentStore, repository, listFiles } = await setUpRepository();
+    for (const name of ['2.json', '7.tmp', 'capture.draft'])
+      await documentStore.writeFile(`${DIRECTORY}/${name}`, '');
+
+    await repository.saveProject(createRenamedPlan('B'));
+
+    expect(await listFiles()).toEqual(['1.json', '3.json', 'capture.draft', 'photos']);
+  });
+
+  it('applies concurrent saves in the order of their calls', async () => {
+    const { repository } = await setUpRepository();
+
+    await Promise.all(
+      ['B', 'C', 'D'].map((name) => repository.saveProject(createRenamedPlan(name))),
+    );
+
+    expect((await repository.loadProject('format-1')).project.name).toBe('D');
+  });
+
+  it('writes the same plan only once', async () => {
+    const { repository, listFiles } = await setUpRepository();
+    const plan = createRenamedPlan('B');
+
+    await Promise.all([repository.saveProject(plan), repository.saveAndIndexProject(plan)]);
+
+    expect(await listFiles()).toEqual(['1.json', '2.json', 'photos']);
+  });
+
+  it.each([NEWER_FILE, 'damaged'])('never writes to a project whose file is %s', async (text) => {
+    const { documentStore, repository, listFiles } = await setUpRepository();
+    await documentStore.writeFile(`${DIRECTORY}/1.json`, text);
+
+    await expect(repository.saveProject(FIXTURE_PLAN)).rejects.toThrow('is unreadable');
+    expect(await listFiles()).toEqual(['1.json', 'photos']);
+  });
+
+  it('refuses a plan that the reader would refuse', async () => {
+    const { repository, listFiles } = await setUpRepository();
+
+    await expect(repository.saveProject({ ...FIXTURE_PLAN, rooms: [] })).rejects.toThrow(
+      'is invalid',
+    );
+    expect(await listFiles()).toEqual(['1.json', 'photos']);
+  });
+
+  it('does not recreate a project whose deletion was requested first', async () => {
+    const { documentStore, repository } = await setUpRepository();
+
+    await Promise.all([
+      repository.deleteProject('format-1'),
+      repository.saveAndIndexProject(createRenamedPlan('B')),
+    ]);
+
+    expect(await documentStore.listDirectory('projects')).toEqual([]);
+  });
+});
