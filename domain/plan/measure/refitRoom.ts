@@ -2,7 +2,7 @@ import { fitRoom } from '@/domain/capture/fit/fitRoom';
 import type { RoomCapture } from '@/domain/capture/observation';
 import type { EditResult } from '../edit';
 import { replaceCorners } from '../edits/replaceCorners';
-import type { MeasuredLength, Plan, Room } from '../schema';
+import type { MeasuredLength, Plan } from '../schema';
 import { alignOntoRoom, selectFixedEdges } from './alignment';
 import type { RoomWithCapture } from './roomCapture';
 

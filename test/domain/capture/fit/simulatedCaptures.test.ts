@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getMean, getWallErrors, measureLongestEdge } from '@/dev/bench/wallErrors';
 import { generateRoom, generateSteppedRoom } from '@/dev/samples/generateRoom';
 import { createRandomSource } from '@/dev/samples/random';

@@ -4,7 +4,6 @@ import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/s
 import {
   captureOutline,
   getLengths,
-  getTurnsDeg,
   matchCorners,
   matchNumbers,
   RECTANGLE,
