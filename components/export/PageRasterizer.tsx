@@ -10,6 +10,8 @@ import { PageSvg } from './PageSvg';
 const PIXELS_PER_PT = 300 / 72;
 /** Android crashes when it draws a bitmap of more than about 100 MB. */
 const MAX_SIDE_PX = 4096;
+/** onLayout can precede the first draw, from which iOS takes the size of the image. */
+const FIRST_DRAW_DELAY_MS = 250;
 /** toDataURL can fail without ever invoking its callback. */
 const TIMEOUT_MS = 30_000;
 
@@ -56,7 +58,9 @@ export function PageRasterizer({ ref }: PageRasterizerProps): ReactElement | nul
       <View
         key={request.id}
         testID="page-rasterizer"
-        onLayout={() => svg.current?.toDataURL(request.onRendered)}
+        onLayout={() =>
+          setTimeout(() => svg.current?.toDataURL(request.onRendered), FIRST_DRAW_DELAY_MS)
+        }
         style={styles.page}
       >
         <PageSvg

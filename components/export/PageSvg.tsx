@@ -1,7 +1,7 @@
-import { useId, type ReactElement, type Ref } from 'react';
+import { Fragment, useId, type ReactElement, type Ref } from 'react';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { DrawingPaths } from '@/components/drawing/DrawingPaths';
-import type { Primitive } from '@/domain/drawing/primitives';
+import type { Primitive, TextPrimitive } from '@/domain/drawing/primitives';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
 import type { Page, PageViewport } from '@/domain/export/page';
 import { getTextOutline } from '@/domain/export/writers/textOutline';
@@ -17,23 +17,39 @@ interface PageSvgProps {
   ref?: Ref<Svg>;
 }
 
+interface PaintPass {
+  shapes: Primitive[];
+  texts: TextPrimitive[];
+}
+
 interface PrimitivesProps {
   primitives: Primitive[];
   typesetter: Typesetter;
 }
 
+/** Each pass paints its shapes and then its text, so a fill that follows text starts a new pass. */
+function splitPaintPasses(primitives: Primitive[]): PaintPass[] {
+  const passes: PaintPass[] = [{ shapes: [], texts: [] }];
+  for (const primitive of primitives) {
+    const pass = passes[passes.length - 1];
+    if (primitive.kind === 'text') pass.texts.push(primitive);
+    else if (primitive.fillColor && pass.texts.length > 0)
+      passes.push({ shapes: [primitive], texts: [] });
+    else pass.shapes.push(primitive);
+  }
+  return passes;
+}
+
 /** Text is drawn as glyph outlines, because SVG text on Android is not shaped. */
-function OutlinedPrimitives({ primitives, typesetter }: PrimitivesProps): ReactElement {
-  return (
-    <G>
-      <DrawingPaths primitives={primitives} origin={PAGE_ORIGIN} unitsPerPt={1} />
-      {primitives
-        .filter((primitive) => primitive.kind === 'text')
-        .map((text, index) => (
-          <Path key={index} fill={text.color} {...getTextOutline(text, typesetter)} />
-        ))}
-    </G>
-  );
+function OutlinedPrimitives({ primitives, typesetter }: PrimitivesProps): ReactElement[] {
+  return splitPaintPasses(primitives).map(({ shapes, texts }, passIndex) => (
+    <Fragment key={passIndex}>
+      <DrawingPaths primitives={shapes} origin={PAGE_ORIGIN} unitsPerPt={1} />
+      {texts.map((text, index) => (
+        <Path key={index} fill={text.color} {...getTextOutline(text, typesetter)} />
+      ))}
+    </Fragment>
+  ));
 }
 
 function ClippedPrimitives({

@@ -39,6 +39,7 @@ export async function layoutPaperDocument(
     await yieldToEventLoop();
     sheets.push(...layoutLevelSheets(level, options, frame));
   }
+  await yieldToEventLoop();
   if (options.content.takeoff) sheets.push(...layoutTakeoffSheets(levels, frame));
   const isTiled = sheets.some((sheet) => sheet.viewport);
   const fitAlternatives = isTiled ? findFitAlternatives(options, frame) : null;

@@ -13,7 +13,6 @@ import {
 import type { Table } from './table';
 import { layoutTablePanel, type TablePanel } from './tablePanel';
 import { layoutTileSheets } from './tileSheets';
-import { transformPrimitives } from './transformPrimitives';
 
 const MIN_TABLE_PAGE_COLUMN_WIDTH_PT = 330;
 

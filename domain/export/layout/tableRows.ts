@@ -1,4 +1,4 @@
-import { sumValues } from '@/domain/geometry/scalar';
+import { clampValue, sumValues } from '@/domain/geometry/scalar';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { wrapText } from '@/domain/text/wrapText';
 import {
@@ -14,6 +14,9 @@ import type { Block } from './textBlock';
 import { transformPrimitives } from './transformPrimitives';
 
 const COLUMN_GAP_PT = 10;
+/** Numeric columns are padded only with the width that text columns have beyond this. */
+const PREFERRED_TEXT_WIDTH_PT = 120;
+const MAX_NUMERIC_PADDING_PT = 14;
 const ROW_PADDING_PT = 2;
 const SYMBOL_ROW_PADDING_PT = 4;
 
@@ -47,11 +50,23 @@ function positionColumns(
     isNumeric ? measureNumericColumn(table, index, measureText) : (widthPt ?? 0),
   );
   const gapsPt = (table.columns.length - 1) * COLUMN_GAP_PT;
-  const flexibleCount = fixedWidthsPt.filter((widthPt) => widthPt === 0).length;
-  const flexibleWidthPt = (tableWidthPt - gapsPt - sumValues(fixedWidthsPt)) / flexibleCount;
+  const textColumnCount = fixedWidthsPt.filter((widthPt) => widthPt === 0).length;
+  const numericColumnCount = table.columns.filter((column) => column.isNumeric).length;
+  const freeWidthPt = tableWidthPt - gapsPt - sumValues(fixedWidthsPt);
+  const spareWidthPt = freeWidthPt - textColumnCount * PREFERRED_TEXT_WIDTH_PT;
+  const numericPaddingPt = clampValue(
+    spareWidthPt / Math.max(numericColumnCount, 1),
+    0,
+    MAX_NUMERIC_PADDING_PT,
+  );
+  const textWidthPt = (freeWidthPt - numericColumnCount * numericPaddingPt) / textColumnCount;
   let leftPt = 0;
-  return table.columns.map(({ isNumeric = false }, index) => {
-    const column = { leftPt, widthPt: fixedWidthsPt[index] || flexibleWidthPt, isNumeric };
+  return table.columns.map(({ isNumeric = false, widthPt = textWidthPt }, index) => {
+    const column = {
+      leftPt,
+      widthPt: isNumeric ? fixedWidthsPt[index] + numericPaddingPt : widthPt,
+      isNumeric,
+    };
     leftPt += column.widthPt + COLUMN_GAP_PT;
     return column;
   });
