@@ -5,6 +5,7 @@ import { getDistance, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { getDistanceAlong, getDistanceToSegment } from '@/domain/geometry/segment';
 import { getRoomOpenings } from '@/domain/plan/adjacency/openingConnections';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
 import { findNearest } from './findNearest';
@@ -15,6 +16,7 @@ import type { ToolContext } from './tool';
 export const TOUCH_RADIUS_PT = 22;
 /** Added on each side of a label, line or symbol, which has a size of its own. */
 const REGION_MARGIN_PT = 12;
+const ROTATION_HANDLE_OFFSET_PT = 32;
 
 /** Inside a room that is small on screen the radius shrinks, so that its floor can be touched. */
 function getTouchRadiusMm(room: Room, point: Point, mmPerPt: number): number {
@@ -71,4 +73,15 @@ export function findOpeningAt(plan: Plan, face: WallFace, point: Point): Opening
     ({ edgeIndex, positionMm, widthMm }) =>
       edgeIndex === face.edgeIndex && alongMm >= positionMm && alongMm <= positionMm + widthMm,
   );
+}
+
+/** The handle is diagonally outside the room's top left, where no dimension text is drawn. */
+export function getRotationHandlePosition(room: Room, mmPerPt: number): Point {
+  const { minX, minY } = getRoomGeometry(room).bounds;
+  const offsetMm = ROTATION_HANDLE_OFFSET_PT * mmPerPt;
+  return { x: minX - offsetMm, y: minY - offsetMm };
+}
+
+export function isOnRotationHandle(room: Room, point: Point, mmPerPt: number): boolean {
+  return getDistance(getRotationHandlePosition(room, mmPerPt), point) <= TOUCH_RADIUS_PT * mmPerPt;
 }

@@ -14,7 +14,7 @@ export interface ToolContext extends ToolState {
   /** Converts a touch tolerance to plan millimetres. */
   mmPerPt: number;
   visibleBounds: Bounds;
-  /** The hit regions of the drawing on screen. */
+  /** The hit regions on screen. Until the next render, one can name a deleted record. */
   regions: readonly Region[];
   createId: IdFactory;
 }
@@ -24,7 +24,8 @@ export type ToolRequest =
   | { kind: 'editLength'; roomId: string; edgeIndex: number }
   | { kind: 'openProperties'; element: ElementRef }
   | { kind: 'createNote'; position: Point }
-  | { kind: 'showWallHint' };
+  | { kind: 'showWallHint' }
+  | { kind: 'showRotationHint' };
 
 export interface ToolResult {
   edit?: PlanEdit;

@@ -45,6 +45,8 @@ export function PlanCanvas({
         return onCreateNote(request.position);
       case 'showWallHint':
         return showToast('Doors and windows go on a wall');
+      case 'showRotationHint':
+        return showToast('Drag this handle to turn the room');
     }
   }
 

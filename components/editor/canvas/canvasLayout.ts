@@ -9,11 +9,17 @@ const COLUMN_BUTTON_COUNT = 4;
 
 /** Fits planBounds above the zoom buttons, and beside or below the button column. */
 export function fitBetweenControls(planBounds: Bounds, uncoveredBounds: Bounds): Viewport {
-  const { minY, maxX, maxY } = uncoveredBounds;
-  const aboveZoomButtons = { ...uncoveredBounds, maxY: maxY - MIN_TOUCH_SIZE_PT };
-  const [besideColumn, belowColumn] = [
-    { ...aboveZoomButtons, maxX: maxX - BUTTON_PITCH_PT },
-    { ...aboveZoomButtons, minY: minY + COLUMN_BUTTON_COUNT * BUTTON_PITCH_PT },
-  ].map((freeBounds) => fitViewport(planBounds, expandBounds(freeBounds, -FIT_MARGIN_PT)));
-  return belowColumn.ptPerMm > besideColumn.ptPerMm ? belowColumn : besideColumn;
+  const freeBounds = expandBounds(
+    { ...uncoveredBounds, maxY: uncoveredBounds.maxY - MIN_TOUCH_SIZE_PT },
+    -FIT_MARGIN_PT,
+  );
+  const topPt = freeBounds.minY + COLUMN_BUTTON_COUNT * BUTTON_PITCH_PT;
+  const beside = fitViewport(planBounds, {
+    ...freeBounds,
+    maxX: freeBounds.maxX - BUTTON_PITCH_PT,
+  });
+  const below = fitViewport(planBounds, { ...freeBounds, minY: topPt });
+  if (beside.ptPerMm >= below.ptPerMm) return beside;
+  // Aligning the top leaves the spare height for the bottom panel to grow into.
+  return { ...below, offset: { x: below.offset.x, y: topPt - planBounds.minY * below.ptPerMm } };
 }

@@ -1,4 +1,4 @@
-import { getBounds } from '@/domain/geometry/bounds';
+import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import {
   addPoints,
   getDotProduct,
@@ -80,10 +80,16 @@ export function assembleRoom(context: ToolContext, room: Room, translation: Poin
   }
 
   const { target, point, rotationRad } = contact;
+  // Turning about its centre keeps the room under the finger.
+  const center = getBoundsCenter(getBounds(room.corners));
+  const gapMm = getSignedDistance(
+    target,
+    rotatePoint(point, rotationRad, addPoints(center, translation)),
+  );
   const transform = {
     rotationRad,
-    center: subtractPoints(point, translation),
-    translation: offsetPoint(translation, target.normal, -getSignedDistance(target, point)),
+    center,
+    translation: offsetPoint(translation, target.normal, -gapMm),
   };
   const face = transformFace(getWallFaces(room)[contact.face.edgeIndex], transform);
   const slide = findSlide(context, {

@@ -1,12 +1,13 @@
 import {
-  getCrossProduct,
   getDotProduct,
   getMidpoint,
   offsetPoint,
+  scalePoint,
   type Point,
 } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { getDistanceAlong } from '@/domain/geometry/segment';
+import { getRotationBetween } from '@/domain/geometry/skew';
 import { findNearest } from '../findNearest';
 import { getSignedDistance, type WallFace } from '../snapping/wallFaces';
 
@@ -29,8 +30,7 @@ export interface Contact {
 }
 
 function measureContact(face: WallFace, target: WallFace): Contact | null {
-  const cosine = -getDotProduct(face.normal, target.normal);
-  if (cosine < MIN_FACING_COSINE) return null;
+  if (-getDotProduct(face.normal, target.normal) < MIN_FACING_COSINE) return null;
 
   const startMm = getDistanceAlong(target, face.start);
   const endMm = getDistanceAlong(target, face.end);
@@ -51,7 +51,7 @@ function measureContact(face: WallFace, target: WallFace): Contact | null {
     face,
     target,
     point: getMidpoint(first, last),
-    rotationRad: Math.atan2(getCrossProduct(target.normal, face.normal), cosine),
+    rotationRad: getRotationBetween(face.normal, scalePoint(target.normal, -1)),
     gapMm: firstGapMm * lastGapMm < 0 ? 0 : Math.min(Math.abs(firstGapMm), Math.abs(lastGapMm)),
     lengthMm: maxMm - minMm,
   };

@@ -11,7 +11,7 @@ import { snapNextPoint } from '../snapping/snapNextPoint';
 import type { Drag, ToolContext } from '../tool';
 
 /** An auto dimension is drawn at an offset that the drawing selects, and an edit must retain it. */
-function getDrawnOffsetMm({ regions }: ToolContext, dimension: Dimension): number {
+function getOnScreenOffsetMm({ regions }: ToolContext, dimension: Dimension): number {
   const region = regions.find(({ id }) => id === dimension.id);
   return region && 'offsetMm' in region ? region.offsetMm : dimension.offsetMm;
 }
@@ -24,7 +24,7 @@ export function createDimensionEndDrag(
 ): Drag {
   const fixedPoint = draggedEnd === 'start' ? dimension.end : dimension.start;
   const pointerOffset = subtractPoints(dimension[draggedEnd], startPoint);
-  const offsetMm = getDrawnOffsetMm(context, dimension);
+  const offsetMm = getOnScreenOffsetMm(context, dimension);
   const { angleLockDeg } = context;
   return {
     element: { kind: 'dimension', id: dimension.id },
@@ -48,7 +48,7 @@ export function createDimensionLineDrag(
 ): Drag {
   const { id, start, end } = dimension;
   const hasOffset = dimension.style === 'offset' || dimension.edgeIndex !== null;
-  const startOffsetMm = getDrawnOffsetMm(context, dimension);
+  const startOffsetMm = getOnScreenOffsetMm(context, dimension);
   return {
     element: { kind: 'dimension', id },
     getStep(point) {

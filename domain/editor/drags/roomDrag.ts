@@ -10,7 +10,6 @@ import type { Drag, ToolContext } from '../tool';
 
 const ROTATION_SNAP_STEP_DEG = 45;
 const ROTATION_SNAP_TOLERANCE_DEG = 5;
-const ROTATION_HANDLE_OFFSET_PT = 32;
 
 export function createRoomDrag(context: ToolContext, startPoint: Point, room: Room): Drag {
   return {
@@ -20,13 +19,6 @@ export function createRoomDrag(context: ToolContext, startPoint: Point, room: Ro
       return { edit: (plan) => transformRoom(plan, { roomId: room.id, ...transform }), guides };
     },
   };
-}
-
-/** The handle is diagonally outside the room's top left, where no dimension text is drawn. */
-export function getRotationHandlePosition(room: Room, mmPerPt: number): Point {
-  const { minX, minY } = getRoomGeometry(room).bounds;
-  const offsetMm = ROTATION_HANDLE_OFFSET_PT * mmPerPt;
-  return { x: minX - offsetMm, y: minY - offsetMm };
 }
 
 function getAngleDeg({ x, y }: Point): number {

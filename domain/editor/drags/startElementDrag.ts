@@ -1,7 +1,6 @@
 import { doBoundsOverlap, getBounds } from '@/domain/geometry/bounds';
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { getRecord } from '@/domain/plan/edits/recordLists';
 import type { Dimension, Room } from '@/domain/plan/schema';
 import { findNearest } from '../findNearest';
 import {
@@ -10,6 +9,7 @@ import {
   findOpeningAt,
   findRegionAt,
   findRoomFaceAt,
+  isOnRotationHandle,
   TOUCH_RADIUS_PT,
 } from '../hitTest';
 import { findSelectedDimension, findSelectedRoom } from '../selection';
@@ -18,7 +18,7 @@ import { createCornerDrag } from './cornerDrag';
 import { createDimensionEndDrag, createDimensionLineDrag } from './dimensionDrag';
 import { createNoteDrag } from './noteDrag';
 import { createOpeningDrag } from './openingDrag';
-import { createRoomDrag, createRotationDrag, getRotationHandlePosition } from './roomDrag';
+import { createRoomDrag, createRotationDrag } from './roomDrag';
 import { createWallDrag } from './wallDrag';
 
 /** Between closer corners of unselected rooms there would be no space left to pan from. */
@@ -28,9 +28,7 @@ function startRoomDrag(context: ToolContext, point: Point, room: Room): Drag | n
   const { plan, mmPerPt, selection, visibleBounds } = context;
   const cornerIndex = findCornerIndexAt(room, point, mmPerPt);
   if (cornerIndex !== undefined) return createCornerDrag(context, point, room, cornerIndex);
-  if (getDistance(getRotationHandlePosition(room, mmPerPt), point) <= TOUCH_RADIUS_PT * mmPerPt) {
-    return createRotationDrag(context, point, room);
-  }
+  if (isOnRotationHandle(room, point, mmPerPt)) return createRotationDrag(context, point, room);
 
   const face = findRoomFaceAt(room, point, mmPerPt);
   if (face) {
@@ -75,7 +73,8 @@ function startSelectionDrag(context: ToolContext, point: Point): Drag | null {
   const dimension = findSelectedDimension(context);
   if (dimension) return startDimensionDrag(context, point, dimension);
   if (selection?.kind !== 'opening' || !isOnSelectedRegion(context, point)) return null;
-  return createOpeningDrag(context, point, getRecord(plan.openings, selection.id));
+  const opening = plan.openings.find(({ id }) => id === selection.id);
+  return opening ? createOpeningDrag(context, point, opening) : null;
 }
 
 function startUnselectedCornerDrag(context: ToolContext, point: Point): Drag | null {
@@ -89,8 +88,7 @@ function startUnselectedCornerDrag(context: ToolContext, point: Point): Drag | n
 /** Only notes and corners can be dragged without being selected; elsewhere one finger pans. */
 export function startElementDrag(context: ToolContext, point: Point): Drag | null {
   const region = findRegionAt(context.regions, point, context.mmPerPt);
-  if (region?.kind === 'note') {
-    return createNoteDrag(point, getRecord(context.plan.notes, region.id));
-  }
+  const note = region?.kind === 'note' && context.plan.notes.find(({ id }) => id === region.id);
+  if (note) return createNoteDrag(point, note);
   return startSelectionDrag(context, point) ?? startUnselectedCornerDrag(context, point);
 }

@@ -56,10 +56,8 @@ function buildMagnifiedView(
   const mmPerPt = Math.min(canvasScene.mmPerPt / MAGNIFICATION, MAX_MAGNIFIED_MM_PER_PT);
   const visibleBounds = expandBounds(getBounds([center]), (MAGNIFIER_SIZE_PT / 2) * mmPerPt);
   const scene = { ...canvasScene, mmPerPt, visibleBounds };
-  // The scale of the canvas is retained here, so that the cached parts of its drawing are reused.
   const surroundings = buildDrawing(rest, {
-    ...canvasScene,
-    visibleBounds,
+    ...scene,
     content: { dimensions: false, roomLabels: false, notes: false },
   });
   const primitives = [
@@ -74,11 +72,10 @@ function buildMagnifiedView(
 export function buildDragLayer(scene: Scene, session: DragSession, point: Point): DragLayer {
   const { drag, dragged, rest } = session;
   const step = drag.getStep(point);
-  const { guides = [], measurements = [], attemptedPath = [], focusPoint } = step;
+  const { guides = [], measurements = [], attemptedPath = [], draftPoints = [], focusPoint } = step;
   const result = step.edit?.(dragged) ?? dragged;
   const plan = isRejected(result) ? dragged : result;
   const selection = step.state?.selection ?? drag.element;
-  const draftPoints = step.draftPoints ?? [];
 
   const geometry = [
     ...buildDrawing(plan, { ...scene, selection: getSelectedElement(selection) }).primitives,
@@ -86,6 +83,9 @@ export function buildDragLayer(scene: Scene, session: DragSession, point: Point)
       ? [drawPolylines([attemptedPath], { color: scene.style.errorColor, widthPt: 3 })]
       : drawGuides(scene, guides)),
   ];
+  // A magnified marker would hide the position that it marks.
+  const magnifiedGeometry =
+    drag.element?.kind === 'note' ? [] : [drawDraftEdges(scene, draftPoints), ...geometry];
   return {
     primitives: [
       ...geometry,
@@ -94,10 +94,7 @@ export function buildDragLayer(scene: Scene, session: DragSession, point: Point)
       ...drawMeasurements(scene, measurements, plan.project),
     ],
     magnifiedView: focusPoint
-      ? buildMagnifiedView(scene, focusPoint, rest, [
-          drawDraftEdges(scene, draftPoints),
-          ...geometry,
-        ])
+      ? buildMagnifiedView(scene, focusPoint, rest, magnifiedGeometry)
       : null,
     snapCount: guides.length,
   };

@@ -1,7 +1,7 @@
 import type { Primitive } from '@/domain/drawing/primitives';
 import { offsetPoint, type Point } from '@/domain/geometry/point';
 import type { Plan, Room } from '@/domain/plan/schema';
-import { getRotationHandlePosition } from '../drags/roomDrag';
+import { getRotationHandlePosition } from '../hitTest';
 import { findSelectedDimension, findSelectedRoom, type Selection } from '../selection';
 import { getWallFaces } from '../snapping/wallFaces';
 import type { Scene } from './scene';

@@ -3,7 +3,6 @@ import { getDistanceToBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/point';
 import { getDistanceToSegment } from '@/domain/geometry/segment';
 import { findRoomAtPoint } from '@/domain/plan/adjacency/roomIndex';
-import { getRecord } from '@/domain/plan/edits/recordLists';
 import type { ElementRef } from '@/domain/plan/elementRef';
 import type { Room } from '@/domain/plan/schema';
 import { createInsertedCornerDrag } from '../drags/cornerDrag';
@@ -14,6 +13,7 @@ import {
   findOpeningAt,
   findRegionAt,
   findRoomFaceAt,
+  isOnRotationHandle,
   TOUCH_RADIUS_PT,
 } from '../hitTest';
 import { findSelectedRoom, type Selection } from '../selection';
@@ -33,7 +33,9 @@ function tapRegion(context: ToolContext, { kind, id }: Region): ToolResult {
   if (kind === 'roomLabel') return selectElement({ kind: 'room', id });
   if (kind === 'note' || kind === 'opening') return tapElement(context, { kind, id });
 
-  const { auto, roomId, edgeIndex } = getRecord(context.plan.dimensions, id);
+  const dimension = context.plan.dimensions.find((candidate) => candidate.id === id);
+  if (!dimension) return {};
+  const { auto, roomId, edgeIndex } = dimension;
   if (kind === 'dimensionLabel' && auto && roomId !== null && edgeIndex !== null) {
     return {
       ...selectElement({ kind: 'edge', id: roomId, edgeIndex }),
@@ -64,6 +66,9 @@ function handleTap(context: ToolContext, point: Point): ToolResult {
   const selectedRoom = findSelectedRoom(context);
   const roomPart = selectedRoom && findRoomPart(context, point, selectedRoom, region);
   if (roomPart) return selectElement(roomPart);
+  if (selectedRoom && isOnRotationHandle(selectedRoom, point, context.mmPerPt)) {
+    return { request: { kind: 'showRotationHint' } };
+  }
 
   const face = findFaceAt(context, point);
   const faceDistanceMm = face ? getDistanceToSegment(face, point) : Infinity;

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import {
   getCanvasPosition,
@@ -15,6 +16,32 @@ async function renderCanvas() {
   await layoutCanvas();
   return services;
 }
+
+/** Renders after each move and leaves the finger down, which fireGestureHandler cannot do. */
+async function holdDrag(startMm, ...movesMm) {
+  const getHandlers = () => getByGestureTestId('canvas-pan').handlers;
+  const createEvent = (positionMm) => ({ ...getCanvasPosition(positionMm), numberOfPointers: 1 });
+  await act(async () => getHandlers().onBegin(createEvent(startMm)));
+  for (const moveMm of movesMm) await act(async () => getHandlers().onUpdate(createEvent(moveMm)));
+}
+
+it('previews a drag without editing the plan', async () => {
+  await renderCanvas();
+
+  await holdDrag([4000, 0], [5000, 0]);
+
+  expect(screen.getByText('5.00 m')).toBeOnTheScreen();
+  expect(screen.getByText('12.00 m² · 1 room')).toBeOnTheScreen();
+});
+
+it('plays one haptic when a corner snaps to a guide and slides along it', async () => {
+  const { system } = await renderCanvas();
+  system.playHaptic.mockClear();
+
+  await holdDrag([4000, 0], [5000, 900], [5000, 0], [5300, 0]);
+
+  expect(system.playHaptic.mock.calls).toEqual([['snap']]);
+});
 
 it('undoes a drag of several steps at once', async () => {
   const services = await renderCanvas();

@@ -61,6 +61,24 @@ describe('tap', () => {
     });
   });
 
+  it('ignores the region of a dimension that was deleted after the last render', () => {
+    const context = createContext([ROOM]);
+    const staleContext = { ...context, plan: { ...context.plan, dimensions: [] } };
+
+    const { selection } = tapPoints(
+      staleContext,
+      getRegionCenter(context, 'dimensionLabel', 'dimension-2'),
+    );
+
+    expect(selection).toBeNull();
+  });
+
+  it('requests a hint on the rotation handle', () => {
+    const { request } = tapPoints(createContext([ROOM], selectRoom(1)), [-320, -320]);
+
+    expect(request).toEqual({ kind: 'showRotationHint' });
+  });
+
   it('requests the properties of the selected opening on a second tap', () => {
     const { request } = tapPoints(createContext([ROOM]), [2900, 0], [2900, 0]);
 
