@@ -4,7 +4,7 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { importPhotoFiles } from './importPhotoFiles';
 import type { PhotoCameraViewProps, PhotoService } from './PhotoService';
 
-/** The system picker runs outside the app and returns copies, so it needs no permission. */
+/** The system picker runs outside the app, so it needs no permission. */
 async function pickPhotos(): Promise<Uint8Array[]> {
   const result = await launchImageLibraryAsync({
     mediaTypes: 'images',

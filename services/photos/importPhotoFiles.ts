@@ -33,16 +33,21 @@ async function reencodePhoto(uri: string): Promise<Uint8Array> {
   }
 }
 
+/** Android's picker does not copy a file of unknown type: it returns the original's content URI. */
+function isTemporaryFile(uri: string): boolean {
+  return uri.startsWith('file:');
+}
+
 /**
- * Converts temporary files from the camera or the picker into stored photos, then deletes the
- * files. Sequential, because a decoded 48-megapixel photo takes about 200 MB.
+ * Converts files from the camera or the picker into stored photos, then deletes the temporary
+ * ones. Sequential, because a decoded 48-megapixel photo takes about 200 MB.
  */
-export async function importPhotoFiles(temporaryUris: string[]): Promise<Uint8Array[]> {
+export async function importPhotoFiles(uris: string[]): Promise<Uint8Array[]> {
   try {
     const photos: Uint8Array[] = [];
-    for (const uri of temporaryUris) photos.push(await reencodePhoto(uri));
+    for (const uri of uris) photos.push(await reencodePhoto(uri));
     return photos;
   } finally {
-    for (const uri of temporaryUris) new File(uri).delete();
+    for (const uri of uris.filter(isTemporaryFile)) new File(uri).delete();
   }
 }

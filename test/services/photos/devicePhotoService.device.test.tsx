@@ -88,6 +88,18 @@ it('leaves no temporary file when decoding fails', async () => {
   expect(Paths.cache.list()).toEqual([]);
 });
 
+it('does not delete an original that the picker returns by its content URI', async () => {
+  const original = new File('content://documents/original');
+  original.create({ intermediates: true });
+  original.write('800x600');
+  const result = { canceled: false, assets: [{ uri: original.uri }] };
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue(result as never);
+
+  await pickPhotos();
+
+  expect(original.exists).toBe(true);
+});
+
 it('resolves with no photos on cancellation', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
