@@ -8,14 +8,14 @@ import { createArSimulator } from './simulator/createArSimulator';
 
 const { ar, cameraPermission, SimulatorControls } = createArSimulator();
 
-/** On a phone only AR is simulated. The imports are lazy because each throws on the other host. */
+/** The imports are lazy because each throws on the other host. */
 async function createDevServices(): Promise<Services> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('./browser/createBrowserServices');
     return { ...(await createBrowserServices()), ar, cameraPermission };
   }
-  const { createDeviceServices } = await import('@/services/createDeviceServices');
-  return { ...createDeviceServices(), ar };
+  const { createPhoneServices } = await import('./createPhoneServices');
+  return createPhoneServices(ar);
 }
 
 const servicesPromise = createDevServices();
