@@ -1,4 +1,4 @@
-// Usage: npx tsx dev/scripts/checkLabels.ts PLANS_FILE [SCALE_DENOMINATOR]
+// Usage: npm run -s check:labels -- PLANS_FILE [SCALE_DENOMINATOR]
 // Reports label overlaps and coverage for each kind of plan, and fails if any labels overlap.
 // The overlap test shares no code with the layout: it uses Noto Sans metrics and polygon clipping.
 import { areaPathsD, FillRule, intersectD, type PathD } from 'clipper2-ts';
@@ -79,7 +79,7 @@ function countLabels(plan: Plan, mmPerPt: number): Record<string, number> {
 }
 
 const [plansFile, scaleDenominator = '50'] = process.argv.slice(2);
-if (!plansFile) throw new Error('Usage: checkLabels.ts PLANS_FILE [SCALE_DENOMINATOR]');
+if (!plansFile) throw new Error('Usage: npm run check:labels -- PLANS_FILE [SCALE_DENOMINATOR]');
 
 const totalsByKind: Record<string, Record<string, number>> = {};
 for (const [kind, entries] of groupByKey(

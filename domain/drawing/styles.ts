@@ -21,8 +21,8 @@ export interface DrawingStyle {
   /** In ascending order; a room label uses the largest size that fits. */
   roomNameFontSizesPt: number[];
   dimensionFontSizePt: number;
-  /** Replaces dimensionFontSizePt when mmPerPt exceeds compactMmPerPt. */
   compactDimensionFontSizePt: number;
+  /** Above this mmPerPt, dimensions use their compact size and room names skip their largest. */
   compactMmPerPt: number;
   noteFontSizePt: number;
   thinLineWidthPt: number;

@@ -131,7 +131,7 @@ export function drawDimensions(
         anchor: 'middle',
         fontSizePt: getDimensionFontSizePt(context),
         isBold: label.isMeasured,
-        color: getLegibleColor(color, fillColor),
+        color: getLegibleColor(dimension.textBgColor ? dimension.color : color, fillColor),
       }),
     );
   }

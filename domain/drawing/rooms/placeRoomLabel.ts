@@ -90,7 +90,9 @@ export function placeRoomLabel(
 ): PlacedRoomLabel | null {
   const { plan, style, mmPerPt, measureText } = context;
   const { withArea, nameOnly } = getLabelVariants(room, plan.project.units, measureText);
-  const fontSizesPt = style.roomNameFontSizesPt;
+  const { roomNameFontSizesPt, compactMmPerPt } = style;
+  const fontSizesPt =
+    mmPerPt > compactMmPerPt ? roomNameFontSizesPt.slice(0, -1) : roomNameFontSizesPt;
   const [minSizePt] = fontSizesPt;
   const createSearch = (avoidedBoxes: OrientedBox[]): Search => ({
     room,

@@ -1,6 +1,6 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getDrawnOffsetMm } from '@/domain/drawing/dimensions/getDrawnOffset';
-import { LIGHT_SCREEN_STYLE, PAPER_STYLE } from '@/domain/drawing/styles';
+import { DARK_SCREEN_STYLE, LIGHT_SCREEN_STYLE, PAPER_STYLE } from '@/domain/drawing/styles';
 import { overlapsAnyBox } from '@/domain/geometry/orientedBox';
 import { updateDimension } from '@/domain/plan/edits/dimensions';
 import { moveEdge } from '@/domain/plan/edits/moveEdge';
@@ -152,6 +152,18 @@ describe('manual dimensions', () => {
     const plan = updateDimension(buildPlan([ROOM]), 'dimension-1', { offsetMm: 500 });
 
     expect(getTexts(drawPlan(plan, { style, mmPerPt: 300 }), 'dimensions')).toEqual(expected);
+  });
+
+  it('keeps dark text on a light text background on a dark screen', () => {
+    const plan = updateDimension(buildPlan([ROOM]), 'dimension-1', { textBgColor: '#FEF3C7' });
+
+    const [text] = getPrimitives(
+      drawPlan(plan, { style: DARK_SCREEN_STYLE }),
+      'dimensions',
+      'text',
+    );
+
+    expect(text.color).toBe('#334155');
   });
 
   it('separates the texts of two crossing diagonals', () => {
