@@ -38,23 +38,28 @@ interface ArCameraViewProps extends SceneSource {
 export function ArCameraView(props: ArCameraViewProps): ReactElement {
   const { tracking, aimPolicy, guidance, buildScene, formatLength } = props;
   const { tracker, status, canPlacePoint } = tracking;
-  const { attachSession, handleFrame } = tracker;
+  const { attachSession, handleFrame, suspendTracking } = tracker;
   const { ar, system } = useServices();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isInForeground = useIsInForeground();
   const [hasFailed, setHasFailed] = useState(false);
+  const isRunning = isInForeground && !hasFailed;
   const isAwaitingTracking = status === 'notAvailable' || status === 'relocalizing';
-  const hasTimedOut = useHasTimedOut(isInForeground && isAwaitingTracking, TRACKING_TIMEOUT_MS);
+  const hasTimedOut = useHasTimedOut(isRunning && isAwaitingTracking, TRACKING_TIMEOUT_MS);
 
   useEffect(() => system.keepScreenAwake(), [system]);
+
+  useEffect(() => {
+    if (!isRunning) suspendTracking();
+  }, [isRunning, suspendTracking]);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.overlayFill }]}>
       <StatusBar style="light" />
       <ar.ArView
         ref={attachSession}
-        isRunning={isInForeground && !hasFailed}
+        isRunning={isRunning}
         onFrame={(frame) => handleFrame(frame, aimPolicy)}
         onError={() => setHasFailed(true)}
         style={StyleSheet.absoluteFill}

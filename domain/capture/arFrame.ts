@@ -1,8 +1,8 @@
 import type { Vector3 } from '@/domain/geometry/vector3';
 
-export type TrackingState = 'normal' | 'limited' | 'notAvailable';
+type TrackingState = 'normal' | 'limited' | 'notAvailable';
 
-export type TrackingFailureReason =
+type TrackingFailureReason =
   | 'initializing'
   | 'excessiveMotion'
   | 'insufficientLight'
@@ -10,7 +10,7 @@ export type TrackingFailureReason =
   | 'relocalizing'
   | 'cameraUnavailable';
 
-export type PlaneAlignment = 'horizontal' | 'vertical';
+type PlaneAlignment = 'horizontal' | 'vertical';
 
 export interface ArPlane {
   id: string;

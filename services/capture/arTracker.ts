@@ -2,6 +2,7 @@ import type { ArFrame } from '@/domain/capture/arFrame';
 import { getMedianSample } from '@/domain/capture/tracking/aimFilter';
 import type { AnchoredPoint } from '@/domain/capture/tracking/anchoredPoint';
 import {
+  suspendWorld,
   trackFrame,
   type AimPolicy,
   type TrackedWorld,
@@ -13,6 +14,8 @@ export interface ArTracker {
   /** The ref callback of the ArView. Every session starts a new world. */
   attachSession(session: ArSession | null): void;
   handleFrame(frame: ArFrame, policy: AimPolicy): void;
+  /** Call when the session pauses or fails, because no frame reports that. */
+  suspendTracking(): void;
   getWorld(): TrackedWorld | null;
   /** Calls listener after each frame. Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
@@ -43,6 +46,8 @@ export function createArTracker(): ArTracker {
     },
 
     handleFrame: (frame, policy) => setWorld(trackFrame(world, frame, policy)),
+
+    suspendTracking: () => setWorld(world && suspendWorld(world)),
 
     getWorld: () => world,
 

@@ -27,7 +27,7 @@ export interface Scene {
 }
 
 /** The visible part of an edge, in view coordinates. */
-export interface ProjectedEdge {
+interface ProjectedEdge {
   center: Point;
   labelCenter: Point;
   lengthPt: number;

@@ -78,3 +78,9 @@ export function trackFrame(
     : [];
   return { frame, floor, anchorPositions, status, aimPoint: point, aimSamples };
 }
+
+/** Invalidates the camera pose and the aim, and retains the floor and the anchors. */
+export function suspendWorld(world: TrackedWorld): TrackedWorld {
+  const frame: ArFrame = { ...world.frame, trackingState: 'notAvailable' };
+  return { ...world, frame, status: 'notAvailable', aimPoint: null, aimSamples: [] };
+}

@@ -67,6 +67,15 @@ it('pauses the session in the background', async () => {
   expect(scriptedAr.getLiveSessionCount()).toBe(0);
 });
 
+it('disables Add corner after the background until a new frame arrives', async () => {
+  await renderThreeCorners();
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(screen.getByRole('button', { name: 'Add corner' })).toBeDisabled();
+});
+
 it('continues with the same anchors after a phone call', async () => {
   const services = await renderThreeCorners();
   await setAppState('background');
