@@ -43,7 +43,7 @@ export function getVisibleBounds(viewport: Viewport, screenBounds: Bounds): Boun
 }
 
 /** Returns the viewport of the given scale that shows planPoint at screenPoint. */
-export function createViewport(ptPerMm: number, planPoint: Point, screenPoint: Point): Viewport {
+function createViewport(ptPerMm: number, planPoint: Point, screenPoint: Point): Viewport {
   'worklet';
   return {
     ptPerMm,
