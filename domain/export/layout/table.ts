@@ -1,6 +1,6 @@
 import type { Primitive } from '@/domain/drawing/primitives';
 
-export interface TableColumn {
+interface TableColumn {
   header: string;
   /** A numeric column is right-aligned and as wide as its cells. The others share the rest. */
   isNumeric?: boolean;

@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, zipSync, type Zippable } from 'fflate';
 import { createFileName } from '../createFileName';
 import {
   yieldToEventLoop,
@@ -17,27 +17,21 @@ interface TextFile {
   formatText: () => string;
 }
 
+/** Entries are not compressed: without a JIT, that takes longer than generating them. */
 async function writeZip(
   files: TextFile[],
   extension: Extension,
   sink: ByteSink,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
+  const entries: Zippable = {};
   for (const [index, { title, formatText }] of files.entries()) {
     const fileNumber = String(index + 1).padStart(String(files.length).length, '0');
-    const entry = new ZipDeflate(createFileName(`${fileNumber} ${title}`, extension), { level: 1 });
-    zip.add(entry);
-    entry.push(strToU8(formatText()), true);
-    if (index === files.length - 1) zip.end();
-    for (const chunk of chunks.splice(0)) await sink(chunk);
+    entries[createFileName(`${fileNumber} ${title}`, extension)] = strToU8(formatText());
     onProgress((index + 1) / files.length);
     await yieldToEventLoop();
   }
+  await sink(zipSync(entries, { level: 0 }));
 }
 
 /** Returns the only file under the name title, or a zip archive when there are several. */

@@ -67,9 +67,8 @@ describe('shapeLine', () => {
 
   it('mirrors a bracket in right-to-left text', async () => {
     const [leftmostGlyph] = await shapeGlyphs('א (ב)');
-    const [openingBracket] = await shapeGlyphs('(');
 
-    expect(leftmostGlyph.glyphId).toBe(openingBracket.glyphId);
+    expect(leftmostGlyph.face.font.stringsForGlyph(leftmostGlyph.glyphId)).toEqual(['(']);
   });
 
   it('gives an Arabic letter its initial, medial and final forms', async () => {

@@ -3,7 +3,7 @@ import type { ByteSink } from '../../exportFile';
 
 /** The comment's non-ASCII characters mark the file as binary. */
 const FILE_HEADER = '%PDF-1.7\n%ÿÿ\n';
-/** Without a JIT, higher levels take several times as long for a file about 15% smaller. */
+/** The fastest level, because phones run the compressor without a JIT. */
 const COMPRESSION_LEVEL = 1;
 
 /** Writes indirect objects and the cross-reference table. `entries` is the body of a dictionary. */
