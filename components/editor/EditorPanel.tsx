@@ -50,7 +50,7 @@ export function EditorPanel({ onOpenSheet, onLayout }: EditorPanelProps): ReactE
     >
       <ScrollView
         alwaysBounceVertical={false}
-        style={styles.scrollView}
+        style={[styles.scrollView, isWide && styles.sideScrollView]}
         contentContainerStyle={styles.content}
       >
         {activeTool === 'select' ? (
@@ -82,5 +82,7 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   scrollView: { flexGrow: 0 },
+  // Fits two rows of chips, so that selecting a room in the list below does not move the list.
+  sideScrollView: { minHeight: 184 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

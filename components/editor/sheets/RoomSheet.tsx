@@ -16,7 +16,6 @@ import { transformRoom } from '@/domain/plan/edits/transformRoom';
 import { setRoomLevel, updateRoom } from '@/domain/plan/edits/updateRoom';
 import { setSquaringEnabled } from '@/domain/plan/measure/setSquaringEnabled';
 import { ROOM_FILL_COLORS } from '@/domain/plan/records';
-import type { Room } from '@/domain/plan/schema';
 import { formatCount } from '@/domain/units/formatCount';
 import { useLengthInput, useNumberInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';

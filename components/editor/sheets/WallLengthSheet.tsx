@@ -33,14 +33,10 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
   const { system } = useServices();
   const room = getRecord(openPlan.rooms, wall.roomId);
   const length = useLengthInput(getRoomGeometry(room).edges[wall.edgeIndex].lengthMm);
-  const [correctionChoice, setCorrectionChoice] = useState<boolean | null>(null);
+  const [isCorrectionEnabled, setIsCorrectionEnabled] = useState(true);
 
   const lengthMm = length.value;
-  const isImplausible =
-    lengthMm !== null && needsLengthConfirmation(room, wall.edgeIndex, lengthMm);
   const otherRoomCount = getScaleCorrectionTargets(openPlan, room.id).length;
-  // A large difference indicates a misplaced corner, which the other rooms do not share.
-  const shouldCorrectOthers = otherRoomCount > 0 && (correctionChoice ?? !isImplausible);
   const { isMeasured, uncertainty } = getWallAccuracy(room, wall.edgeIndex, openPlan.project.units);
 
   function describeWall(): string {
@@ -49,18 +45,22 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
     return 'Type the true length. The other walls adjust to match.';
   }
 
+  function confirmLargeDifference(typedLengthMm: number): Promise<boolean> {
+    return system.requestConfirmation({
+      title: `Use ${formatLength(typedLengthMm)}?`,
+      message:
+        "That's more than 10% from what the camera measured, so check the number and the wall. Only this room will change.",
+      confirmLabel: 'Use this length',
+    });
+  }
+
   async function saveLength(): Promise<void> {
     if (!length.isEdited) return onClose();
     if (lengthMm === null) return;
-    const isConfirmed =
-      !isImplausible ||
-      (await system.requestConfirmation({
-        title: `Use ${formatLength(lengthMm)}?`,
-        message:
-          "That's more than 10% from what the camera measured. Check the number and the wall.",
-        confirmLabel: 'Use this length',
-      }));
-    if (!isConfirmed) return;
+    const isLargeDifference = needsLengthConfirmation(room, wall.edgeIndex, lengthMm);
+    if (isLargeDifference && !(await confirmLargeDifference(lengthMm))) return;
+    // A large difference indicates a misplaced corner, which the other rooms do not share.
+    const shouldCorrectOthers = otherRoomCount > 0 && isCorrectionEnabled && !isLargeDifference;
     const isSaved = editPlan(
       combineEdits([
         (plan) => setMeasuredLength(plan, { ...wall, lengthMm }),
@@ -82,8 +82,8 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
         <SwitchRow
           title={`Correct ${formatCount(otherRoomCount, 'other room')} too`}
           subtitle="From the same capture"
-          value={shouldCorrectOthers}
-          onChange={setCorrectionChoice}
+          value={isCorrectionEnabled}
+          onChange={setIsCorrectionEnabled}
         />
       )}
       <FieldRow>

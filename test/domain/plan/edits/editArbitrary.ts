@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addPoints, getMidpoint } from '@/domain/geometry/point';
 import { getEdges } from '@/domain/geometry/polygon';
 import { convertToRadians } from '@/domain/geometry/scalar';

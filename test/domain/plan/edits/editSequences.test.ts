@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createIdSequence } from '@/dev/samples/createIdSequence';
 import { getEdges, hasSelfIntersection } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
@@ -14,9 +14,6 @@ import { appendCapturedRooms, appendNote, buildSharedDoorPlan } from './fixtures
 const OPTIONS = { seed: 20270107, numRuns: 150 };
 const sequenceArbitrary = fc.array(editArbitrary, { maxLength: 40, size: 'max' });
 const initialPlan = appendNote(appendCapturedRooms(buildSharedDoorPlan()), 1000, 1000);
-
-// Autosave schedules a timer after each edit.
-jest.useFakeTimers();
 
 /** Returns the store, and the name and resulting plan of each edit that changed the plan. */
 function dispatchSequence(sequence) {

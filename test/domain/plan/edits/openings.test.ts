@@ -49,7 +49,7 @@ describe('updateOpening', () => {
   });
 });
 
-describe.each([
+describe.each<[string, [number, number][], number, number]>([
   [
     'clockwise',
     [
@@ -72,7 +72,7 @@ describe.each([
   ],
 ])(
   'distance from the left in a %s room',
-  (_, cornersMm: [number, number][], expectedDistanceMm, expectedPositionMm) => {
+  (_, cornersMm, expectedDistanceMm, expectedPositionMm) => {
     const { openings, rooms } = buildRectanglePlan({ cornersMm, openings: [DOOR] });
 
     it('is measured from the left corner as seen from inside', () => {
