@@ -43,7 +43,6 @@ export function ProjectFormSheet({
   function submitForm(): void {
     if (fields.name === '') {
       setWasSubmitted(true);
-      // On a small screen, focusing also scrolls the field and its error into view.
       nameFieldRef.current?.focus();
       return;
     }

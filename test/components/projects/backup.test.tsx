@@ -95,7 +95,9 @@ describe('Import backup', () => {
     const bytes = await exportBackupBytes(await createSeededServices());
     const services = await renderApp();
     let resolvePick;
-    services.transfer.pickFile.mockReturnValue(new Promise((resolve) => (resolvePick = resolve)));
+    services.transfer.pickFile.mockReturnValue(
+      new Promise<'picked'>((resolve) => (resolvePick = resolve)),
+    );
     await pressButton('Import backup');
 
     await pressButton('Cancel');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDrawing } from '@/domain/drawing/buildDrawing';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
 import { setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
