@@ -4,6 +4,6 @@ import { TextInput } from 'react-native';
 Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 // A browser scrolls to a focused input, which displaces a sheet that is still sliding in.
-HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
-  HTMLElement.prototype.focus.call(this, { preventScroll: true });
-};
+const styleElement = document.createElement('style');
+styleElement.textContent = '[role=dialog] > div { overflow: clip !important }';
+document.head.append(styleElement);
