@@ -31,7 +31,7 @@ interface SimulatorState extends SimulatorSettings {
   orientation: Orientation;
   /** What the camera is turning to, or is aimed at; null during and after a free drag. */
   target: AimTarget | null;
-  /** The number of frames emitted since the camera last moved. */
+  /** The number of frames emitted since the camera or its target last changed. */
   steadyFrameCount: number;
 }
 
@@ -71,10 +71,12 @@ const simulatorSlice = createSlice({
     },
     endDrag(state) {
       state.target = findSnapTarget(FLAT_ROOMS[state.roomIndex], state.orientation);
+      state.steadyFrameCount = 0;
     },
     turnToCorner(state, { payload: turnDirection }: PayloadAction<1 | -1>) {
       const room = FLAT_ROOMS[state.roomIndex];
       state.target = findAdjacentCorner(room, state.target ?? state.orientation, turnDirection);
+      state.steadyFrameCount = 0;
     },
     advanceTime(state, { payload: elapsedMs }: PayloadAction<number>) {
       const { orientation, target } = state;
