@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { MAX_COORDINATE_MM } from '@/domain/plan/limits';
-import { formatLength } from '@/domain/units/formatLength';
 import {
   formatExactLength,
   validateLengthInput,
   validateNumberInput,
+  type LengthRange,
   type NumericInputResult,
 } from '@/domain/units/numericInput';
 import { useOpenPlan } from './useOpenPlan';
@@ -38,33 +38,26 @@ function useNumericInput(
   };
 }
 
-interface LengthInputOptions {
+export interface LengthInputOptions extends Partial<LengthRange> {
   /** The unit of a bare number in a metric project. In an imperial one it is always inches. */
   metricUnit?: 'm' | 'mm';
-  minMm?: number;
-  maxMm?: number;
 }
 
-/** A length in the open project's units. A null initialMm starts the field empty. */
+/** A length in the open project's units, without its rounding. A null initialMm is no text. */
 export function useLengthInput(
   initialMm: number | null,
-  { metricUnit = 'm', minMm = 1, maxMm = MAX_COORDINATE_MM }: LengthInputOptions = {},
+  { metricUnit = 'm', minMm = 1, maxMm = MAX_COORDINATE_MM, typicalMm }: LengthInputOptions,
 ): NumericInput {
-  const { units, roundingIncrementMm } = useOpenPlan().project;
+  const { units } = useOpenPlan().project;
   const defaultUnit = units === 'metric' ? metricUnit : 'in';
-
-  function formatInitialText(lengthMm: number): string {
-    if (metricUnit === 'mm') return formatExactLength(lengthMm, defaultUnit);
-    return formatLength(lengthMm, units, roundingIncrementMm);
-  }
 
   return useNumericInput(
     {
-      initialText: initialMm === null ? '' : formatInitialText(initialMm),
+      initialText: initialMm === null ? '' : formatExactLength(initialMm, defaultUnit),
       value: initialMm,
       needsSymbols: units === 'imperial',
     },
-    (text) => validateLengthInput(text, defaultUnit, { min: minMm, max: maxMm }),
+    (text) => validateLengthInput(text, defaultUnit, { minMm, maxMm, typicalMm }),
   );
 }
 

@@ -88,6 +88,9 @@ export function getWallAccuracy(room: Room, edgeIndex: number, units: Units): Wa
   const uncertaintyMm = room.capture?.edgeUncertaintyMm.at(edgeIndex);
   if (isMeasured || uncertaintyMm === undefined) return { isMeasured };
   // The lower bound prevents an estimate from being displayed as ±0.
-  const estimate = formatExactLength(Math.max(uncertaintyMm, 1), units === 'metric' ? 'mm' : 'in');
+  const estimate = formatExactLength(
+    Math.max(Math.round(uncertaintyMm), 1),
+    units === 'metric' ? 'mm' : 'in',
+  );
   return { isMeasured, uncertainty: `±${estimate}` };
 }

@@ -1,35 +1,34 @@
+import { splitLengthTerms, type LengthTerm } from './lengthTerms';
 import { normalizeNumericText } from './normalizeNumericText';
-import { parseDecimal, type DecimalError } from './parseDecimal';
+import { parseDecimal } from './parseDecimal';
 import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE } from './units';
 
 export type DefaultUnit = 'm' | 'mm' | 'in';
 export type ParsedLength = { lengthMm: number } | { error: string };
 
 type Unit = DefaultUnit | 'cm' | 'ft' | 'yd';
-type ErrorCause =
-  | DecimalError
-  | 'empty'
-  | 'negative'
-  | 'notALength'
-  | 'unknownUnit'
-  | 'zeroDenominator'
-  | 'unclearParts';
 
-/** One number of the input, such as `3 1/2` in `12' 3 1/2"`, with its unit if it has one. */
-interface Term {
-  decimal?: string;
-  numerator?: string;
-  denominator?: string;
-  unitName?: string;
-}
+/** subunits are the units that the next term may have. */
+const UNITS: Record<Unit, { namePattern: RegExp; mmPerUnit: number; subunits: Unit[] }> = {
+  m: { namePattern: /^(m|met(re|er)s?)$/, mmPerUnit: MM_PER_METRE, subunits: ['cm', 'mm'] },
+  cm: { namePattern: /^(cm|centimet(re|er)s?)$/, mmPerUnit: 10, subunits: ['mm'] },
+  mm: { namePattern: /^(mm|millimet(re|er)s?)$/, mmPerUnit: 1, subunits: [] },
+  yd: { namePattern: /^(yds?|yards?)$/, mmPerUnit: 3 * MM_PER_FOOT, subunits: ['ft', 'in'] },
+  ft: { namePattern: /^('|ft|foot|feet)$/, mmPerUnit: MM_PER_FOOT, subunits: ['in'] },
+  in: { namePattern: /^("|ins?|inch|inches)$/, mmPerUnit: MM_PER_INCH, subunits: [] },
+};
 
-const UNITS: Record<Unit, { namePattern: RegExp; mmPerUnit: number; subunit?: Unit }> = {
-  m: { namePattern: /^(m|met(re|er)s?)$/, mmPerUnit: MM_PER_METRE, subunit: 'cm' },
-  cm: { namePattern: /^(cm|centimet(re|er)s?)$/, mmPerUnit: 10 },
-  mm: { namePattern: /^(mm|millimet(re|er)s?)$/, mmPerUnit: 1 },
-  yd: { namePattern: /^(yds?|yards?)$/, mmPerUnit: 3 * MM_PER_FOOT },
-  ft: { namePattern: /^('|ft|foot|feet)$/, mmPerUnit: MM_PER_FOOT, subunit: 'in' },
-  in: { namePattern: /^("|ins?|inch|inches)$/, mmPerUnit: MM_PER_INCH },
+/**
+ * The separators that mean thousands in `3,500` and `3.500`. Metres often have three decimals, and
+ * centimetres and millimetres never do. Imperial lengths follow US notation.
+ */
+const GROUP_SEPARATORS: Record<Unit, string[]> = {
+  m: [],
+  cm: [',', '.'],
+  mm: [',', '.'],
+  yd: [','],
+  ft: [','],
+  in: [','],
 };
 
 const EXAMPLES: Record<DefaultUnit, string> = {
@@ -38,99 +37,103 @@ const EXAMPLES: Record<DefaultUnit, string> = {
   in: `12' 3 1/2" or 147.5`,
 };
 
-const ERROR_MESSAGES: Record<ErrorCause, string> = {
+const ERROR_MESSAGES = {
   empty: 'Enter a length.',
   negative: "A length can't be negative.",
+  arithmetic: 'Enter the whole length, not a sum or a change.',
   notALength: "That isn't a length.",
   unknownUnit: "That unit isn't known.",
   malformedNumber: 'Check the points, commas and spaces in that number.',
   zeroDenominator: "A fraction can't divide by zero.",
-  unclearParts: "It isn't clear how those numbers belong together.",
+  improperFraction: 'Put a space between a whole number and its fraction.',
+  ambiguousCentimetres: 'Give the centimetres two digits, such as 05 or 50.',
+  inchOverflow: 'The inches after feet must be less than 12.',
+  unrelatedTerms: "It isn't clear how those numbers belong together.",
 };
 
+type ErrorCause = keyof typeof ERROR_MESSAGES;
+
 /** In a metre field, a number without a unit is millimetres from this value up. */
-const MIN_IMPLICIT_MM = 100;
+export const MIN_IMPLICIT_MM = 100;
 
-const FRACTION = String.raw`(\d+)/(\d+)`;
-const DECIMAL = String.raw`[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?(?![\d/])|[\d.,]*\d[.,]?(?![\d.,/])`;
-const UNIT_NAME = String.raw`[a-z]+|['"]`;
-/** A decimal, a fraction or both; then an optional unit, abbreviation point and separator. */
-const TERM_PATTERN = new RegExp(
-  String.raw`(?=[\d.,])(${DECIMAL})?(?: ?-? ?${FRACTION})? ?(?:(${UNIT_NAME})(?:[.,](?!\d))?)? ?(?:- ?(?=\d))?`,
-  'gy',
-);
-
-/** Returns null unless the terms cover the whole text. */
-function splitTerms(text: string): Term[] | null {
-  const matches = [...text.matchAll(TERM_PATTERN)];
-  if (matches.map(([matchedText]) => matchedText).join('') !== text) return null;
-  return matches.map(([, decimal, numerator, denominator, unitName]) => ({
-    decimal,
-    numerator,
-    denominator,
-    unitName,
-  }));
+/** Removes the separators of `3 500` and of the Swiss `3'500`, which would otherwise be feet. */
+function joinDigitGroups(text: string, defaultUnit: DefaultUnit): string {
+  const separators = defaultUnit === 'in' && !text.endsWith('m') ? / /g : /[ ']/g;
+  return text.replace(/^[1-9]\d{0,2}([ ']\d{3})+(?![\d/"])/, (digits) =>
+    digits.replace(separators, ''),
+  );
 }
 
 function findUnit(unitName: string): Unit | undefined {
   return (Object.keys(UNITS) as Unit[]).find((unit) => UNITS[unit].namePattern.test(unitName));
 }
 
-/** Infers the unit of a term that has none: `3m 50` is 3 m 50 cm, and `12 3` is 12' 3". */
-function inferUnit(
-  terms: Term[],
-  previousUnit: Unit | undefined,
-  defaultUnit: DefaultUnit,
-): Unit | undefined {
-  if (terms.length === 1) return defaultUnit;
-  if (previousUnit) return UNITS[previousUnit].subunit;
-  const nextUnit = terms[1].unitName ? findUnit(terms[1].unitName) : defaultUnit;
-  return nextUnit === 'in' ? 'ft' : undefined;
+/** Returns the unit of each term, or undefined where none is named or implied. */
+function resolveUnits(terms: LengthTerm[], defaultUnit: DefaultUnit): (Unit | undefined)[] {
+  const units = terms.map(({ unitName }) => findUnit(unitName ?? ''));
+  const [first, second] = units;
+  if (units.length === 1) return [first ?? defaultUnit];
+  if (units.length > 2 || (first && second)) return units;
+  // `3m50` and `3m505`
+  if (first === 'm') return ['m', /^\d{3}/.test(terms[1].decimal ?? '') ? 'mm' : 'cm'];
+  // `5' 10`, `5 10"` and, in an inch field, `5 10`
+  const isFeetAndInches = first ? first === 'ft' : (second ?? defaultUnit) === 'in';
+  return isFeetAndInches ? ['ft', 'in'] : units;
 }
 
-function evaluateTerm(term: Term, unit: Unit): number | ErrorCause {
-  // Only millimetres are commonly written with a thousands separator and never with 3 decimals.
-  const wholeValue = term.decimal ? parseDecimal(term.decimal, unit === 'mm') : 0;
-  if (typeof wholeValue !== 'number' || !term.denominator) return wholeValue;
-  const fractionValue = Number(term.numerator) / Number(term.denominator);
-  if (!Number.isFinite(fractionValue)) return 'zeroDenominator';
+function evaluateTerm(term: LengthTerm, unit: Unit): number | ErrorCause {
+  const { decimal = '0', numerator, denominator, unitName } = term;
+  // `3m5` could be 3.05 m or 3.5 m.
+  if (unit === 'cm' && !unitName && !/^\d\d/.test(decimal)) return 'ambiguousCentimetres';
+  const value = parseDecimal(decimal, GROUP_SEPARATORS[unit]);
+  if (value === null) return 'malformedNumber';
+  if (!denominator) return value;
+
+  const fraction = Number(numerator) / Number(denominator);
+  if (!Number.isFinite(fraction)) return 'zeroDenominator';
   // `31/2` is more likely a mistyped `3 1/2` than 15.5.
-  if (fractionValue >= 1 || !Number.isInteger(wholeValue)) return 'unclearParts';
-  return wholeValue + fractionValue;
+  if (fraction >= 1) return 'improperFraction';
+  return Number.isInteger(value) ? value + fraction : 'unrelatedTerms';
 }
 
-function sumTerms(terms: Term[], defaultUnit: DefaultUnit): number | ErrorCause {
+function sumTerms(terms: LengthTerm[], defaultUnit: DefaultUnit): number | ErrorCause {
+  const units = resolveUnits(terms, defaultUnit);
   let lengthMm = 0;
-  let previousUnit: Unit | undefined;
-  for (const term of terms) {
-    const unit = term.unitName
-      ? findUnit(term.unitName)
-      : inferUnit(terms, previousUnit, defaultUnit);
-    if (!unit) return term.unitName ? 'unknownUnit' : 'unclearParts';
-    // `3m 5` could be 3.05 m or 3.5 m.
-    if (!term.unitName && unit === 'cm' && !/^\d\d\b/.test(term.decimal ?? ''))
-      return 'unclearParts';
-
+  let previous: { unit: Unit; value: number } | null = null;
+  for (const [index, term] of terms.entries()) {
+    const unit = units[index];
+    if (!unit) return 'unrelatedTerms';
     const value = evaluateTerm(term, unit);
     if (typeof value !== 'number') return value;
-    if (!term.unitName && unit === 'm' && value >= MIN_IMPLICIT_MM) return value;
+    if (unit === 'm' && !term.unitName && value >= MIN_IMPLICIT_MM) return value;
 
     const termMm = value * UNITS[unit].mmPerUnit;
-    if (previousUnit && Math.round(termMm) >= Math.round(UNITS[previousUnit].mmPerUnit))
-      return 'unclearParts';
+    if (previous) {
+      const { subunits, mmPerUnit } = UNITS[previous.unit];
+      if (!subunits.includes(unit) || !Number.isInteger(previous.value)) return 'unrelatedTerms';
+      if (removeRoundingError(termMm) >= mmPerUnit) {
+        return previous.unit === 'ft' ? 'inchOverflow' : 'unrelatedTerms';
+      }
+    }
     lengthMm += termMm;
-    previousUnit = unit;
+    previous = { unit, value };
   }
-  return lengthMm;
+  return lengthMm === Infinity ? 'notALength' : lengthMm;
+}
+
+/** Removes binary floating-point error, as in 1.005 * 1000. */
+function removeRoundingError(lengthMm: number): number {
+  return Number(lengthMm.toFixed(6));
 }
 
 function evaluateText(text: string, defaultUnit: DefaultUnit): number | ErrorCause {
   if (text === '') return 'empty';
-  if (/^- ?[\d.,]/.test(text)) return 'negative';
-  const terms = splitTerms(text);
+  if (text.startsWith('-')) return 'negative';
+  if (text.includes('+')) return 'arithmetic';
+  const terms = splitLengthTerms(joinDigitGroups(text, defaultUnit));
   if (!terms) return 'notALength';
-  const result = sumTerms(terms, defaultUnit);
-  return result === Infinity ? 'notALength' : result;
+  if (terms.some(({ unitName }) => unitName && !findUnit(unitName))) return 'unknownUnit';
+  return sumTerms(terms, defaultUnit);
 }
 
 /**
@@ -139,9 +142,6 @@ function evaluateText(text: string, defaultUnit: DefaultUnit): number | ErrorCau
  */
 export function parseLength(text: string, defaultUnit: DefaultUnit): ParsedLength {
   const result = evaluateText(normalizeNumericText(text), defaultUnit);
-  if (typeof result !== 'number') {
-    return { error: `${ERROR_MESSAGES[result]} Try ${EXAMPLES[defaultUnit]}` };
-  }
-  // toFixed removes binary floating-point error, as in 1.005 * 1000.
-  return { lengthMm: Number(result.toFixed(6)) };
+  if (typeof result === 'number') return { lengthMm: removeRoundingError(result) };
+  return { error: `${ERROR_MESSAGES[result]} Try ${EXAMPLES[defaultUnit]}` };
 }

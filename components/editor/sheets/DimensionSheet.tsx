@@ -14,6 +14,7 @@ import { useFormFields } from '@/hooks/editor/useFormFields';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { ColorField } from './ColorField';
+import { INPUT_RANGES } from './inputRanges';
 
 const LINE_SWATCHES = [
   { color: DEFAULT_DIMENSION_COLOR, label: 'Slate' },
@@ -54,7 +55,7 @@ export function DimensionSheet({ dimensionId, onClose }: DimensionSheetProps): R
     isFlipped: false,
     shouldFollowWall: false,
   });
-  const offset = useLengthInput(Math.abs(drawnOffsetMm), { minMm: 0 });
+  const offset = useLengthInput(Math.abs(drawnOffsetMm), INPUT_RANGES.distance);
   const hasWall = dimension.edgeIndex !== null;
   const hasOffset = (fields.style === 'offset' || hasWall) && !fields.shouldFollowWall;
   const hasUnsavedChanges = isEdited || offset.isEdited;

@@ -3,12 +3,12 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useLengthInput } from '@/hooks/useNumericInput';
+import { useLengthInput, type LengthInputOptions } from '@/hooks/useNumericInput';
 
 interface LengthRowProps {
   title: string;
   lengthMm: number;
-  range: Parameters<typeof useLengthInput>[1];
+  range: LengthInputOptions;
   onChange: (lengthMm: number) => void;
 }
 

@@ -60,10 +60,13 @@ export function OpeningForm({
     swing: initialOpening.kind === 'door' ? initialOpening.swing : 'left',
     opensOutward: initialOpening.opensOutward,
   });
-  const width = useLengthInput(initialOpening.widthMm);
-  const distance = useLengthInput(getDistanceFromLeftMm(initialOpening, room), { minMm: 0 });
-  const doorHeight = useLengthInput(sizes.door.heightMm, INPUT_RANGES.openingHeight);
-  const windowHeight = useLengthInput(sizes.window.heightMm, INPUT_RANGES.openingHeight);
+  const width = useLengthInput(initialOpening.widthMm, INPUT_RANGES.openingSize);
+  const distance = useLengthInput(
+    getDistanceFromLeftMm(initialOpening, room),
+    INPUT_RANGES.distance,
+  );
+  const doorHeight = useLengthInput(sizes.door.heightMm, INPUT_RANGES.doorHeight);
+  const windowHeight = useLengthInput(sizes.window.heightMm, INPUT_RANGES.openingSize);
   const sillHeight = useLengthInput(sizes.window.sillHeightMm, INPUT_RANGES.sillHeight);
   const isDoor = fields.kind === 'door';
   const height = isDoor ? doorHeight : windowHeight;

@@ -9,14 +9,15 @@ import { useActiveLevel, useEditPlan } from '@/hooks/useOpenPlan';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
 import { FieldRow } from './FieldRow';
+import { INPUT_RANGES } from './inputRanges';
 
 export function RectangleSheet({ onClose }: { onClose: () => void }): ReactElement {
   const level = useActiveLevel();
   const editPlan = useEditPlan();
   const dispatch = useAppDispatch();
   const { createId } = useServices();
-  const width = useLengthInput(null);
-  const length = useLengthInput(null);
+  const width = useLengthInput(null, INPUT_RANGES.roomSide);
+  const length = useLengthInput(null, INPUT_RANGES.roomSide);
 
   function saveRoom(): void {
     if (width.value === null || length.value === null) return;

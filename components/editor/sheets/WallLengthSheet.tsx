@@ -32,7 +32,8 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
   const formatLength = useLengthFormatter();
   const { system } = useServices();
   const room = getRecord(openPlan.rooms, wall.roomId);
-  const length = useLengthInput(getRoomGeometry(room).edges[wall.edgeIndex].lengthMm);
+  const currentLengthMm = getRoomGeometry(room).edges[wall.edgeIndex].lengthMm;
+  const length = useLengthInput(currentLengthMm, { typicalMm: currentLengthMm });
   const [isCorrectionEnabled, setIsCorrectionEnabled] = useState(true);
 
   const lengthMm = length.value;
@@ -70,6 +71,11 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
     if (isSaved) onClose();
   }
 
+  function lockLength(): void {
+    if (editPlan((plan) => setMeasuredLength(plan, { ...wall, lengthMm: currentLengthMm })))
+      onClose();
+  }
+
   function unlockLength(): void {
     if (editPlan((plan) => removeMeasuredLength(plan, wall))) onClose();
   }
@@ -89,6 +95,14 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
       <FieldRow>
         {isMeasured && (
           <Button label="Unlock" icon="lock-open-outline" variant="tinted" onPress={unlockLength} />
+        )}
+        {!isMeasured && (
+          <Button
+            label="Lock as is"
+            variant="tinted"
+            isDisabled={length.isEdited}
+            onPress={lockLength}
+          />
         )}
         <Button
           label="Set length"

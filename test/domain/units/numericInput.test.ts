@@ -1,11 +1,12 @@
 import { validateLengthInput, validateNumberInput } from '@/domain/units/numericInput';
 
 describe('validateLengthInput', () => {
-  const RANGE_MM = { min: 10, max: 5000 };
+  const RANGE_MM = { minMm: 10, maxMm: 5000 };
 
   it.each([
     ['3500', 'm', '= 3.500 m'],
     ['9 cm', 'mm', '= 90 mm'],
+    ['12,5', 'mm', '= 12.5 mm'],
     ['4.5', 'in', '= 4 1/2"'],
     ['147.5', 'in', `= 12' 3 1/2"`],
   ])('interprets %j in a field of unit %s as %j', (text, defaultUnit, expected) => {
@@ -22,6 +23,46 @@ describe('validateLengthInput', () => {
     expect(validateLengthInput('2', 'mm', RANGE_MM)).toEqual({
       error: '2 mm is too small. The least is 10 mm',
     });
+  });
+
+  it.each([
+    ['3/8', '3/8" is too small. The least is 7/16"'],
+    ['23 5/8', `1' 11 5/8" is too large. The most is 1' 11 9/16"`],
+  ])('names a limit that is itself valid for %j inches', (text, error) => {
+    expect(validateLengthInput(text, 'in', { minMm: 10, maxMm: 600 })).toEqual({ error });
+  });
+});
+
+describe('validateLengthInput with typicalMm', () => {
+  const CEILING_RANGE = { minMm: 500, typicalMm: 2500, maxMm: 50_000 };
+  const WALL_RANGE = { minMm: 1, typicalMm: 3000, maxMm: 1_000_000 };
+
+  it.each([
+    ['240', 'm', '= 2.400 m'],
+    ['90', 'm', '= 0.900 m'],
+    ['8.5', 'in', `= 8' 6"`],
+  ])('reads %j in the only unit that is in range', (text, defaultUnit, expected) => {
+    expect(validateLengthInput(text, defaultUnit, CEILING_RANGE).interpretation).toBe(expected);
+  });
+
+  it.each([
+    ['350', 'm', 'Type 3.5 for 350 cm, or 0.35 for 350 mm'],
+    ['90', 'm', 'Type 0.9 for 90 cm, or 90.0 for 90 m'],
+    ['12', 'in', `Feet or inches? Type 12' or 12"`],
+  ])('names both readings of the ambiguous %j', (text, defaultUnit, error) => {
+    expect(validateLengthInput(text, defaultUnit, WALL_RANGE)).toEqual({ error });
+  });
+
+  it.each([
+    ['0.35', 'm', 350],
+    ['350 mm', 'm', 350],
+    ['90.0', 'm', 90_000],
+    ['12', 'm', 12_000],
+    ['1200', 'm', 1200],
+    ['12"', 'in', 304.8],
+    ['96', 'in', 2438.4],
+  ])('accepts the unambiguous %j', (text, defaultUnit, lengthMm) => {
+    expect(validateLengthInput(text, defaultUnit, WALL_RANGE).value).toBe(lengthMm);
   });
 });
 

@@ -21,6 +21,11 @@ describe('in a metre field', () => {
     '3m50',
     '3 m, 50 cm',
     '3m 500mm',
+    '3m500',
+    '3’500',
+    "3'500 mm",
+    '3 metres and 50 centimetres',
+    'Three and a half metres',
     ' 3.5 metres ',
     '3.5 m.',
     '3½',
@@ -42,6 +47,11 @@ describe('in a metre field', () => {
     ['३.५', 3500],
     [`5' 10"`, 1778],
     ['2 yd', 1828.8],
+    ["4'000", 4000],
+    ['3m05', 3050],
+    ['3 m 5 cm', 3050],
+    ['2,400 cm', 24_000],
+    ['1 200,5 cm', 12_005],
   ])('reads %j as %d mm', (text, lengthMm) => {
     expect(parseLength(text, 'm')).toEqual({ lengthMm });
   });
@@ -78,6 +88,11 @@ describe('in an inch field', () => {
     '12’–3 ½”',
     `12' 3¹⁄₂''`,
     '12´ 3 1 / 2´´',
+    `12' 03" 1/2`,
+    '12 ft 3 in 1/2',
+    '12 ft., 3.5 in.',
+    '12 feet and 3 and 1/2 inches',
+    'Twelve feet three and a half inches',
   ])('reads %j as 3746.5 mm', (text) => {
     expect(parseLength(text, 'in')).toEqual({ lengthMm: 3746.5 });
   });
@@ -89,6 +104,13 @@ describe('in an inch field', () => {
     ['11/16', 17.4625],
     [`12' 1/2"`, 3670.3],
     [`12.5'`, 3810],
+    ['12-6', 3810],
+    [`5'10`, 1778],
+    ['1,200', 30_480],
+    ['1.125', 28.575],
+    ['4,5', 114.3],
+    ['12.345 ft', 3762.756],
+    ["4'000 mm", 4000],
     ['3.5 m', 3500],
   ])('reads %j as %d mm', (text, lengthMm) => {
     expect(parseLength(text, 'in')).toEqual({ lengthMm });
@@ -106,10 +128,14 @@ describe('invalid input', () => {
     ['3..5', 'points, commas'],
     ['3 furlongs', "unit isn't known"],
     ['3 5', 'belong together'],
-    ['3m 5', 'belong together'],
+    ['3m 5', 'centimetres two digits'],
+    ['+3', 'not a sum'],
+    [`12.5' 3"`, 'belong together'],
+    [`3 m 4"`, 'belong together'],
     ['50cm 3m', 'belong together'],
-    [`5' 14"`, 'belong together'],
-    [`12' 31/2"`, 'belong together'],
+    [`5' 14"`, 'less than 12'],
+    [`5' 12"`, 'less than 12'],
+    [`12' 31/2"`, 'space between a whole number and its fraction'],
   ])('names the cause for %j', (text, cause) => {
     expect(parseLength(text, 'm').error).toContain(cause);
   });

@@ -12,7 +12,7 @@ describe('after a capture', () => {
   it('opens the length of the longest wall', async () => {
     await pressButton('Type its length');
 
-    expect(screen.getByDisplayValue('4.00 m')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('4.000 m')).toBeOnTheScreen();
   });
 
   it('disappears once the length is typed', async () => {

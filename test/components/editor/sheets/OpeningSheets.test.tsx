@@ -71,3 +71,14 @@ it('shows the typed height again after the type is switched back', async () => {
 
   expect(screen.getByDisplayValue('1.98')).toBeOnTheScreen();
 });
+
+it('reads a door size typed in centimetres without a unit', async () => {
+  await renderRoomWithDoor();
+
+  await pressButton(/^Door in Wall 1/);
+  await typeText('Width', '80');
+  await typeText('Height', '205');
+  await pressButton('Save');
+
+  expect(screen.getByText('0.80 m × 2.05 m · 2.50 m from left')).toBeOnTheScreen();
+});

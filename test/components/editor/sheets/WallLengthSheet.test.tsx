@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildPlan } from '@/dev/samples/buildPlan';
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { updateProject } from '@/domain/plan/edits/updateProject';
 import { appendCapturedRooms, buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom, selectRoom } from '@/test/support/editorActions';
@@ -81,6 +81,32 @@ describe('in a hand-drawn room', () => {
       await screen.findByText("That length doesn't fit with the other measured walls"),
     ).toBeOnTheScreen();
     expect(screen.getByText('= 11.000 m')).toBeOnTheScreen();
+  });
+
+  it('shows the length without the rounding of the project', async () => {
+    await openFirstWall(buildRectanglePlan({ cornersMm: getRectangleCorners(0, 0, 5105, 3000) }));
+
+    expect(screen.getByDisplayValue('5.105 m')).toBeOnTheScreen();
+  });
+
+  it('asks whether a bare number near the length in feet is feet', async () => {
+    await openFirstWall(updateProject(buildRectanglePlan(), { units: 'imperial' }));
+
+    await typeText('Length', '13');
+
+    expect(screen.getByText(`Feet or inches? Type 13' or 13"`)).toBeOnTheScreen();
+  });
+
+  it('locks a wall at its stored length, not at the displayed one', async () => {
+    const services = await openFirstWall(
+      updateProject(buildRectanglePlan(), { units: 'imperial' }),
+    );
+
+    await pressButton('Lock as is');
+
+    expect((await readSavedPlan(services)).rooms[0].measuredLengths).toEqual([
+      { edgeIndex: 0, lengthMm: 4000 },
+    ]);
   });
 
   it('unlocks a measured wall', async () => {
