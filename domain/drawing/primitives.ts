@@ -33,6 +33,8 @@ export interface PathPrimitive {
   contours: Contour[];
   fillColor?: string;
   stroke?: Stroke;
+  /** Set on the line, the arrowheads and the text of a dimension. */
+  dimensionId?: string;
 }
 
 /** Angles run clockwise from the x axis. sweepRad is in (0, 2π]; 2π is a circle. */
@@ -58,6 +60,9 @@ export interface TextPrimitive {
   fontSizePt: number;
   isBold: boolean;
   color: string;
+  dimensionId?: string;
+  /** Identifies the text across drawings, so that a view retains its native element. */
+  key?: string;
 }
 
 export type Primitive = PathPrimitive | ArcPrimitive | TextPrimitive;

@@ -97,6 +97,7 @@ export function drawDimensions(
   for (const placement of placements) {
     const { label, labelBox, backdropRoom, needsMask } = placement;
     const { dimension } = label;
+    const dimensionId = dimension.id;
     const color = getDimensionColor(context, dimension);
     const backdropColor = getBackdropColor(context, backdropRoom);
     const stroke = {
@@ -116,9 +117,15 @@ export function drawDimensions(
       contours.push(...createEndMarks(placement, emMm));
     } else {
       const arrowheads = createArrowheads(placement, emMm, stroke.widthPt * mmPerPt);
-      fills.push({ kind: 'path', layer, contours: arrowheads, fillColor: stroke.color });
+      fills.push({
+        kind: 'path',
+        layer,
+        dimensionId,
+        contours: arrowheads,
+        fillColor: stroke.color,
+      });
     }
-    lines.push({ kind: 'path', layer, contours, stroke });
+    lines.push({ kind: 'path', layer, dimensionId, contours, stroke });
 
     const fillColor = dimension.textBgColor ?? haloColor ?? backdropColor;
     if (dimension.textBgColor || haloColor || needsMask) {
@@ -127,6 +134,8 @@ export function drawDimensions(
     texts.push(
       createBoxText(labelBox, BOX_CENTER, mmPerPt, {
         layer,
+        dimensionId,
+        key: dimensionId,
         text: label.text,
         anchor: 'middle',
         fontSizePt: getDimensionFontSizePt(context),

@@ -56,6 +56,7 @@ export function drawNoteMarker(
   const createNumber = (color: string): Primitive =>
     createBoxText(createBox(center, RIGHTWARD, 0, 0), { x: 0, y: 0 }, mmPerPt, {
       layer: 'notes',
+      key: note.id,
       text,
       anchor: 'middle',
       fontSizePt: noteFontSizePt * sizeEm,

@@ -35,6 +35,7 @@ function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Pr
     };
     return createBoxText(box, offset, mmPerPt, {
       layer: 'notes',
+      key: `${note.id} ${lineIndex}`,
       text,
       anchor: 'start',
       fontSizePt: style.noteFontSizePt,

@@ -12,12 +12,13 @@ export function drawRoomLabel(
   const { style, mmPerPt } = context;
   const backdropColor = getBackdropColor(context, room);
   let lineTopMm = -box.halfHeight;
-  return variant.lines.map(({ text, isName, sizeEm }) => {
+  return variant.lines.map(({ text, isName, sizeEm }, lineIndex) => {
     const lineHeightMm = sizeEm * fontSizePt * LINE_HEIGHT_EM * mmPerPt;
     const offset = { x: 0, y: lineTopMm + lineHeightMm / 2 };
     lineTopMm += lineHeightMm;
     return createBoxText(box, offset, mmPerPt, {
       layer: 'rooms',
+      key: `${room.id} ${lineIndex}`,
       text,
       anchor: 'middle',
       fontSizePt: sizeEm * fontSizePt,
