@@ -1,7 +1,7 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 import type { ByteSink } from '@/domain/export/exportFile';
 import { BackupError } from './backupFormat';
-import { computeCrc32 } from './crc32';
 import { readDataOffset, type ZipArchive, type ZipEntry } from './zipDirectory';
 
 export const STORED_METHOD = 0;
@@ -67,7 +67,7 @@ export async function extractZipEntry(
           `entry ${entry.name} exceeds its byteCount ${entry.byteCount}`,
         );
       }
-      crc32 = computeCrc32(bytes, crc32);
+      crc32 = computeCrc32(bytes, crc32) >>> 0;
       await sink(bytes);
     }
   }

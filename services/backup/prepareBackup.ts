@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { createFileName } from '@/domain/export/createFileName';
@@ -17,15 +18,8 @@ import {
   getProjectEntryName,
   MANIFEST_ENTRY_NAME,
 } from './backupFormat';
-import { computeCrc32 } from './crc32';
 import { createProgressCounter } from './createProgressCounter';
 import { STORED_METHOD } from './extractZipEntry';
-
-/**
- * Bit 3 of an entry's flags, in fflate's `flag`, which starts at bit 1. fflate sets that bit only in
- * the local header, and 7-Zip reports a header error unless the central directory has it too.
- */
-const DATA_DESCRIPTOR_FLAG = 0b100;
 
 export interface PreparedBackup {
   file: ExportFile;
@@ -62,7 +56,10 @@ async function createPhotoEntries(
   return Promise.all(entries);
 }
 
-/** Entries are stored: a JPEG does not compress, and deflating is slow without a JIT. */
+/**
+ * Entries are stored: a JPEG does not compress, and deflating is slow without a JIT. fflate is pinned
+ * to 0.8.3, because 7-Zip rejects the central directory that the Zip class of 0.8.4 writes.
+ */
 async function writeArchive(
   entries: BackupEntry[],
   sink: ByteSink,
@@ -84,7 +81,6 @@ async function writeArchive(
       size: bytes.length,
       crc: computeCrc32(bytes),
       compression: STORED_METHOD,
-      flag: DATA_DESCRIPTOR_FLAG,
     };
     zip.add(file);
     file.ondata?.(null, bytes, true);

@@ -2,6 +2,7 @@ import type { ByteSink, ProgressListener } from '@/domain/export/exportFile';
 import { sumValues } from '@/domain/geometry/scalar';
 import { parseJson, parseProjectFile } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
+import { createPeriodicYield } from '@/services/projects/createPeriodicYield';
 import { getPhotoFileNames } from '@/services/projects/projectPhotos';
 import {
   assertBackupSize,
@@ -17,6 +18,9 @@ import {
 import { createProgressCounter } from './createProgressCounter';
 import { extractZipEntry } from './extractZipEntry';
 import { readZipDirectory, type ZipArchive, type ZipEntry } from './zipDirectory';
+
+/** Small, because TextDecoder is a polyfill that blocks the thread for about 0.4 ms per kB. */
+const DECODER_CHUNK_BYTE_COUNT = 32 * 1024;
 
 const versionSchema = manifestSchema.pick({ backupVersion: true });
 
@@ -36,12 +40,20 @@ async function readText(reader: BackupReader, name: string): Promise<string> {
   const entry = reader.getEntry(name);
   assertJsonSize(entry.byteCount);
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
-  await reader.extractEntry(entry, async (bytes) => {
+  function decodeChunk(bytes: Uint8Array): string {
     try {
-      text += decoder.decode(bytes, { stream: true });
+      return decoder.decode(bytes, { stream: true });
     } catch {
       throw new BackupError('damaged', `entry ${name} is not UTF-8`);
+    }
+  }
+
+  const yieldPeriodically = createPeriodicYield();
+  let text = '';
+  await reader.extractEntry(entry, async (bytes) => {
+    for (let offset = 0; offset < bytes.length; offset += DECODER_CHUNK_BYTE_COUNT) {
+      text += decodeChunk(bytes.subarray(offset, offset + DECODER_CHUNK_BYTE_COUNT));
+      await yieldPeriodically();
     }
   });
   return text;

@@ -1,5 +1,6 @@
 // fflate reads the central directory only from a complete in-memory archive. Its streaming reader
 // finds the end of an entry by scanning for signatures, which also occur inside stored photos.
+// zip.js does not compile to Hermes bytecode, and unzipit requires DecompressionStream.
 // The field offsets are those of the .ZIP File Format Specification, sections 4.3 and 4.5.3.
 import { strFromU8 } from 'fflate';
 import type { FileStore } from '@/services/files/FileStore';
