@@ -23,6 +23,14 @@ const LIMITS_BY_FIELD_NAME = new Map<PropertyKey | undefined, ExceededLimit>([
 const versionSchema = z.object({ formatVersion: z.int().positive() });
 const nameSchema = z.object({ project: planSchema.shape.project.pick({ name: true }) });
 
+let compiledPlanSchema: typeof planSchema | undefined;
+
+/** Compiles the schema on the first call, so that a launch with a current index does not. */
+function parsePlan(document: unknown): z.ZodSafeParseResult<Plan> {
+  compiledPlanSchema ??= z.compile(planSchema);
+  return compiledPlanSchema.safeParse(document);
+}
+
 /** Records are immutable, so each needs to be validated only once. */
 const validRecords = new WeakSet<object>();
 
@@ -44,7 +52,7 @@ function validateDocument(document: unknown): Plan | UnreadableReason {
   const formatVersion = versionSchema.safeParse(document).data?.formatVersion;
   if (formatVersion === undefined) return 'damaged';
   if (formatVersion > FORMAT_VERSION) return 'newerVersion';
-  const { data: plan, error } = planSchema.safeParse(document);
+  const { data: plan, error } = parsePlan(document);
   if (error) return getUnreadableReason(error.issues[0]);
   return plan.rooms.every(hasValidOutline) && hasValidReferences(plan) ? plan : 'damaged';
 }
@@ -89,7 +97,7 @@ export function isPlanValid(plan: Plan): boolean {
     quickMeasurements: selectNew(plan.quickMeasurements),
   };
   const isValid =
-    planSchema.safeParse(newRecords).success &&
+    parsePlan(newRecords).success &&
     newRecords.rooms.every(hasValidOutline) &&
     hasValidReferences(plan);
   if (isValid) markRecordsValid(newRecords);
