@@ -13,6 +13,7 @@ import {
 import type { Services } from '@/services/Services';
 import { getDefaultSettings } from '@/services/settings/settingsStorage';
 import { editorSlice } from './editorSlice';
+import { noteListSlice } from './noteListSlice';
 import { openProjectSlice } from './openProjectSlice';
 import { projectListSlice } from './projectListSlice';
 import { saveFailuresSlice } from './saveFailuresSlice';
@@ -21,6 +22,7 @@ import { toastSlice } from './toastSlice';
 
 const rootReducer = combineSlices(
   editorSlice,
+  noteListSlice,
   openProjectSlice,
   projectListSlice,
   saveFailuresSlice,
