@@ -10,9 +10,9 @@ import { SPACING } from '@/config/theme';
 import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
 import type { Quantities } from '@/domain/takeoff/computeTakeoff';
 import {
+  DEDUCTION_RULES,
   formatFlooringAssumption,
   formatPaintAssumption,
-  SHARED_OPENING_RULE,
 } from '@/domain/takeoff/formatAssumptions';
 import {
   FLOORING_COLUMN,
@@ -78,7 +78,7 @@ export function TakeoffSummary({ total }: { total: Quantities }): ReactElement {
           </RowGroup>
         </Card>
         <Typography variant="caption" color="secondaryForeground">
-          {SHARED_OPENING_RULE}
+          {DEDUCTION_RULES.join(' ')}
         </Typography>
       </Section>
       {isSettingsOpen && <TakeoffSettingsSheet onClose={() => setIsSettingsOpen(false)} />}

@@ -1,9 +1,11 @@
 import { sumValues } from '@/domain/geometry/scalar';
+import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { getRoomOverlap } from '@/domain/plan/adjacency/overlaps';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import type { Level, Opening, Plan, Room, TakeoffSettings } from '@/domain/plan/schema';
 import { convertQuantity } from '@/domain/units/formatQuantity';
 import { getUnionArea, getUnionLength, type Rectangle } from './intervals';
+import { getOpenBoundaryLengthMm } from './openBoundaries';
 import { getCutoutsByRoom, type WallCutout } from './wallCutouts';
 
 export interface Quantities {
@@ -42,8 +44,8 @@ interface MeasuredRoom {
   ceilingHeightMm: number;
   floorAreaMm2: number;
   cutouts: WallCutout[];
-  cutoutAreaMm2: number;
-  doorWidthMm: number;
+  wallDeductionMm2: number;
+  skirtingDeductionMm: number;
 }
 
 function getCutoutRectangle(cutout: WallCutout, ceilingHeightMm: number): Rectangle {
@@ -54,18 +56,22 @@ function getCutoutRectangle(cutout: WallCutout, ceilingHeightMm: number): Rectan
   };
 }
 
+function interruptsSkirting({ opening }: WallCutout): boolean {
+  return opening.kind === 'door' || opening.sillHeightMm === 0;
+}
+
 function measureRoom(plan: Plan, room: Room, cutouts: WallCutout[]): MeasuredRoom {
   const ceilingHeightMm = room.ceilingHeightMm ?? plan.project.ceilingHeightMm;
-  let cutoutAreaMm2 = 0;
-  let doorWidthMm = 0;
-  for (const edgeIndex of new Set(cutouts.map((cutout) => cutout.edgeIndex))) {
-    const edgeCutouts = cutouts.filter((cutout) => cutout.edgeIndex === edgeIndex);
-    cutoutAreaMm2 += getUnionArea(
+  let skirtingDeductionMm = getOpenBoundaryLengthMm(plan, room, cutouts);
+  let wallDeductionMm2 = skirtingDeductionMm * ceilingHeightMm;
+  for (const edgeCutouts of groupByKey(cutouts, (cutout) => cutout.edgeIndex).values()) {
+    wallDeductionMm2 += getUnionArea(
       edgeCutouts.map((cutout) => getCutoutRectangle(cutout, ceilingHeightMm)),
     );
-    doorWidthMm += getUnionLength(edgeCutouts.filter(({ opening }) => opening.kind === 'door'));
+    skirtingDeductionMm += getUnionLength(edgeCutouts.filter(interruptsSkirting));
   }
-  return { room, ceilingHeightMm, floorAreaMm2: room.areaMm2, cutouts, cutoutAreaMm2, doorWidthMm };
+  const floorAreaMm2 = room.areaMm2;
+  return { room, ceilingHeightMm, floorAreaMm2, cutouts, wallDeductionMm2, skirtingDeductionMm };
 }
 
 function subtractOverlap(plan: Plan, measuredRoom: MeasuredRoom): MeasuredRoom {
@@ -77,7 +83,7 @@ function countOpenings(rooms: MeasuredRoom[], kind: Opening['kind']): number {
   const cutouts = rooms
     .flatMap((room) => room.cutouts)
     .filter(({ opening }) => opening.kind === kind);
-  return new Set(cutouts.map((cutout) => cutout.physicalId)).size;
+  return new Set(cutouts.map((cutout) => cutout.opening.id)).size;
 }
 
 function sumQuantities(rooms: MeasuredRoom[], settings: TakeoffSettings): Quantities {
@@ -88,14 +94,14 @@ function sumQuantities(rooms: MeasuredRoom[], settings: TakeoffSettings): Quanti
   const grossWallAreaMm2 = sumRooms(
     ({ room, ceilingHeightMm }) => room.perimeterMm * ceilingHeightMm,
   );
-  const netWallAreaMm2 = grossWallAreaMm2 - sumRooms((room) => room.cutoutAreaMm2);
+  const netWallAreaMm2 = grossWallAreaMm2 - sumRooms((room) => room.wallDeductionMm2);
   const paintedAreaM2 = convertQuantity(netWallAreaMm2, 'area', 'metric') * settings.paintCoatCount;
   return {
     floorAreaMm2,
     perimeterMm,
     grossWallAreaMm2,
     netWallAreaMm2,
-    skirtingLengthMm: perimeterMm - sumRooms((room) => room.doorWidthMm),
+    skirtingLengthMm: perimeterMm - sumRooms((room) => room.skirtingDeductionMm),
     volumeMm3: sumRooms((room) => room.floorAreaMm2 * room.ceilingHeightMm),
     doorCount: countOpenings(rooms, 'door'),
     windowCount: countOpenings(rooms, 'window'),

@@ -4,8 +4,10 @@ import { UNIT_SYMBOLS } from '@/domain/units/formatQuantity';
 import type { Units } from '@/domain/units/units';
 import { getCoverageFactor, PAINT_UNIT_SYMBOLS } from './paintUnits';
 
-export const SHARED_OPENING_RULE =
-  'A door in a shared wall is deducted from both rooms and counted once in the total.';
+export const DEDUCTION_RULES = [
+  'A door in a shared wall is deducted from both rooms and counted once in the total.',
+  'Where drawn rooms meet with no wall or door between them, that side has no paint or skirting.',
+];
 
 export function formatCoverageUnit(units: Units): string {
   return `${UNIT_SYMBOLS[units].area}/${PAINT_UNIT_SYMBOLS[units]}`;

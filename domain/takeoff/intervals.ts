@@ -1,3 +1,4 @@
+/** Empty when endMm <= startMm. */
 export interface Interval {
   startMm: number;
   endMm: number;
@@ -8,7 +9,17 @@ export interface Rectangle {
   vertical: Interval;
 }
 
-/** An interval with endMm <= startMm is empty. */
+export function getIntervalLength({ startMm, endMm }: Interval): number {
+  return Math.max(0, endMm - startMm);
+}
+
+export function intersectIntervals(intervals: readonly Interval[]): Interval {
+  return {
+    startMm: Math.max(...intervals.map((interval) => interval.startMm)),
+    endMm: Math.min(...intervals.map((interval) => interval.endMm)),
+  };
+}
+
 export function getUnionLength(intervals: readonly Interval[]): number {
   let lengthMm = 0;
   let coveredEndMm = -Infinity;

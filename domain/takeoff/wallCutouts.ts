@@ -1,61 +1,80 @@
-import { getEdge } from '@/domain/geometry/polygon';
-import { clampValue } from '@/domain/geometry/scalar';
+import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
 import {
-  getDistanceAlong,
-  getPointAlong,
-  getSegmentLength,
-  type Segment,
-} from '@/domain/geometry/segment';
-import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
+  getOpeningConnections,
+  type OpeningConnection,
+} from '@/domain/plan/adjacency/openingConnections';
+import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
+import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { getSharedWalls, type SharedWall } from '@/domain/plan/adjacency/sharedWalls';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
-import type { Interval } from './intervals';
+import { getIntervalLength, intersectIntervals, type Interval } from './intervals';
+
+/** An opening that faces a neighbor for less than this is misaligned, and does not lead into it. */
+const MIN_FACING_WIDTH_MM = 100;
 
 /** An opening as it appears in the wall of one room. The interval runs along the edge. */
 export interface WallCutout extends Interval {
-  opening: Opening;
-  /** Identifies the physical door or window, so it is equal on both sides of a shared wall. */
-  physicalId: string;
+  room: Room;
   edgeIndex: number;
+  /** The record that the plan shows, so it is the same object on both sides of a shared wall. */
+  opening: Opening;
 }
 
-function projectInterval(
-  { startMm, endMm }: Interval,
-  sourceEdge: Segment,
-  targetEdge: Segment,
-): Interval {
-  const distancesMm = [startMm, endMm].map((distanceMm) => {
-    const projectedMm = getDistanceAlong(targetEdge, getPointAlong(sourceEdge, distanceMm));
-    return clampValue(projectedMm, 0, getSegmentLength(targetEdge));
-  });
-  return { startMm: Math.min(...distancesMm), endMm: Math.max(...distancesMm) };
+function doIntervalsFace(...intervals: Interval[]): boolean {
+  return getIntervalLength(intersectIntervals(intervals)) >= MIN_FACING_WIDTH_MM;
 }
 
-/** An opening that only one room records also cuts the neighbour's side of a shared wall. */
+export function isCutoutInWall(cutout: WallCutout, wall: SharedWall): boolean {
+  return wall.edgeIndex === cutout.edgeIndex && doIntervalsFace(cutout, wall);
+}
+
+/** Omits the wall to a neighbor that lies behind a nearer one, such as a shallow cupboard. */
+function findCutWalls(plan: Plan, cutout: WallCutout): SharedWall[] {
+  const walls = getSharedWalls(plan, cutout.room).filter((wall) => isCutoutInWall(cutout, wall));
+  const isOccluded = (wall: SharedWall): boolean =>
+    walls.some(
+      (other) => other.thicknessMm < wall.thicknessMm && doIntervalsFace(cutout, wall, other),
+    );
+  return walls.filter((wall) => !isOccluded(wall));
+}
+
+function projectOntoNeighbor(cutout: WallCutout, wall: SharedWall): WallCutout {
+  const edge = getRoomGeometry(cutout.room).edges[wall.edgeIndex];
+  const neighborEdge = getRoomGeometry(wall.neighbor).edges[wall.neighborEdgeIndex];
+  const { startMm, endMm } = intersectIntervals([cutout, wall]);
+  const distancesMm = [startMm, endMm].map((distanceMm) =>
+    getDistanceAlong(neighborEdge, getPointAlong(edge, distanceMm)),
+  );
+  return {
+    room: wall.neighbor,
+    edgeIndex: wall.neighborEdgeIndex,
+    opening: cutout.opening,
+    startMm: Math.min(...distancesMm),
+    endMm: Math.max(...distancesMm),
+  };
+}
+
+/** An opening also cuts the wall of each neighbor that it faces and that has no record of it. */
+function createCutouts(plan: Plan, room: Room, connection: OpeningConnection): WallCutout[] {
+  const { opening, counterpart, isDuplicate } = connection;
+  const cutout: WallCutout = {
+    room,
+    edgeIndex: opening.edgeIndex,
+    opening: isDuplicate && counterpart ? counterpart : opening,
+    startMm: opening.positionMm,
+    endMm: opening.positionMm + opening.widthMm,
+  };
+  const neighborCutouts = findCutWalls(plan, cutout)
+    .filter(({ neighbor }) => neighbor.id !== counterpart?.roomId)
+    .map((wall) => projectOntoNeighbor(cutout, wall));
+  return [cutout, ...neighborCutouts];
+}
+
 export function getCutoutsByRoom(plan: Plan): Map<Room, WallCutout[]> {
-  const cutoutsByRoom = new Map<Room, WallCutout[]>(plan.rooms.map((room) => [room, []]));
-  for (const room of plan.rooms) {
-    for (const { opening, sharedWall, counterpart, isDuplicate } of getOpeningConnections(
-      plan,
-      room,
-    )) {
-      const cutout: WallCutout = {
-        opening,
-        physicalId: isDuplicate && counterpart ? counterpart.id : opening.id,
-        edgeIndex: opening.edgeIndex,
-        startMm: opening.positionMm,
-        endMm: opening.positionMm + opening.widthMm,
-      };
-      cutoutsByRoom.get(room)?.push(cutout);
-      if (!sharedWall || counterpart) continue;
-
-      const { neighbor, neighborEdgeIndex } = sharedWall;
-      const interval = projectInterval(
-        cutout,
-        getEdge(room.corners, opening.edgeIndex),
-        getEdge(neighbor.corners, neighborEdgeIndex),
-      );
-      cutoutsByRoom.get(neighbor)?.push({ ...cutout, ...interval, edgeIndex: neighborEdgeIndex });
-    }
-  }
-  return cutoutsByRoom;
+  const cutouts = plan.rooms.flatMap((room) =>
+    getOpeningConnections(plan, room).flatMap((connection) =>
+      createCutouts(plan, room, connection),
+    ),
+  );
+  return groupByKey(cutouts, (cutout) => cutout.room);
 }

@@ -1,9 +1,9 @@
 import type { Level, Project } from '@/domain/plan/schema';
 import { computeTakeoff, type Quantities } from '@/domain/takeoff/computeTakeoff';
 import {
+  DEDUCTION_RULES,
   formatFlooringAssumption,
   formatPaintAssumption,
-  SHARED_OPENING_RULE,
 } from '@/domain/takeoff/formatAssumptions';
 import {
   formatColumnHeader,
@@ -25,7 +25,7 @@ function createAssumptionsTable(project: Project): Table {
     `Ceilings are ${ceilingHeight} high, unless a room has its own height.`,
     `Flooring includes ${formatFlooringAssumption(project)}.`,
     `Wall paint is ${formatPaintAssumption(project)}.`,
-    SHARED_OPENING_RULE,
+    ...DEDUCTION_RULES,
   ];
   return {
     title: 'Assumptions',

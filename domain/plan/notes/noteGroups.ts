@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
+import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import type { Plan } from '@/domain/plan/schema';
 import { formatNoteLocation, getNoteEntries, type NoteEntry } from './noteEntries';
 import { filterNoteEntries, type NoteFilter } from './noteFilter';
@@ -11,31 +12,17 @@ export interface NoteGroup {
   entries: NoteEntry[];
 }
 
-function partitionEntries(
-  entries: NoteEntry[],
-  getKey: (entry: NoteEntry) => unknown,
-): NoteEntry[][] {
-  const partitions = new Map<unknown, NoteEntry[]>();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    const partition = partitions.get(key) ?? [];
-    partition.push(entry);
-    partitions.set(key, partition);
-  }
-  return [...partitions.values()];
-}
-
 /** Groups are ordered by level, then by their first entry. */
 function groupByRoom(plan: Plan, entries: NoteEntry[]): NoteGroup[] {
   const { levels } = plan.project;
-  return partitionEntries(entries, ({ room, level }) => room ?? level)
+  return [...groupByKey(entries, ({ room, level }) => room ?? level).values()]
     .sort(([a], [b]) => levels.indexOf(a.level) - levels.indexOf(b.level))
     .map((partition) => ({ title: formatNoteLocation(plan, partition[0]), entries: partition }));
 }
 
 /** Days are in the device's time zone, the latest first. */
 function groupByDay(entries: NoteEntry[]): NoteGroup[] {
-  return partitionEntries(entries, ({ note }) => startOfDay(note.createdAt).getTime())
+  return [...groupByKey(entries, ({ note }) => startOfDay(note.createdAt).getTime()).values()]
     .sort(([a], [b]) => Date.parse(b.note.createdAt) - Date.parse(a.note.createdAt))
     .map((partition) => ({
       title: format(partition[0].note.createdAt, 'EEEE d MMMM yyyy'),

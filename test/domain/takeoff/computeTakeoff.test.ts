@@ -10,6 +10,11 @@ function computeRoomTotal(roomFields) {
   return computeTakeoff(buildPlan([{ cornersMm: LEFT_CORNERS, ...roomFields }])).total;
 }
 
+function computeRoomQuantities(rooms, projectFields) {
+  const [level] = computeTakeoff(buildPlan(rooms, projectFields)).levels;
+  return level.rooms.map((room) => room.quantities);
+}
+
 it('computes every quantity of a 4000 × 3000 room with a door and a window', () => {
   expect(computeRoomTotal({ openings: [DOOR, WINDOW] })).toEqual({
     floorAreaMm2: 12e6,
@@ -58,6 +63,74 @@ describe.each([
 
   it('is counted once', () => {
     expect(takeoff.total.doorCount).toBe(1);
+  });
+});
+
+it('deducts a window that reaches the floor from the skirting', () => {
+  const total = computeRoomTotal({ openings: [{ ...WINDOW, sillHeightMm: 0 }] });
+
+  expect(total.skirtingLengthMm).toBe(12_800);
+});
+
+it('uses heightMm of the record that the plan shows for both sides of a door', () => {
+  const [, right] = computeRoomQuantities([
+    { cornersMm: LEFT_CORNERS, openings: [DOOR] },
+    {
+      cornersMm: RIGHT_CORNERS,
+      openings: [{ ...DOOR, edgeIndex: 3, positionMm: 1100, heightMm: 1900 }],
+    },
+  ]);
+
+  expect(right.netWallAreaMm2).toBe(31.71e6);
+});
+
+it('deducts a wide opening from each neighbor that it faces', () => {
+  const quantities = computeRoomQuantities([
+    { cornersMm: LEFT_CORNERS, openings: [{ ...DOOR, positionMm: 500, widthMm: 2000 }] },
+    { cornersMm: getRectangleCorners(4100, 0, 1000, 1400) },
+    { cornersMm: getRectangleCorners(4100, 1600, 1000, 1400) },
+  ]);
+
+  expect(quantities.map((room) => room.skirtingLengthMm)).toEqual([12_000, 3900, 3900]);
+});
+
+it('does not deduct the door of a shallow cupboard from the room behind it', () => {
+  const quantities = computeRoomQuantities([
+    { cornersMm: LEFT_CORNERS, openings: [DOOR] },
+    { cornersMm: getRectangleCorners(4100, 0, 350, 3000) },
+    { cornersMm: getRectangleCorners(4550, 0, 4000, 3000) },
+  ]);
+
+  expect(quantities.map((room) => room.doorCount)).toEqual([1, 1, 0]);
+});
+
+describe('two rooms 10 mm apart', () => {
+  function computeRightRoom(leftFields, projectFields) {
+    const right = { cornersMm: getRectangleCorners(4010, 1000, 4000, 3000) };
+    return computeRoomQuantities(
+      [{ cornersMm: LEFT_CORNERS, ...leftFields }, right],
+      projectFields,
+    ).at(-1);
+  }
+
+  it('have no net wall area or skirting along their common boundary', () => {
+    expect(computeRightRoom({})).toMatchObject({
+      grossWallAreaMm2: 33.6e6,
+      netWallAreaMm2: 28.8e6,
+      skirtingLengthMm: 12_000,
+    });
+  });
+
+  it('have a wall when a door is recorded between them', () => {
+    expect(computeRightRoom({ openings: [DOOR] }).skirtingLengthMm).toBe(13_100);
+  });
+
+  it.each([{ source: 'ar' }, { kind: 'outdoor' }])('have a wall when one has %j', (leftFields) => {
+    expect(computeRightRoom(leftFields).skirtingLengthMm).toBe(14_000);
+  });
+
+  it('have a wall when interiorWallThicknessMm is 10', () => {
+    expect(computeRightRoom({}, { interiorWallThicknessMm: 10 }).skirtingLengthMm).toBe(14_000);
   });
 });
 
