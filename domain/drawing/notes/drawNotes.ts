@@ -1,16 +1,19 @@
 import { getBoxPoint, getDistanceToBox } from '@/domain/geometry/orientedBox';
+import type { Point } from '@/domain/geometry/point';
+import { clampValue } from '@/domain/geometry/scalar';
+import { getPointAlong } from '@/domain/geometry/segment';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import { getLegibleColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Primitive } from '../primitives';
 import { createBoxContour, createBoxText, createPolyline, LINE_HEIGHT_EM } from '../shapes';
-import { createDisc, drawNoteMarker } from './drawNoteMarker';
+import { createDisc, drawNoteMarker, MARKER_RADIUS_EM } from './drawNoteMarker';
 import { FIRST_LINE_EM, TEXT_INDENT_EM, type PlacedNote } from './layoutNotes';
 
 const LEADER_DOT_RADIUS_PT = 1.5;
 
 function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Primitive[] {
-  if (lines.length === 0) return drawNoteMarker(note, note.position, context);
+  if (lines.length === 0) return drawNoteMarker(note, box.center, context);
 
   const { style, mmPerPt } = context;
   const emMm = style.noteFontSizePt * mmPerPt;
@@ -50,11 +53,23 @@ function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Pr
   ];
 }
 
-/** Connects a box that separateNotes has displaced to the position of its note. */
-function drawLeader({ style, mmPerPt }: DrawingContext, { note, box }: PlacedNote): Primitive[] {
+/** Returns the point of the note's frame or disc that is nearest to its position. */
+function getLeaderEnd({ style, mmPerPt }: DrawingContext, { note, box, lines }: PlacedNote): Point {
+  if (lines.length === 0) {
+    const radiusMm = MARKER_RADIUS_EM * style.noteFontSizePt * mmPerPt;
+    return getPointAlong({ start: box.center, end: note.position }, radiusMm);
+  }
+  const { x, y } = note.position;
+  return { x: clampValue(x, box.minX, box.maxX), y: clampValue(y, box.minY, box.maxY) };
+}
+
+/** Connects a box or marker that separateNotes has displaced to the position of its note. */
+function drawLeader(context: DrawingContext, placedNote: PlacedNote): Primitive[] {
+  const { style, mmPerPt } = context;
+  const { note, box } = placedNote;
   if (getDistanceToBox(box, note.position) === 0) return [];
   const { color } = NOTE_CATEGORY_STYLES[note.category];
-  const contours = [createPolyline(note.position, box.center)];
+  const contours = [createPolyline(note.position, getLeaderEnd(context, placedNote))];
   return [
     { kind: 'path', layer: 'notes', contours, stroke: { color, widthPt: style.mediumLineWidthPt } },
     createDisc(note.position, LEADER_DOT_RADIUS_PT * mmPerPt, color),

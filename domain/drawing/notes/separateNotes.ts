@@ -5,11 +5,13 @@ import { createSpatialSearch } from '@/domain/geometry/spatialIndex';
 import type { DrawingContext } from '../drawing';
 import { layoutMarker, type PlacedNote } from './layoutNotes';
 
-/** Displacements of a box in multiples of its own size, vertical ones first. */
 const MAX_SHIFT = 2.2;
-const SHIFTS: Point[] = [0, 0.55, -0.55, 1.1, -1.1].flatMap((x) =>
-  [0, 0.55, -0.55, 1.1, -1.1, 1.65, -1.65, MAX_SHIFT, -MAX_SHIFT].map((y) => ({ x, y })),
-);
+/** Displacements of a note in multiples of its own size, shortest first. */
+const SHIFTS: Point[] = [0, 0.55, -0.55, 1.1, -1.1, 1.65, -1.65]
+  .flatMap((x) =>
+    [0, 0.55, -0.55, 1.1, -1.1, 1.65, -1.65, MAX_SHIFT, -MAX_SHIFT].map((y) => ({ x, y })),
+  )
+  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 
 /** Until the user zooms in, a covered box becomes a marker, and a covered marker is omitted. */
 function collapseCoveredNotes(context: DrawingContext, notes: PlacedNote[]): PlacedNote[] {
@@ -41,11 +43,13 @@ function getShiftBounds({ box }: PlacedNote): Bounds {
   return createBox(box.center, box.direction, factor * box.halfWidth, factor * box.halfHeight);
 }
 
-/** Moves each box that overlaps another note to a free position nearby, if there is one. */
-function displaceCoveredBoxes(notes: PlacedNote[]): PlacedNote[] {
+/** Moves each note that overlaps another to a free position nearby: boxes first, then markers. */
+function displaceCoveredNotes(notes: PlacedNote[]): PlacedNote[] {
   const placedNotes = notes.map((note) => ({ ...note }));
   const searchNotes = createSpatialSearch(placedNotes, getShiftBounds);
-  for (const placed of placedNotes.filter(({ lines }) => lines.length > 0).reverse()) {
+  const markers = placedNotes.filter(({ lines }) => lines.length === 0);
+  const boxes = placedNotes.filter(({ lines }) => lines.length > 0);
+  for (const placed of [...markers, ...boxes].reverse()) {
     const others = searchNotes(getShiftBounds(placed)).filter((other) => other !== placed);
     const freeShift = SHIFTS.find((shift) => {
       const box = shiftBox(placed.box, shift);
@@ -60,5 +64,5 @@ function displaceCoveredBoxes(notes: PlacedNote[]): PlacedNote[] {
 export function separateNotes(context: DrawingContext, notes: PlacedNote[]): PlacedNote[] {
   return context.style.medium === 'screen'
     ? collapseCoveredNotes(context, notes)
-    : displaceCoveredBoxes(notes);
+    : displaceCoveredNotes(notes);
 }

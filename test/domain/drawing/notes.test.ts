@@ -1,6 +1,7 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { LIGHT_SCREEN_STYLE } from '@/domain/drawing/styles';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
+import { getDistance } from '@/domain/geometry/point';
 import { createNote } from '@/domain/plan/records';
 import { drawPlan, findRegion, getPrimitives, getTexts, ROOM } from './drawingQueries';
 
@@ -80,9 +81,9 @@ describe('notes', () => {
   });
 
   describe('that overlap', () => {
-    function drawPair(secondX, options?) {
+    function drawRow(positionsX, fields, options?) {
       const plan = buildPlan([]);
-      const notes = [0, secondX].map((x, index) =>
+      const notes = positionsX.map((x, index) =>
         createNote(plan.project, {
           id: `note-${index + 1}`,
           levelId: 'level-1',
@@ -90,9 +91,14 @@ describe('notes', () => {
           position: { x, y: 0 },
           createdAt: plan.project.createdAt,
           text: `Damp patch ${index + 1}`,
+          ...fields,
         }),
       );
       return drawPlan({ ...plan, notes }, options);
+    }
+
+    function drawPair(secondX, options?) {
+      return drawRow([0, secondX], {}, options);
     }
 
     it('reduces a partly covered box to its marker on a screen', () => {
@@ -114,6 +120,30 @@ describe('notes', () => {
 
       expect(first.box.center).toEqual({ x: 0, y: 0 });
       expect(doBoundsOverlap(first.box, second.box)).toBe(false);
+    });
+
+    it.each([0, 60])('separates eight markers that are %d mm apart on paper', (distanceMm) => {
+      const positionsX = Array.from({ length: 8 }, (_, index) => index * distanceMm);
+
+      const numbers = getPrimitives(
+        drawRow(positionsX, { displayMode: 'marker' }),
+        'notes',
+        'text',
+      );
+
+      const distancesMm = numbers.flatMap(({ position }, index) =>
+        numbers.slice(index + 1).map((other) => getDistance(position, other.position)),
+      );
+      // A marker is 13.5 pt wide, at 20 mm per point.
+      expect(Math.min(...distancesMm)).toBeGreaterThan(270);
+    });
+
+    it('ends a leader on the frame of its box', () => {
+      const drawing = drawPair(500);
+
+      const [leader] = getPrimitives(drawing, 'notes', 'path');
+
+      expect(leader.contours[0].points[1]).toEqual({ x: 500, y: drawing.regions[1].box.minY });
     });
 
     it('draws a leader from the position of a moved box', () => {
