@@ -5,7 +5,6 @@ import { getRecord, updateRecord } from '@/domain/plan/edits/recordLists';
 import { replaceCorners } from '@/domain/plan/edits/replaceCorners';
 import { createAutoDimensions } from '@/domain/plan/records';
 import type { Plan, Room } from '@/domain/plan/schema';
-import { insetSharedEdges } from './assembly/insetSharedEdges';
 import type { ToolContext, ToolResult } from './tool';
 import { EMPTY_DRAFT, type Draft } from './toolState';
 
@@ -41,10 +40,9 @@ export function finishDraft(
   return {
     edit(plan) {
       const chain = plan.rooms.find((room) => room.id === id);
-      const result = chain
+      return chain
         ? extendChain(plan, chain, outline, createId)
         : addRoom(plan, { id, levelId, ...outline }, createId);
-      return isRejected(result) ? result : insetSharedEdges(result, id);
     },
     state: { activeTool: 'select', selection: { kind: 'room', id }, draft: EMPTY_DRAFT },
   };

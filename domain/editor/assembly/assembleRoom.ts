@@ -1,4 +1,4 @@
-import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
+import { getBounds } from '@/domain/geometry/bounds';
 import {
   addPoints,
   getDotProduct,
@@ -8,6 +8,7 @@ import {
   type Point,
 } from '@/domain/geometry/point';
 import type { Segment } from '@/domain/geometry/segment';
+import { getRoomCenter } from '@/domain/plan/adjacency/roomGeometry';
 import type { Project, Room } from '@/domain/plan/schema';
 import { snapPointToGrid } from '../snapping/grid';
 import { getSnapToleranceMm } from '../snapping/tolerances';
@@ -81,7 +82,7 @@ export function assembleRoom(context: ToolContext, room: Room, translation: Poin
 
   const { target, point, rotationRad } = contact;
   // Turning about its centre keeps the room under the finger.
-  const center = getBoundsCenter(getBounds(room.corners));
+  const center = getRoomCenter(room);
   const gapMm = getSignedDistance(
     target,
     rotatePoint(point, rotationRad, addPoints(center, translation)),

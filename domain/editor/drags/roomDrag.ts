@@ -1,7 +1,6 @@
-import { getBoundsCenter } from '@/domain/geometry/bounds';
 import { subtractPoints, type Point } from '@/domain/geometry/point';
 import { convertToDegrees, convertToRadians, roundToIncrement } from '@/domain/geometry/scalar';
-import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomCenter } from '@/domain/plan/adjacency/roomGeometry';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
 import type { Room } from '@/domain/plan/schema';
 import { assembleRoom } from '../assembly/assembleRoom';
@@ -26,12 +25,12 @@ function getAngleDeg({ x, y }: Point): number {
 }
 
 /**
- * The angle of the room's longest wall snaps to a multiple of angleLockDeg. Without a constraint
+ * The angle of the room's axis snaps to a multiple of angleLockDeg. Without a constraint
  * it snaps to a near multiple of 45 degrees, else to a whole degree.
  */
 export function createRotationDrag(context: ToolContext, startPoint: Point, room: Room): Drag {
   const { angleLockDeg } = context;
-  const center = getBoundsCenter(getRoomGeometry(room).bounds);
+  const center = getRoomCenter(room);
   const startAxisDeg = getAngleDeg(getRoomAxis(room));
   const startPointerDeg = getAngleDeg(subtractPoints(startPoint, center));
   return {

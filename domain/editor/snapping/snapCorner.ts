@@ -1,7 +1,7 @@
-import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
+import { getBounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomCenter } from '@/domain/plan/adjacency/roomGeometry';
 import type { Project, Room } from '@/domain/plan/schema';
 import type { ToolContext } from '../tool';
 import { snapPoint, type Snap } from './snapPoint';
@@ -16,7 +16,7 @@ import {
 
 /** Returns the side of each wall of neighbor that faces room: the inner side if room is inside. */
 function getFacingSides(neighbor: Room, room: Room, project: Project): readonly WallFace[] {
-  const center = getBoundsCenter(getRoomGeometry(room).bounds);
+  const center = getRoomCenter(room);
   const faces = getWallFaces(neighbor);
   if (!neighbor.closed || isPointInPolygon(center, neighbor.corners)) return faces;
   return faces

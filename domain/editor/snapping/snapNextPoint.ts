@@ -1,10 +1,12 @@
 import { getBounds } from '@/domain/geometry/bounds';
 import { getDotProduct, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { convertToRadians, roundToIncrement } from '@/domain/geometry/scalar';
+import { X_AXIS } from '@/domain/geometry/skew';
 import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
+import { findFaceAt } from '../hitTest';
 import type { ToolContext } from '../tool';
 import { snapPoint, type Snap } from './snapPoint';
-import { findNeighbors, getWallFaces } from './wallFaces';
+import { findNeighbors, getRoomAxis, getWallFaces } from './wallFaces';
 
 /** Removes the rounding error of Math.cos and Math.sin at multiples of 90 degrees. */
 function flushToZero(value: number): number {
@@ -19,6 +21,12 @@ function constrainAngle(anchor: Point, point: Point, angleLockDeg: number): Poin
   return offsetPoint(anchor, direction, getDotProduct(vector, direction));
 }
 
+/** A polyline that starts on a wall is aligned with that wall's room, which may be oblique. */
+function getGuideAxis(context: ToolContext, firstPoint: Point): Point {
+  const face = findFaceAt(context, firstPoint);
+  return face ? getRoomAxis(face.room) : X_AXIS;
+}
+
 /**
  * Snaps the next point of a polyline, such as a drawn room or a dimension. The angle constraint is
  * relative to the last of previousPoints and takes precedence over snapping.
@@ -27,7 +35,7 @@ export function snapNextPoint(context: ToolContext, point: Point, previousPoints
   const snap = snapPoint(context, point, {
     faces: findNeighbors(context, getBounds([point])).flatMap(getWallFaces),
     ownPoints: previousPoints,
-    axis: { x: 1, y: 0 },
+    axis: getGuideAxis(context, previousPoints.at(0) ?? point),
   });
   const anchor = previousPoints.at(-1);
   if (!anchor || context.angleLockDeg === 0) return snap;

@@ -1,5 +1,7 @@
 import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
+import { getEdgeVectors, normalizeVector } from '@/domain/geometry/edgeVectors';
 import { getDotProduct, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
+import { findDominantIndex } from '@/domain/geometry/skew';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getRoomGeometry, hasWalls, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
@@ -15,16 +17,20 @@ export interface WallFace extends Omit<RoomEdge, 'bounds'> {
   edgeIndex: number;
 }
 
-export const getWallFaces = memoizeByIdentity((room: Room): readonly WallFace[] =>
+const createWallFaces = memoizeByIdentity((room: Room) =>
   getRoomGeometry(room).edges.map((edge, edgeIndex) => ({ ...edge, room, edgeIndex })),
 );
 
-/** Returns the direction of the room's longest edge. */
-export function getRoomAxis(room: Room): Point {
-  return getRoomGeometry(room).edges.reduce((longest, edge) =>
-    edge.lengthMm > longest.lengthMm ? edge : longest,
-  ).direction;
+/** Has one parameter, because the extra arguments of flatMap would invalidate the cache. */
+export function getWallFaces(room: Room): readonly WallFace[] {
+  return createWallFaces(room);
 }
+
+/** Returns the direction to which most of the room's perimeter is parallel or perpendicular. */
+export const getRoomAxis = memoizeByIdentity(({ corners, closed }: Room): Point => {
+  const edgeVectors = getEdgeVectors(corners, closed);
+  return normalizeVector(edgeVectors[findDominantIndex(edgeVectors)]);
+});
 
 /** Returns the distance from the line of face to point; positive outside the face's room. */
 export function getSignedDistance(face: WallFace, point: Point): number {

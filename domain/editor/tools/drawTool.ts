@@ -3,6 +3,7 @@ import { validateOutline } from '@/domain/plan/edits/validateOutline';
 import { MIN_CORNER_DISTANCE_MM } from '@/domain/plan/limits';
 import { finishDraft } from '../draft';
 import { TOUCH_RADIUS_PT } from '../hitTest';
+import { clearNeighborWalls } from '../snapping/clearNeighborWalls';
 import { snapNextPoint } from '../snapping/snapNextPoint';
 import type { Drag, DragStep, Tool, ToolContext } from '../tool';
 
@@ -13,7 +14,9 @@ function isTooClose(corner: Point | undefined, point: Point): boolean {
 /** Appends a corner to the draft. On the first corner it closes the shape instead. */
 function placeCorner(context: ToolContext, point: Point): DragStep {
   const { draft, mmPerPt } = context;
-  const { point: corner, guides } = snapNextPoint(context, point, draft.points);
+  const snap = snapNextPoint(context, point, draft.points);
+  const points = clearNeighborWalls(context, [...draft.points, snap.point]);
+  const corner = points[points.length - 1];
   const [first] = draft.points;
   const lastCorners = draft.points.slice(-1);
   const closesShape =
@@ -31,7 +34,6 @@ function placeCorner(context: ToolContext, point: Point): DragStep {
     return { focusPoint: corner };
   }
 
-  const points = [...draft.points, corner];
   const rejection = points.length > 1 ? validateOutline(points, false) : null;
   if (rejection) {
     return {
@@ -43,7 +45,7 @@ function placeCorner(context: ToolContext, point: Point): DragStep {
   return {
     state: { draft: { ...draft, points } },
     draftPoints: points,
-    guides,
+    guides: snap.guides,
     focusPoint: corner,
   };
 }

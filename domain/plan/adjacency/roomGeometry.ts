@@ -1,4 +1,4 @@
-import { getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { getBounds, getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import { convertToClipperPath } from '@/domain/geometry/clipperPaths';
 import { createSegmentBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/point';
@@ -43,6 +43,11 @@ export const getRoomGeometry = memoizeByIdentity(({ corners, closed }: Room): Ro
 export const getRoomClipperPath = memoizeByIdentity((room: Room) =>
   convertToClipperPath(room.corners),
 );
+
+/** Returns the centre of the room's bounds, which may be outside a concave room. */
+export function getRoomCenter(room: Room): Point {
+  return getBoundsCenter(getRoomGeometry(room).bounds);
+}
 
 export function hasWalls(room: Room): boolean {
   return room.closed && room.kind === 'interior';

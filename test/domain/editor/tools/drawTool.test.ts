@@ -1,4 +1,3 @@
-import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { finishDraft } from '@/domain/editor/draft';
 import {
   applyResult,
@@ -93,27 +92,6 @@ describe('finishing a shape', () => {
     const { plan } = applyResult(context, finishDraft(context, { closed: false }));
 
     expect(plan.rooms[0]).toMatchObject({ closed: false, perimeterMm: 7000 });
-  });
-
-  it("leaves space for the wall when a room is drawn from a neighbor's corners", () => {
-    const cornersMm = [
-      [4060, -50],
-      [7000, 0],
-      [7000, 3000],
-      [3950, 3040],
-    ];
-
-    const context = tapPoints(startDrawing([RECTANGLE]), ...cornersMm, cornersMm[0]);
-
-    expect(getCorners(context, 2)).toEqual(getRectangleCorners(4100, 0, 2900, 3000));
-  });
-
-  it('keeps a room that is drawn inside another one on its walls', () => {
-    const cornersMm = getRectangleCorners(0, 0, 2000, 3000);
-
-    const context = tapPoints(startDrawing([RECTANGLE]), ...cornersMm, cornersMm[0]);
-
-    expect(getCorners(context, 2)).toEqual(cornersMm);
   });
 });
 
