@@ -40,26 +40,23 @@ function omitRecords<T>(records: T[], omittedRecords: T[]): T[] {
 
 /**
  * Separates the records that a drag of element can change from all others. Editing and drawing
- * `dragged` costs the same in any plan; `rest` is drawn once, beneath it.
+ * `dragged` costs the same in any plan.
  */
 export function splitPlan(plan: Plan, element: ElementRef): { dragged: Plan; rest: Plan } {
   const records = getDraggedRecords(plan, element);
-  const counterparts = records.rooms
+  const duplicates = records.rooms
     .flatMap((room) => getOpeningConnections(plan, room))
-    .map(({ counterpart }) => counterpart);
-  // A neighbor's record of a shared door keeps its gap, but must not add a second leaf.
-  const otherOpenings = mapRecords(
-    omitRecords(plan.openings, records.openings),
-    (opening): Opening =>
-      counterparts.includes(opening) ? { ...opening, swing: 'none' } : opening,
-  );
+    .map(({ opening, counterpart, isDuplicate }) => (isDuplicate ? opening : counterpart));
+  // The hidden record of a shared door keeps its gap, but must not add a second leaf.
+  const removeHiddenLeaf = (opening: Opening): Opening =>
+    duplicates.includes(opening) ? { ...opening, swing: 'none' } : opening;
   return {
-    dragged: { ...plan, ...records },
+    dragged: { ...plan, ...records, openings: records.openings.map(removeHiddenLeaf) },
     rest: {
       ...plan,
       rooms: omitRecords(plan.rooms, records.rooms),
       dimensions: omitRecords(plan.dimensions, records.dimensions),
-      openings: otherOpenings,
+      openings: mapRecords(omitRecords(plan.openings, records.openings), removeHiddenLeaf),
       notes: omitRecords(plan.notes, records.notes),
     },
   };

@@ -1,12 +1,12 @@
 import type { Region } from '@/domain/drawing/drawing';
+import { getOpeningSymbols } from '@/domain/drawing/openings/openingSymbols';
 import { doBoundsOverlap, expandBounds, getBounds } from '@/domain/geometry/bounds';
 import { getDistanceToBox } from '@/domain/geometry/orientedBox';
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { getDistanceAlong, getDistanceToSegment } from '@/domain/geometry/segment';
-import { getRoomOpenings } from '@/domain/plan/adjacency/openingConnections';
+import { getDistanceToSegment, getNearestPoint } from '@/domain/geometry/segment';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
-import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
+import { findNearbyRooms, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
 import { findNearest } from './findNearest';
 import { getWallFaces, type WallFace } from './snapping/wallFaces';
@@ -17,6 +17,7 @@ export const TOUCH_RADIUS_PT = 22;
 /** Added on each side of a label, line or symbol, which has a size of its own. */
 const REGION_MARGIN_PT = 12;
 const ROTATION_HANDLE_OFFSET_PT = 32;
+const GAP_TOLERANCE_MM = 1;
 
 /** Inside a room that is small on screen the radius shrinks, so that its floor can be touched. */
 function getTouchRadiusMm(room: Room, point: Point, mmPerPt: number): number {
@@ -66,13 +67,15 @@ export function findRegionAt(
   return findNearest(nearRegions.reverse(), ({ box }) => getDistanceToBox(box, point), marginMm);
 }
 
-/** Returns the opening in face that is opposite point. */
+/** Returns the opening that is drawn in face opposite point. It may be a neighbor's record. */
 export function findOpeningAt(plan: Plan, face: WallFace, point: Point): Opening | undefined {
-  const alongMm = getDistanceAlong(face, point);
-  return getRoomOpenings(plan, face.room.id).find(
-    ({ edgeIndex, positionMm, widthMm }) =>
-      edgeIndex === face.edgeIndex && alongMm >= positionMm && alongMm <= positionMm + widthMm,
-  );
+  const pointOnFace = getNearestPoint(face, point);
+  const rooms = [face.room, ...findNearbyRooms(plan, face.room)];
+  return findNearest(
+    rooms.flatMap((room) => getOpeningSymbols(plan, room)),
+    ({ gap }) => getDistanceToBox(gap, pointOnFace),
+    GAP_TOLERANCE_MM,
+  )?.opening;
 }
 
 /** The handle is diagonally outside the room's top left, where no dimension text is drawn. */

@@ -88,8 +88,10 @@ function startLongPress(context: ToolContext, point: Point): Drag | null {
   const face =
     (selectedRoom && findRoomFaceAt(selectedRoom, point, mmPerPt)) ?? findFaceAt(context, point);
   if (!face) return null;
-  // A pause before dragging a corner, an opening or a note does not insert a corner.
+  // A pause before dragging a floor, a corner, an opening or a note does not insert a corner.
+  const floorRoom = findRoomAtPoint(plan, context.levelId, point);
   const isOnOtherElement =
+    (floorRoom !== null && findRoomFaceAt(face.room, point, mmPerPt) === undefined) ||
     findCornerIndexAt(face.room, point, mmPerPt) !== undefined ||
     findOpeningAt(plan, face, point) !== undefined ||
     findRegionAt(regions, point, mmPerPt)?.kind === 'note';

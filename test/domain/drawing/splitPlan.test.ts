@@ -30,11 +30,11 @@ describe('splitPlan', () => {
     expect(splitPlan(PLAN, { kind: 'dimension', id: 'dimension-1' }).rest.rooms).toBe(PLAN.rooms);
   });
 
-  it('leaves a shared door one arc in the two parts together', () => {
-    const { dragged, rest } = splitPlan(PLAN, { kind: 'room', id: 'room-1' });
+  it.each(['room-1', 'room-2'])('keeps the one arc of a shared door for a dragged %s', (id) => {
+    const getArcs = (plan) => getPrimitives(drawPlan(plan), 'doors', 'arc');
 
-    expect(
-      [dragged, rest].flatMap((plan) => getPrimitives(drawPlan(plan), 'doors', 'arc')),
-    ).toHaveLength(1);
+    const { dragged, rest } = splitPlan(PLAN, { kind: 'room', id });
+
+    expect([dragged, rest].flatMap(getArcs)).toEqual(getArcs(PLAN));
   });
 });

@@ -1,3 +1,4 @@
+import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createContext, dragPointer, RECTANGLE, selectRoom } from '../toolHarness';
 
 const ROOM = { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 500 }] };
@@ -18,4 +19,16 @@ it('slides a door of the selected room instead of moving its wall', () => {
   const { plan } = dragPointer(createContext([ROOM], selectRoom(1)), [1000, 0], [1300, -500]);
 
   expect(plan.openings[0].positionMm).toBe(800);
+});
+
+it.each([
+  ['one side', []],
+  ['both sides', [{ kind: 'door', edgeIndex: 2, positionMm: 2600 }]],
+])('slides the drawn record of a door, recorded from %s, from its neighbor', (_name, openings) => {
+  const neighbor = { cornersMm: getRectangleCorners(0, -3100, 4000, 3000), openings };
+  const context = createContext([ROOM, neighbor], selectRoom(2));
+
+  const { plan } = dragPointer(context, [1000, -100], [1300, -100]);
+
+  expect(plan.openings[0]).toEqual({ ...context.plan.openings[0], positionMm: 800 });
 });

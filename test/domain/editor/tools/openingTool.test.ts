@@ -36,3 +36,14 @@ it('requests a hint for a tap away from any wall', () => {
 
   expect(request).toEqual({ kind: 'showWallHint' });
 });
+
+it("selects a neighbor's door that is tapped from the other side", () => {
+  const rooms = [
+    { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 1000 }] },
+    { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) },
+  ];
+
+  const { selection } = tapPoints(createContext(rooms, { activeTool: 'door' }), [4120, 1100]);
+
+  expect(selection).toEqual({ kind: 'opening', id: 'opening-1' });
+});

@@ -125,6 +125,12 @@ describe('long press', () => {
     expect(getCorners(applyResult(context, step))[1]).toEqual([1000, -800]);
   });
 
+  it('inserts nothing in the middle of a room that is small on screen', () => {
+    const distantContext = createContext([RECTANGLE], { ...selectRoom(1), mmPerPt: 80 });
+
+    expect(selectTool.startLongPress(distantContext, { x: 2000, y: 1500 })).toBeNull();
+  });
+
   it.each([
     ['a corner', { x: 100, y: 0 }],
     ['a door', { x: 2900, y: 0 }],
