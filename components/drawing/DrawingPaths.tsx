@@ -6,19 +6,11 @@ import { DASH_PATTERN_PT, type Primitive } from '@/domain/drawing/primitives';
 
 export interface DrawingPathsProps extends OutputTransform {
   primitives: readonly Primitive[];
-  /** Multiplies stroke widths and font sizes, for a page that is shown reduced. */
-  ptScale?: number;
 }
 
 /** The paths and arcs of a drawing, as children for an Svg. */
-export function DrawingPaths({
-  primitives,
-  origin,
-  unitsPerPt,
-  ptScale = 1,
-}: DrawingPathsProps): ReactElement {
+export function DrawingPaths({ primitives, origin, unitsPerPt }: DrawingPathsProps): ReactElement {
   const batches = batchPaths(primitives, { origin, unitsPerPt });
-  const dashPattern = DASH_PATTERN_PT.map((lengthPt) => lengthPt * ptScale);
   return (
     <G>
       {batches.map(({ pathData, fillColor, stroke }, index) => (
@@ -27,8 +19,8 @@ export function DrawingPaths({
           d={pathData}
           fill={fillColor ?? 'none'}
           stroke={stroke?.color ?? 'none'}
-          strokeWidth={(stroke?.widthPt ?? 0) * ptScale}
-          strokeDasharray={stroke?.isDashed ? dashPattern : undefined}
+          strokeWidth={stroke?.widthPt ?? 0}
+          strokeDasharray={stroke?.isDashed ? DASH_PATTERN_PT : undefined}
         />
       ))}
     </G>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import type { OutputTransform } from '@/domain/drawing/pathData';
 import { BASELINE_OFFSET_EM, type TextPrimitive } from '@/domain/drawing/primitives';
 
 /** Tall and wide enough for any script, so that the text is never clipped or ellipsized. */
@@ -11,27 +10,21 @@ const TEXT_ALIGNMENTS = { start: 'left', middle: 'center', end: 'right' } as con
 /** The distance from the anchor to the center of the text's frame, as a share of its width. */
 const CENTER_OFFSETS = { start: 0.5, middle: 0, end: -0.5 };
 
-interface DrawingTextProps extends OutputTransform {
+interface DrawingTextProps {
   primitive: TextPrimitive;
-  ptScale: number;
+  unitsPerPt: number;
 }
 
 /** Uses Text, because Android lays out SVG text per character, which breaks shaped scripts. */
-export function DrawingText({
-  primitive,
-  origin,
-  unitsPerPt,
-  ptScale,
-}: DrawingTextProps): ReactElement {
+export function DrawingText({ primitive, unitsPerPt }: DrawingTextProps): ReactElement {
   const { text, position, anchor, angleRad, fontSizePt, isBold, color } = primitive;
   const width = Math.ceil((text.length + 1) * fontSizePt * MAX_CHARACTER_WIDTH_EM);
   const height = Math.ceil(fontSizePt * LINE_HEIGHT_EM);
   // A transform's origin is the center of the frame, so that center is first moved to the anchor.
   const transform = [
-    { translateX: (position.x - origin.x) / unitsPerPt - width / 2 },
-    { translateY: (position.y - origin.y) / unitsPerPt - height / 2 },
+    { translateX: position.x / unitsPerPt - width / 2 },
+    { translateY: position.y / unitsPerPt - height / 2 },
     { rotate: `${angleRad.toFixed(4)}rad` },
-    { scale: ptScale },
     { translateX: CENTER_OFFSETS[anchor] * width },
     { translateY: -BASELINE_OFFSET_EM * fontSizePt },
   ];

@@ -17,20 +17,25 @@ export function DrawingView({
   primitives,
   origin,
   unitsPerPt,
-  ptScale = 1,
   width,
   height,
 }: DrawingViewProps): ReactElement {
-  const transform = { origin, unitsPerPt, ptScale };
   const texts = primitives.filter((primitive) => primitive.kind === 'text');
+  // One view applies origin to all texts, so that a pan updates none of them.
+  const transform = [
+    { translateX: -origin.x / unitsPerPt },
+    { translateY: -origin.y / unitsPerPt },
+  ];
   return (
     <View style={[styles.frame, { width, height }]}>
       <Svg width={width} height={height}>
-        <DrawingPaths primitives={primitives} {...transform} />
+        <DrawingPaths primitives={primitives} origin={origin} unitsPerPt={unitsPerPt} />
       </Svg>
-      {texts.map((primitive, index) => (
-        <DrawingText key={index} primitive={primitive} {...transform} />
-      ))}
+      <View style={[StyleSheet.absoluteFill, { transform }]}>
+        {texts.map((primitive, index) => (
+          <DrawingText key={primitive.key ?? index} primitive={primitive} unitsPerPt={unitsPerPt} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -21,7 +21,6 @@ function arePaintsEqual(a: Paint, b: Paint): boolean {
 
 /** Lines may be reordered among themselves, but nothing moves past a fill, which could hide it. */
 function findBatch(batches: PathBatch[], paint: Paint): PathBatch | null {
-  if (paint.fillColor && paint.stroke) return null;
   for (let index = batches.length - 1; index >= 0; index--) {
     const batch = batches[index];
     if (arePaintsEqual(batch, paint)) return batch;
@@ -44,7 +43,9 @@ export function batchPaths(
     const { fillColor, stroke } = primitive;
     if (!fillColor && !stroke) continue;
     const pathData = formatPathData(primitive, transform);
-    const batch = findBatch(batches, primitive);
+    // The fill of an outlined path must hide the outlines beneath it.
+    const isOutlinedPath = primitive.kind === 'path' && fillColor && stroke;
+    const batch = isOutlinedPath ? null : findBatch(batches, primitive);
     if (batch) batch.pathData += pathData;
     else batches.push({ pathData, fillColor, stroke });
   }

@@ -2,7 +2,7 @@ import { splitPlan } from '@/domain/drawing/splitPlan';
 import type { Plan } from '@/domain/plan/schema';
 import type { Drag } from './tool';
 
-/** A drag in progress. Each step edits and draws only `dragged`; `rest` is drawn once. */
+/** A drag in progress. Each step edits and draws `dragged`; the magnifier also shows `rest`. */
 export interface DragSession {
   drag: Drag;
   dragged: Plan;

@@ -7,7 +7,7 @@ export type Selection =
   | { kind: 'corner'; id: string; cornerIndex: number }
   | { kind: 'edge'; id: string; edgeIndex: number };
 
-interface SelectionContext {
+export interface SelectionContext {
   plan: Plan;
   levelId: string;
   selection: Selection | null;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getFocusBounds, getLevelBounds } from '@/domain/editor/contentBounds';
-import { doBoundsOverlap, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { isPointInBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Room } from '@/domain/plan/schema';
 import { clearFocusRequest } from '@/store/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -32,7 +32,7 @@ export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptio
   useEffect(() => fitLevel(), [levelId, layoutKey]);
 
   const isOffScreen = useEffectEvent(({ corners }: Room) =>
-    corners.some((corner) => !doBoundsOverlap(getBounds([corner]), visibleBounds)),
+    corners.some((corner) => !isPointInBounds(corner, visibleBounds)),
   );
   useEffect(() => {
     const addedRooms = getAddedRooms(plan.rooms, previousRoomsRef.current);

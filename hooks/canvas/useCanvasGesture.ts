@@ -23,18 +23,19 @@ export function useCanvasGesture(
   handlers: PointerHandlers,
 ): ComposedGesture {
   const { handleMove, handleTap, cancelDrag } = handlers;
-  // False until the tool has answered, on the JavaScript thread, that it does not drag.
-  const canPanWithOneFinger = useSharedValue(false);
+  const currentTouchId = useSharedValue(0);
+  // The touch that the tool does not drag with. Its answer can arrive during a later touch.
+  const panningTouchId = useSharedValue<number | null>(null);
   const isMultiTouch = useSharedValue(false);
   const appliedTranslation = useSharedValue<Point>({ x: 0, y: 0 });
   const focalPoint = useSharedValue<Point>({ x: 0, y: 0 });
 
-  const handleTouchDown = (point: Point): void => {
-    canPanWithOneFinger.set(!handlers.handleTouchDown(point));
+  const handleTouchDown = (point: Point, touchId: number): void => {
+    if (!handlers.handleTouchDown(point)) panningTouchId.set(touchId);
   };
 
   const handleLongPress = (point: Point): void => {
-    if (handlers.handleLongPress(point)) canPanWithOneFinger.set(false);
+    if (handlers.handleLongPress(point)) panningTouchId.set(null);
   };
 
   const handleRelease = (translation: Point): void => {
@@ -51,7 +52,7 @@ export function useCanvasGesture(
 
   const isPanning = (): boolean => {
     'worklet';
-    return isMultiTouch.get() || canPanWithOneFinger.get();
+    return isMultiTouch.get() || panningTouchId.get() === currentTouchId.get();
   };
 
   const pan = Gesture.Pan()
@@ -60,10 +61,10 @@ export function useCanvasGesture(
     .averageTouches(true)
     .onBegin((event) => {
       'worklet';
-      canPanWithOneFinger.set(false);
+      currentTouchId.set(currentTouchId.get() + 1);
       isMultiTouch.set(false);
       appliedTranslation.set({ x: 0, y: 0 });
-      scheduleOnRN(handleTouchDown, convertToPlan(liveViewport.get(), event));
+      scheduleOnRN(handleTouchDown, convertToPlan(liveViewport.get(), event), currentTouchId.get());
       detectSecondFinger(event.numberOfPointers);
     })
     .onTouchesDown((event) => {

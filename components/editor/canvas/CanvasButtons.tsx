@@ -11,11 +11,13 @@ import { selectCanRedo, selectCanUndo } from '@/store/openProjectSlice';
 import { AngleLockButton } from './AngleLockButton';
 
 interface CanvasButtonsProps {
+  /** Leaves the space to the magnifier. */
+  isHidden: boolean;
   onFit: () => void;
 }
 
 /** While there is a draft, Undo removes its points and the history of the plan is unavailable. */
-export function CanvasButtons({ onFit }: CanvasButtonsProps): ReactElement {
+export function CanvasButtons({ isHidden, onFit }: CanvasButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
   const plan = useOpenPlan();
   const draft = useAppSelector((state) => state.editor.draft);
@@ -24,7 +26,7 @@ export function CanvasButtons({ onFit }: CanvasButtonsProps): ReactElement {
   const hasDraft = draft.points.length > 0;
   const canUndo = hasDraft ? countUnsavedPoints(draft, plan) > 0 : canUndoEdit;
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isHidden && styles.hidden]}>
       <IconButton
         icon="arrow-undo"
         label="Undo"
@@ -47,4 +49,5 @@ export function CanvasButtons({ onFit }: CanvasButtonsProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', top: SPACING.md, right: SPACING.sm, gap: SPACING.sm },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

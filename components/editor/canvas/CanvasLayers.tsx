@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getLevelBounds } from '@/domain/editor/contentBounds';
 import type { DragSession } from '@/domain/editor/dragSession';
-import { buildDragBackdrop, buildPlanLayer } from '@/domain/editor/layers/buildPlanLayer';
+import { getZoomCenter } from '@/domain/editor/getZoomCenter';
+import { buildPlanLayer } from '@/domain/editor/layers/buildPlanLayer';
 import { createScene } from '@/domain/editor/layers/scene';
 import type { ToolRequest } from '@/domain/editor/tool';
-import { OVERSCAN_PT, zoomViewport } from '@/domain/editor/viewport';
-import { expandBounds, getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
+import { convertToScreen, OVERSCAN_PT, zoomViewport } from '@/domain/editor/viewport';
+import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
 import { useAutoFit } from '@/hooks/canvas/useAutoFit';
 import { useViewport } from '@/hooks/canvas/useViewport';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
@@ -53,7 +55,8 @@ export function CanvasLayers({
   }
 
   function zoomAboutCenter(factor: number): void {
-    controls.showViewport(zoomViewport(viewport, factor, getBoundsCenter(uncoveredBounds)));
+    const center = getZoomCenter({ plan, levelId, selection }, touchScene.visibleBounds);
+    controls.showViewport(zoomViewport(viewport, factor, convertToScreen(viewport, center)));
   }
 
   // Only the first measurement of the panel fits again; later changes of height move nothing.
@@ -61,16 +64,22 @@ export function CanvasLayers({
   useAutoFit({ layoutKey, visibleBounds: touchScene.visibleBounds, fitBounds });
 
   const scene = createScene(levelId, style, viewport, expandBounds(canvasBounds, OVERSCAN_PT));
-  const { primitives, regions } = session
-    ? buildDragBackdrop(scene, session)
-    : buildPlanLayer(scene, plan, selection);
+  const { primitives, regions } = buildPlanLayer(scene, plan, selection);
 
   return (
     <>
-      <ViewportTransform renderedViewport={viewport} liveViewport={controls.liveViewport}>
-        <SceneView scene={scene} primitives={primitives} isFaded={session !== null} />
-        {!session && <DraftView scene={scene} />}
-      </ViewportTransform>
+      {/* A drag only fades the plan, so its start costs the same in a plan of any size. */}
+      <View
+        accessible
+        role="img"
+        aria-label="Floor plan"
+        style={[styles.plan, session && styles.faded]}
+      >
+        <ViewportTransform renderedViewport={viewport} liveViewport={controls.liveViewport}>
+          <SceneView scene={scene} primitives={primitives} />
+          {!session && <DraftView scene={scene} />}
+        </ViewportTransform>
+      </View>
       <TouchLayer
         scene={touchScene}
         regions={regions}
@@ -87,7 +96,15 @@ export function CanvasLayers({
         bottomInset={coveredHeightPt}
       />
       <ZoomButtons bottomInset={coveredHeightPt} onZoom={zoomAboutCenter} />
-      {!session && <CanvasButtons onFit={() => fitBounds(getLevelBounds(plan, levelId))} />}
+      <CanvasButtons
+        isHidden={session !== null}
+        onFit={() => fitBounds(getLevelBounds(plan, levelId))}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  plan: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  faded: { opacity: 0.35 },
+});

@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import type { DragSession } from '@/domain/editor/dragSession';
 import { buildDragLayer } from '@/domain/editor/layers/buildDragLayer';
@@ -16,10 +17,15 @@ interface DragPreviewProps {
   pointer: Point;
 }
 
-/** The step is computed while rendering, so pointer moves that React batches cost nothing. */
+/**
+ * The step is computed while rendering. React Native runs all pending pointer events before a
+ * render, so a slow device skips steps instead of queueing them.
+ */
 export function DragPreview({ scene, viewport, session, pointer }: DragPreviewProps): ReactElement {
   const { system } = useServices();
-  const { primitives, magnifiedView, snapCount } = buildDragLayer(scene, session, pointer);
+  const { magnifiedView, snapCount, ...content } = buildDragLayer(scene, session, pointer);
+  const { minX, minY } = content.scene.visibleBounds;
+  const { x: left, y: top } = convertToScreen(viewport, { x: minX, y: minY });
 
   const previousSnapCountRef = useRef(snapCount);
   useEffect(() => {
@@ -28,11 +34,18 @@ export function DragPreview({ scene, viewport, session, pointer }: DragPreviewPr
   }, [snapCount, system]);
 
   return (
-    <>
-      <SceneView scene={scene} primitives={primitives} />
+    <View style={styles.preview}>
+      <View style={[styles.content, { left, top }]}>
+        <SceneView {...content} />
+      </View>
       {magnifiedView && (
         <Magnifier view={magnifiedView} fingerPosition={convertToScreen(viewport, pointer)} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  content: { position: 'absolute' },
+});

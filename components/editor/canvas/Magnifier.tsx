@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { MAGNIFIER_SIZE_PT, type MagnifiedView } from '@/domain/editor/layers/buildDragLayer';
+import { MAGNIFIER_SIZE_PT } from '@/domain/editor/layers/buildDragLayer';
+import type { SceneContent } from '@/domain/editor/layers/scene';
 import type { Point } from '@/domain/geometry/point';
 import { SceneView } from './SceneView';
 
@@ -11,7 +12,7 @@ const CROSSHAIR_SIZE_PT = 18;
 const CLEARANCE_PT = MAGNIFIER_SIZE_PT + 48;
 
 interface MagnifierProps {
-  view: MagnifiedView;
+  view: SceneContent;
   /** The position of the finger on the canvas, in points. */
   fingerPosition: Point;
 }

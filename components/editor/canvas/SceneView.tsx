@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '@/components/drawing/DrawingView';
-import type { Primitive } from '@/domain/drawing/primitives';
-import type { Scene } from '@/domain/editor/layers/scene';
-
-interface SceneViewProps {
-  scene: Scene;
-  primitives: readonly Primitive[];
-  isFaded?: boolean;
-}
+import type { SceneContent } from '@/domain/editor/layers/scene';
 
 /** Shows scene.visibleBounds from the top left of its parent. */
-export function SceneView({ scene, primitives, isFaded = false }: SceneViewProps): ReactElement {
+export function SceneView({ scene, primitives }: SceneContent): ReactElement {
   const { minX, minY, maxX, maxY } = scene.visibleBounds;
   return (
-    <View style={[styles.layer, isFaded && styles.faded]}>
+    <View style={styles.layer}>
       <DrawingView
         primitives={primitives}
         origin={{ x: minX, y: minY }}
@@ -28,5 +21,4 @@ export function SceneView({ scene, primitives, isFaded = false }: SceneViewProps
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
-  faded: { opacity: 0.55 },
 });

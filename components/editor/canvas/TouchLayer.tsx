@@ -40,13 +40,15 @@ export function TouchLayer({
     onPointerMove: setPointer,
   });
   const gesture = useCanvasGesture(controls, handlers);
+  // The preview is not a child, because GestureDetector reconfigures its gestures on each render.
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {session && pointer && (
-          <DragPreview scene={scene} viewport={viewport} session={session} pointer={pointer} />
-        )}
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      {session && pointer && (
+        <DragPreview scene={scene} viewport={viewport} session={session} pointer={pointer} />
+      )}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { doBoundsOverlap, getBounds } from '@/domain/geometry/bounds';
+import { isPointInBounds } from '@/domain/geometry/bounds';
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import type { Dimension, Room } from '@/domain/plan/schema';
@@ -46,7 +46,7 @@ function startRoomDrag(context: ToolContext, point: Point, room: Room): Drag | n
   const isMovable =
     room.closed &&
     isPointInPolygon(point, room.corners) &&
-    room.corners.some((corner) => doBoundsOverlap(getBounds([corner]), visibleBounds));
+    room.corners.some((corner) => isPointInBounds(corner, visibleBounds));
   return isMovable ? createRoomDrag(context, point, room) : null;
 }
 

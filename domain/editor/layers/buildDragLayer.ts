@@ -1,5 +1,7 @@
 import { buildDrawing } from '@/domain/drawing/buildDrawing';
+import type { Region } from '@/domain/drawing/drawing';
 import type { Primitive } from '@/domain/drawing/primitives';
+import { createBoxContour } from '@/domain/drawing/shapes';
 import { expandBounds, getBounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import type { Segment } from '@/domain/geometry/segment';
@@ -7,10 +9,11 @@ import { isRejected } from '@/domain/plan/edit';
 import type { Plan, Project } from '@/domain/plan/schema';
 import type { DragSession } from '../dragSession';
 import { getSelectedElement } from '../selection';
+import { cropScene } from './cropScene';
 import { drawDraft, drawDraftEdges } from './drawDraft';
 import { drawGrid } from './drawGrid';
 import { drawHandles } from './drawHandles';
-import type { Scene } from './scene';
+import type { Scene, SceneContent } from './scene';
 import { drawCircle, drawLengthLabel, drawPolylines } from './shapes';
 
 export const MAGNIFIER_SIZE_PT = 104;
@@ -19,14 +22,8 @@ const MAGNIFICATION = 2.5;
 const MAX_MAGNIFIED_MM_PER_PT = 15;
 const GUIDE_MARKER_RADIUS_PT = 3.5;
 
-export interface MagnifiedView {
-  scene: Scene;
-  primitives: Primitive[];
-}
-
-interface DragLayer {
-  primitives: Primitive[];
-  magnifiedView: MagnifiedView | null;
+interface DragLayer extends SceneContent {
+  magnifiedView: SceneContent | null;
   snapCount: number;
 }
 
@@ -46,13 +43,21 @@ function drawMeasurements(scene: Scene, measurements: Segment[], project: Projec
   ]);
 }
 
+/** Hides the plan beneath each dimension's text. */
+function drawLabelMasks({ style }: Scene, regions: Region[]): Primitive {
+  const contours = regions
+    .filter(({ kind }) => kind === 'dimensionLabel')
+    .map(({ box }) => createBoxContour(box));
+  return { kind: 'path', layer: 'page', contours, fillColor: style.backgroundColor };
+}
+
 /** Shows the geometry around center without text, so that the point under the finger is visible. */
 function buildMagnifiedView(
   canvasScene: Scene,
   center: Point,
   rest: Plan,
   draggedPrimitives: Primitive[],
-): MagnifiedView {
+): SceneContent {
   const mmPerPt = Math.min(canvasScene.mmPerPt / MAGNIFICATION, MAX_MAGNIFIED_MM_PER_PT);
   const visibleBounds = expandBounds(getBounds([center]), (MAGNIFIER_SIZE_PT / 2) * mmPerPt);
   const scene = { ...canvasScene, mmPerPt, visibleBounds };
@@ -77,8 +82,9 @@ export function buildDragLayer(scene: Scene, session: DragSession, point: Point)
   const plan = isRejected(result) ? dragged : result;
   const selection = step.state?.selection ?? drag.element;
 
+  const drawing = buildDrawing(plan, { ...scene, selection: getSelectedElement(selection) });
   const geometry = [
-    ...buildDrawing(plan, { ...scene, selection: getSelectedElement(selection) }).primitives,
+    ...drawing.primitives,
     ...(isRejected(result)
       ? [drawPolylines([attemptedPath], { color: scene.style.errorColor, widthPt: 3 })]
       : drawGuides(scene, guides)),
@@ -86,13 +92,16 @@ export function buildDragLayer(scene: Scene, session: DragSession, point: Point)
   // A magnified marker would hide the position that it marks.
   const magnifiedGeometry =
     drag.element?.kind === 'note' ? [] : [drawDraftEdges(scene, draftPoints), ...geometry];
+  const primitives = [
+    drawLabelMasks(scene, drawing.regions),
+    ...geometry,
+    ...drawDraft(scene, draftPoints, plan.project),
+    ...drawHandles(scene, plan, selection),
+    ...drawMeasurements(scene, measurements, plan.project),
+  ];
   return {
-    primitives: [
-      ...geometry,
-      ...drawDraft(scene, draftPoints, plan.project),
-      ...drawHandles(scene, plan, selection),
-      ...drawMeasurements(scene, measurements, plan.project),
-    ],
+    scene: cropScene(scene, primitives),
+    primitives,
     magnifiedView: focusPoint
       ? buildMagnifiedView(scene, focusPoint, rest, magnifiedGeometry)
       : null,

@@ -1,5 +1,5 @@
 import type { Primitive } from '@/domain/drawing/primitives';
-import { offsetPoint, type Point } from '@/domain/geometry/point';
+import { getDistance, offsetPoint, type Point } from '@/domain/geometry/point';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { getRotationHandlePosition } from '../hitTest';
 import { findSelectedDimension, findSelectedRoom, type Selection } from '../selection';
@@ -12,6 +12,7 @@ const HANDLE_RADIUS_PT = 8;
 const SMALL_HANDLE_RADIUS_PT = 4;
 const MIN_MEAN_EDGE_LENGTH_PT = 40;
 const ROTATION_HANDLE_RADIUS_PT = 14;
+const ROTATION_HANDLE_CLEARANCE_PT = 28;
 const ROTATION_ARROW_RADIUS_PT = 6;
 /** Relative to the centre of the rotation handle. */
 const ROTATION_ARROWHEAD_PT = [
@@ -42,6 +43,13 @@ export function drawRotationHandle(scene: Scene, room: Room): Primitive[] {
     { ...drawCircle(scene, center, ROTATION_ARROW_RADIUS_PT, { stroke }), sweepRad: 1.6 * Math.PI },
     drawPolylines([arrowhead], stroke),
   ];
+}
+
+/** True for a label that would be drawn across the handle, because text is above every path. */
+export function isOverRotationHandle({ mmPerPt }: Scene, room: Room, label: Primitive): boolean {
+  if (label.kind !== 'text' || label.layer === 'notes') return false;
+  const distanceMm = getDistance(label.position, getRotationHandlePosition(room, mmPerPt));
+  return distanceMm < ROTATION_HANDLE_CLEARANCE_PT * mmPerPt;
 }
 
 function drawRoomHandles(scene: Scene, room: Room, selection: Selection | null): Primitive[] {

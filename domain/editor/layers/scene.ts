@@ -1,3 +1,4 @@
+import type { Primitive } from '@/domain/drawing/primitives';
 import type { DrawingStyle } from '@/domain/drawing/styles';
 import type { Bounds } from '@/domain/geometry/bounds';
 import { getVisibleBounds, type Viewport } from '../viewport';
@@ -18,6 +19,11 @@ export interface Scene {
   style: CanvasStyle;
   mmPerPt: number;
   visibleBounds: Bounds;
+}
+
+export interface SceneContent {
+  scene: Scene;
+  primitives: readonly Primitive[];
 }
 
 export function createScene(

@@ -8,21 +8,25 @@ const PLAN = buildPlan([
   { name: 'غرفة النوم', cornersMm: getRectangleCorners(0, 0, 30_000, 3000) },
 ]);
 
-function renderPlan(origin, mmPerPt) {
-  const { primitives } = buildDrawing(PLAN, {
+function createView(origin, mmPerPt, plan = PLAN) {
+  const { primitives } = buildDrawing(plan, {
     levelId: 'level-1',
     mmPerPt,
     style: LIGHT_SCREEN_STYLE,
   });
-  return render(
+  return (
     <DrawingView
       primitives={primitives}
       origin={origin}
       unitsPerPt={mmPerPt}
       width={390}
       height={600}
-    />,
+    />
   );
+}
+
+function renderPlan(origin, mmPerPt) {
+  return render(createView(origin, mmPerPt));
 }
 
 function getHostProps(type) {
@@ -34,6 +38,24 @@ describe('DrawingView', () => {
     await renderPlan({ x: 0, y: 0 }, 80);
 
     expect(screen.getByText('غرفة النوم')).toHaveProp('allowFontScaling', false);
+  });
+
+  it('updates no text when the origin changes', async () => {
+    await renderPlan({ x: 0, y: 0 }, 80);
+    const textProps = getHostProps('Text');
+
+    await screen.rerender(createView({ x: 900, y: 400 }, 80));
+
+    expect(getHostProps('Text')).toEqual(textProps);
+  });
+
+  it('retains the view of a text when earlier texts are removed', async () => {
+    await renderPlan({ x: 0, y: 0 }, 80);
+    const nameView = screen.getByText('غرفة النوم');
+
+    await screen.rerender(createView({ x: 0, y: 0 }, 80, { ...PLAN, dimensions: [] }));
+
+    expect(nameView).toBeOnTheScreen();
   });
 
   it('keeps the Svg at the size of the view at a high zoom', async () => {

@@ -17,10 +17,13 @@ async function renderCanvas() {
   return services;
 }
 
+function createEvent(positionMm) {
+  return { ...getCanvasPosition(positionMm), numberOfPointers: 1 };
+}
+
 /** Renders after each move and leaves the finger down, which fireGestureHandler cannot do. */
 async function holdDrag(startMm, ...movesMm) {
   const getHandlers = () => getByGestureTestId('canvas-pan').handlers;
-  const createEvent = (positionMm) => ({ ...getCanvasPosition(positionMm), numberOfPointers: 1 });
   await act(async () => getHandlers().onBegin(createEvent(startMm)));
   for (const moveMm of movesMm) await act(async () => getHandlers().onUpdate(createEvent(moveMm)));
 }
@@ -32,6 +35,30 @@ it('previews a drag without editing the plan', async () => {
 
   expect(screen.getByText('5.00 m')).toBeOnTheScreen();
   expect(screen.getByText('12.00 m² · 1 room')).toBeOnTheScreen();
+});
+
+it('retains the native views of the plan when a drag starts', async () => {
+  await renderCanvas();
+  const getPlanViews = () => screen.getByTestId('rendered-to-plan').queryAll(() => true);
+  const viewCount = getPlanViews().length;
+
+  await holdDrag([4000, 0], [5000, 0]);
+
+  expect(getPlanViews()).toHaveLength(viewCount);
+});
+
+it("drags although the tool's answer to an earlier touch arrives late", async () => {
+  await renderCanvas();
+  const { handlers } = getByGestureTestId('canvas-pan');
+
+  await act(async () => {
+    handlers.onBegin(createEvent([2000, 1500]));
+    // This runs between the answers to the two touches, each of which is a microtask.
+    queueMicrotask(() => handlers.onUpdate(createEvent([5000, 0])));
+    handlers.onBegin(createEvent([4000, 0]));
+  });
+
+  expect(screen.getByText('5.00 m')).toBeOnTheScreen();
 });
 
 it('plays one haptic when a corner snaps to a guide and slides along it', async () => {

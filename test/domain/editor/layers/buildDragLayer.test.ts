@@ -67,3 +67,14 @@ it('shows the length of the wall that is being drawn', () => {
 
   expect(getTexts(previewDrag([0, 0], [2500, 0], context))).toEqual(['2.50 m']);
 });
+
+it('crops the layer to the wall that is being drawn', () => {
+  const context = createContext([], { activeTool: 'draw' });
+
+  const { minX, minY, maxX, maxY } = previewDrag([0, 0], [2500, 0], context).scene.visibleBounds;
+
+  // Each margin contains a handle of 80 mm radius, in a scene of 40 m.
+  const marginsMm = [-minX, -minY, maxX - 2500, maxY];
+  expect(Math.min(...marginsMm)).toBeGreaterThan(100);
+  expect(Math.max(...marginsMm)).toBeLessThan(1000);
+});
