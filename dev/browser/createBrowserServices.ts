@@ -1,4 +1,4 @@
-import './textInputShims';
+import './reactNativeWebShims';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
