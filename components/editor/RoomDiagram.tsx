@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Polygon, Polyline } from 'react-native-svg';
+import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 
-const PADDING_PT = 3;
+const PADDING_PT = 4;
 
 interface RoomDiagramProps {
   room: Room;
   highlightedEdgeIndex?: number;
+  highlightedCorner?: Point;
   sizePt?: number;
 }
 
@@ -19,6 +20,7 @@ interface RoomDiagramProps {
 export function RoomDiagram({
   room,
   highlightedEdgeIndex,
+  highlightedCorner,
   sizePt = 40,
 }: RoomDiagramProps): ReactElement {
   const { colors } = useAppTheme();
@@ -29,9 +31,9 @@ export function RoomDiagram({
   const edge = highlightedEdgeIndex === undefined ? undefined : edges[highlightedEdgeIndex];
   const Outline = room.closed ? Polygon : Polyline;
 
-  function formatPoint({ x, y }: Point): string {
-    return `${sizePt / 2 + (x - center.x) * ptPerMm},${sizePt / 2 + (y - center.y) * ptPerMm}`;
-  }
+  const getXPt = ({ x }: Point): number => sizePt / 2 + (x - center.x) * ptPerMm;
+  const getYPt = ({ y }: Point): number => sizePt / 2 + (y - center.y) * ptPerMm;
+  const formatPoint = (point: Point): string => `${getXPt(point)},${getYPt(point)}`;
 
   return (
     <View aria-hidden>
@@ -49,6 +51,14 @@ export function RoomDiagram({
             stroke={colors.brand}
             strokeWidth={4}
             strokeLinecap="round"
+          />
+        )}
+        {highlightedCorner && (
+          <Circle
+            cx={getXPt(highlightedCorner)}
+            cy={getYPt(highlightedCorner)}
+            r={PADDING_PT}
+            fill={colors.brand}
           />
         )}
       </Svg>

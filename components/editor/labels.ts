@@ -1,4 +1,3 @@
-import type { Point } from '@/domain/geometry/point';
 import { getProjectTotals, type AreaTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getDistanceFromLeftMm } from '@/domain/plan/edits/openingPosition';
 import type { Opening, Plan, Project, Room } from '@/domain/plan/schema';
@@ -21,22 +20,8 @@ const AREA_PREFIXES: Record<Room['kind'], string> = {
   buildingOutline: 'Outline ',
 };
 
-/** In steps of 45°, clockwise on the plan from the x axis. */
-const SIDE_LABELS = [
-  'Right',
-  'Bottom right',
-  'Bottom',
-  'Bottom left',
-  'Left',
-  'Top left',
-  'Top',
-  'Top right',
-];
-
-/** Names the side of its room that a wall is on, as seen on the plan. */
-export function formatWallSide(outwardNormal: Point): string {
-  const stepCount = Math.round(Math.atan2(outwardNormal.y, outwardNormal.x) / (Math.PI / 4));
-  return SIDE_LABELS[(stepCount + SIDE_LABELS.length) % SIDE_LABELS.length];
+export function formatCornerName(cornerIndex: number): string {
+  return `Corner ${cornerIndex + 1}`;
 }
 
 export function formatWallName(edgeIndex: number): string {

@@ -1,35 +1,16 @@
+import { sumValues } from '@/domain/geometry/scalar';
 import { splitLengthTerms, type LengthTerm } from './lengthTerms';
+import { findUnit, GROUP_SEPARATORS, UNITS, type Unit } from './lengthUnits';
 import { normalizeNumericText } from './normalizeNumericText';
 import { parseDecimal } from './parseDecimal';
-import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE } from './units';
 
 export type DefaultUnit = 'm' | 'mm' | 'in';
 export type ParsedLength = { lengthMm: number } | { error: string };
 
-type Unit = DefaultUnit | 'cm' | 'ft' | 'yd';
-
-/** subunits are the units that the next term may have. */
-const UNITS: Record<Unit, { namePattern: RegExp; mmPerUnit: number; subunits: Unit[] }> = {
-  m: { namePattern: /^(m|met(re|er)s?)$/, mmPerUnit: MM_PER_METRE, subunits: ['cm', 'mm'] },
-  cm: { namePattern: /^(cm|centimet(re|er)s?)$/, mmPerUnit: 10, subunits: ['mm'] },
-  mm: { namePattern: /^(mm|millimet(re|er)s?)$/, mmPerUnit: 1, subunits: [] },
-  yd: { namePattern: /^(yds?|yards?)$/, mmPerUnit: 3 * MM_PER_FOOT, subunits: ['ft', 'in'] },
-  ft: { namePattern: /^('|ft|foot|feet)$/, mmPerUnit: MM_PER_FOOT, subunits: ['in'] },
-  in: { namePattern: /^("|ins?|inch|inches)$/, mmPerUnit: MM_PER_INCH, subunits: [] },
-};
-
-/**
- * The separators that mean thousands in `3,500` and `3.500`. Metres often have three decimals, and
- * centimetres and millimetres never do. Imperial lengths follow US notation.
- */
-const GROUP_SEPARATORS: Record<Unit, string[]> = {
-  m: [],
-  cm: [',', '.'],
-  mm: [',', '.'],
-  yd: [','],
-  ft: [','],
-  in: [','],
-};
+interface Quantity {
+  value: number;
+  unit: Unit;
+}
 
 const EXAMPLES: Record<DefaultUnit, string> = {
   m: '3.5 m or 3500 mm',
@@ -64,10 +45,6 @@ function joinDigitGroups(text: string, defaultUnit: DefaultUnit): string {
   );
 }
 
-function findUnit(unitName: string): Unit | undefined {
-  return (Object.keys(UNITS) as Unit[]).find((unit) => UNITS[unit].namePattern.test(unitName));
-}
-
 /** Returns the unit of each term, or undefined where none is named or implied. */
 function resolveUnits(terms: LengthTerm[], defaultUnit: DefaultUnit): (Unit | undefined)[] {
   const units = terms.map(({ unitName }) => findUnit(unitName ?? ''));
@@ -96,34 +73,36 @@ function evaluateTerm(term: LengthTerm, unit: Unit): number | ErrorCause {
   return Number.isInteger(value) ? value + fraction : 'unrelatedTerms';
 }
 
-function sumTerms(terms: LengthTerm[], defaultUnit: DefaultUnit): number | ErrorCause {
-  const units = resolveUnits(terms, defaultUnit);
-  let lengthMm = 0;
-  let previous: { unit: Unit; value: number } | null = null;
-  for (const [index, term] of terms.entries()) {
-    const unit = units[index];
-    if (!unit) return 'unrelatedTerms';
-    const value = evaluateTerm(term, unit);
-    if (typeof value !== 'number') return value;
-    if (unit === 'm' && !term.unitName && value >= MIN_IMPLICIT_MM) return value;
-
-    const termMm = value * UNITS[unit].mmPerUnit;
-    if (previous) {
-      const { subunits, mmPerUnit } = UNITS[previous.unit];
-      if (!subunits.includes(unit) || !Number.isInteger(previous.value)) return 'unrelatedTerms';
-      if (removeRoundingError(termMm) >= mmPerUnit) {
-        return previous.unit === 'ft' ? 'inchOverflow' : 'unrelatedTerms';
-      }
-    }
-    lengthMm += termMm;
-    previous = { unit, value };
-  }
-  return lengthMm === Infinity ? 'notALength' : lengthMm;
-}
-
 /** Removes binary floating-point error, as in 1.005 * 1000. */
 function removeRoundingError(lengthMm: number): number {
   return Number(lengthMm.toFixed(6));
+}
+
+function convertToMm({ value, unit }: Quantity): number {
+  return removeRoundingError(value * UNITS[unit].mmPerUnit);
+}
+
+/** next must be a remainder of previous, as `3"` is in `12' 3"`. */
+function validateRemainder(previous: Quantity, next: Quantity): ErrorCause | null {
+  const { subunits, mmPerUnit } = UNITS[previous.unit];
+  if (!subunits.includes(next.unit) || !Number.isInteger(previous.value)) return 'unrelatedTerms';
+  if (convertToMm(next) < mmPerUnit) return null;
+  return previous.unit === 'ft' ? 'inchOverflow' : 'unrelatedTerms';
+}
+
+function sumTerms(terms: LengthTerm[], defaultUnit: DefaultUnit): number | ErrorCause {
+  const quantities: Quantity[] = [];
+  for (const [index, unit] of resolveUnits(terms, defaultUnit).entries()) {
+    if (!unit) return 'unrelatedTerms';
+    const value = evaluateTerm(terms[index], unit);
+    if (typeof value !== 'number') return value;
+    if (unit === 'm' && !terms[index].unitName && value >= MIN_IMPLICIT_MM) return value;
+
+    const errorCause = index > 0 && validateRemainder(quantities[index - 1], { value, unit });
+    if (errorCause) return errorCause;
+    quantities.push({ value, unit });
+  }
+  return sumValues(quantities.map(convertToMm));
 }
 
 function evaluateText(text: string, defaultUnit: DefaultUnit): number | ErrorCause {
@@ -133,7 +112,8 @@ function evaluateText(text: string, defaultUnit: DefaultUnit): number | ErrorCau
   const terms = splitLengthTerms(joinDigitGroups(text, defaultUnit));
   if (!terms) return 'notALength';
   if (terms.some(({ unitName }) => unitName && !findUnit(unitName))) return 'unknownUnit';
-  return sumTerms(terms, defaultUnit);
+  const result = sumTerms(terms, defaultUnit);
+  return result === Infinity ? 'notALength' : result;
 }
 
 /**

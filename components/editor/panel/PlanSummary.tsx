@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { getLevelTotals, getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
-import { formatArea } from '@/domain/units/formatQuantity';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { formatTotals } from '../labels';
+import { OverlapNotice } from '../OverlapNotice';
 import type { OpenSheet } from '../sheets/SheetRequest';
 import { PanelHeading } from './PanelHeading';
-
-/** A smaller overlap would be displayed as 0.00 m². */
-const MIN_OVERLAP_MM2 = 5000;
 
 /** The content of the info panel while nothing is selected. */
 export function PlanSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
@@ -44,13 +40,7 @@ export function PlanSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactE
   return (
     <>
       <PanelHeading title="Project total" details={details} />
-      {levelTotals.overlapAreaMm2 >= MIN_OVERLAP_MM2 && (
-        <Notice
-          severity="warning"
-          title={`Rooms overlap by ${formatArea(levelTotals.overlapAreaMm2, units)}`}
-          message="The total counts that area once."
-        />
-      )}
+      <OverlapNotice areaMm2={levelTotals.overlapAreaMm2} />
     </>
   );
 }

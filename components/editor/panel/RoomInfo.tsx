@@ -27,7 +27,7 @@ function RoomHeading({ room, selection, onOpenSheet }: RoomInfoProps): ReactElem
   if (selection.kind === 'corner' && selection.cornerIndex < room.corners.length) {
     return (
       <PanelHeading title={`Corner${SEPARATOR}${room.name}`} details={details}>
-        <CornerActions roomId={room.id} cornerIndex={selection.cornerIndex} />
+        <CornerActions room={room} cornerIndex={selection.cornerIndex} onOpenSheet={onOpenSheet} />
       </PanelHeading>
     );
   }

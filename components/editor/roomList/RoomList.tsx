@@ -7,7 +7,10 @@ import { useContentPadding } from '@/hooks/useContentPadding';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { RoomRow } from '../RoomRow';
 import type { OpenSheet } from '../sheets/SheetRequest';
-import { ActionsRow, LevelHeading, OpeningRow, WallRow } from './RoomListRows';
+import { ActionsRow } from './ActionsRow';
+import { LevelHeading } from './LevelHeading';
+import { OpeningRow } from './OpeningRow';
+import { CornerRow, WallRow } from './OutlineRows';
 import { getRoomListItems, type RoomListItem } from './roomListItems';
 
 export function RoomList({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
@@ -35,8 +38,12 @@ export function RoomList({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElem
         return <ActionsRow room={item.room} onOpenSheet={onOpenSheet} />;
       case 'wall':
         return <WallRow room={item.room} edgeIndex={item.edgeIndex} onOpenSheet={onOpenSheet} />;
+      case 'corner':
+        return (
+          <CornerRow room={item.room} cornerIndex={item.cornerIndex} onOpenSheet={onOpenSheet} />
+        );
       case 'opening':
-        return <OpeningRow room={item.room} opening={item.opening} onOpenSheet={onOpenSheet} />;
+        return <OpeningRow wallOpening={item.wallOpening} onOpenSheet={onOpenSheet} />;
     }
   }
 

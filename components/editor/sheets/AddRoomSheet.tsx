@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStartCapture } from '@/hooks/capture/useStartCapture';
+import { useActiveLevel } from '@/hooks/useOpenPlan';
 import { useSelectTool } from '@/hooks/useSelectTool';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
@@ -15,6 +16,7 @@ interface AddRoomSheetProps {
 }
 
 export function AddRoomSheet({ onOpenSheet, onClose }: AddRoomSheetProps): ReactElement {
+  const level = useActiveLevel();
   const navigation = useNavigation();
   const selectTool = useSelectTool();
   const startCapture = useStartCapture();
@@ -39,7 +41,7 @@ export function AddRoomSheet({ onOpenSheet, onClose }: AddRoomSheetProps): React
   }
 
   return (
-    <Sheet title="Add room" onClose={onClose}>
+    <Sheet title="Add room" subtitle={level.name} onClose={onClose}>
       <RowGroup>
         <ListRow
           title="Camera"

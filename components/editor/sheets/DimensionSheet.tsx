@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getDrawnOffsetMm } from '@/domain/drawing/dimensions/getDrawnOffset';
 import { combineEdits } from '@/domain/plan/edits/combineEdits';
-import { followWall, updateDimension } from '@/domain/plan/edits/dimensions';
+import { followWall, restyleDimensions, updateDimension } from '@/domain/plan/edits/dimensions';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { DEFAULT_DIMENSION_COLOR } from '@/domain/plan/records';
 import { useFormFields } from '@/hooks/editor/useFormFields';
@@ -54,6 +54,7 @@ export function DimensionSheet({ dimensionId, onClose }: DimensionSheetProps): R
     textBgColor: dimension.textBgColor,
     isFlipped: false,
     shouldFollowWall: false,
+    shouldRestyleAll: false,
   });
   const offset = useLengthInput(Math.abs(drawnOffsetMm), INPUT_RANGES.distance);
   const hasWall = dimension.edgeIndex !== null;
@@ -63,12 +64,13 @@ export function DimensionSheet({ dimensionId, onClose }: DimensionSheetProps): R
   function saveDimension(): void {
     // Saving would stop an auto dimension from following its edge.
     if (!hasUnsavedChanges) return onClose();
-    const { isFlipped, shouldFollowWall, ...changes } = fields;
+    const { style, isFlipped, shouldFollowWall, shouldRestyleAll, ...appearance } = fields;
     const sign = (drawnOffsetMm < 0 ? -1 : 1) * (isFlipped ? -1 : 1);
     const offsetMm = offset.value === null ? drawnOffsetMm : sign * offset.value;
     const edit = combineEdits([
-      (plan) => updateDimension(plan, dimensionId, { ...changes, offsetMm }),
+      (plan) => updateDimension(plan, dimensionId, { ...appearance, style, offsetMm }),
       (plan) => (shouldFollowWall ? followWall(plan, dimensionId) : plan),
+      (plan) => (shouldRestyleAll ? restyleDimensions(plan, appearance) : plan),
     ]);
     if (editPlan(edit)) onClose();
   }
@@ -108,6 +110,12 @@ export function DimensionSheet({ dimensionId, onClose }: DimensionSheetProps): R
         swatches={BACKGROUND_SWATCHES}
         value={fields.textBgColor}
         onChange={(textBgColor) => setFields({ textBgColor })}
+      />
+      <SwitchRow
+        title="Apply to all dimensions"
+        subtitle="Colour, thickness and text background"
+        value={fields.shouldRestyleAll}
+        onChange={(shouldRestyleAll) => setFields({ shouldRestyleAll })}
       />
       {hasWall && (!dimension.auto || hasUnsavedChanges) && (
         <SwitchRow

@@ -6,6 +6,8 @@ import { DimensionSheet } from './DimensionSheet';
 import { LevelsSheet } from './LevelsSheet';
 import { MeasurementsSheet } from './MeasurementsSheet';
 import { MenuSheet } from './MenuSheet';
+import { MoveCornerSheet } from './MoveCornerSheet';
+import { MoveRoomSheet } from './MoveRoomSheet';
 import { EditOpeningSheet, NewOpeningSheet } from './OpeningSheets';
 import { ProjectPropertiesSheet } from './ProjectPropertiesSheet';
 import { RectangleSheet } from './RectangleSheet';
@@ -24,6 +26,16 @@ export function EditorSheet({ request, onChange }: EditorSheetProps): ReactEleme
   switch (request.kind) {
     case 'room':
       return <RoomSheet roomId={request.id} onClose={onClose} />;
+    case 'moveRoom':
+      return <MoveRoomSheet roomId={request.roomId} onClose={onClose} />;
+    case 'moveCorner':
+      return (
+        <MoveCornerSheet
+          roomId={request.roomId}
+          cornerIndex={request.cornerIndex}
+          onClose={onClose}
+        />
+      );
     case 'dimension':
       return <DimensionSheet dimensionId={request.id} onClose={onClose} />;
     case 'opening':

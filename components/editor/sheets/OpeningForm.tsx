@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { Choice } from '@/components/ui/Choice';
-import { Notice } from '@/components/ui/Notice';
 import { NumericField } from '@/components/ui/NumericField';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,9 +14,10 @@ import { useFormFields } from '@/hooks/editor/useFormFields';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { OPENING_KIND_LABELS } from '../labels';
+import { WallSummary } from '../WallSummary';
 import { FieldRow } from './FieldRow';
 import { INPUT_RANGES } from './inputRanges';
-import { WallSummary } from '../WallSummary';
+import { OpeningNotice } from './OpeningNotice';
 
 const KIND_CHOICES: Choice<Opening['kind']>[] = [
   { value: 'door', label: OPENING_KIND_LABELS.door },
@@ -115,13 +115,7 @@ export function OpeningForm({
         <NumericField label="Width" input={width} />
         <NumericField label="From left" input={distance} />
       </FieldRow>
-      {opening && isClamped && (
-        <Notice
-          severity="warning"
-          title="That runs past the end of the wall"
-          message={`It will be ${formatLength(opening.widthMm)} wide and ${formatLength(getDistanceFromLeftMm(opening, room))} from the left.`}
-        />
-      )}
+      {opening && <OpeningNotice opening={opening} room={room} isClamped={isClamped} />}
       <FieldRow key={fields.kind}>
         <NumericField label="Height" input={height} />
         {!isDoor && <NumericField label="Sill height" input={sillHeight} />}

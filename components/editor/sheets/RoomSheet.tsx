@@ -17,9 +17,10 @@ import { setRoomLevel, updateRoom } from '@/domain/plan/edits/updateRoom';
 import { setSquaringEnabled } from '@/domain/plan/measure/setSquaringEnabled';
 import { ROOM_FILL_COLORS } from '@/domain/plan/records';
 import { formatCount } from '@/domain/units/formatCount';
+import { useFormFields } from '@/hooks/editor/useFormFields';
 import { useLengthInput, useNumberInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
-import { useFormFields } from '@/hooks/editor/useFormFields';
+import { useShowToast } from '@/hooks/useShowToast';
 import { ColorField } from './ColorField';
 import { FieldRow } from './FieldRow';
 import { INPUT_RANGES } from './inputRanges';
@@ -34,6 +35,7 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
   const openPlan = useOpenPlan();
   const editPlan = useEditPlan();
   const formatLength = useLengthFormatter();
+  const showToast = useShowToast();
   const { createId } = useServices();
   const room = getRecord(openPlan.rooms, roomId);
   const { levels, ceilingHeightMm: defaultHeightMm } = openPlan.project;
@@ -74,7 +76,9 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
       edits.push((plan) => transformRoom(plan, { roomId, rotationRad }));
     }
     if (shouldRestoreDimensions) edits.push((plan) => restoreDimensions(plan, roomId, createId));
-    if (editPlan(combineEdits(edits))) onClose();
+    if (!editPlan(combineEdits(edits))) return;
+    if (levelId !== room.levelId) showToast(`Moved to ${getRecord(levels, levelId).name}`);
+    onClose();
   }
 
   return (

@@ -10,6 +10,8 @@ export interface WallRef {
 export type SheetRequest =
   | ElementRef
   | { kind: 'wallLength' | 'newOpening'; wall: WallRef }
+  | { kind: 'moveRoom'; roomId: string }
+  | { kind: 'moveCorner'; roomId: string; cornerIndex: number }
   | { kind: 'newNote'; position: Point }
   | { kind: 'menu' | 'addRoom' | 'rectangle' | 'project' | 'levels' | 'measurements' | 'export' };
 

@@ -5,7 +5,7 @@ import type { EditRejection, EditResult, IdFactory } from '../edit';
 import { MAX_COORDINATE_MM } from '../limits';
 import { createAutoDimension, createDimension } from '../records';
 import type { Dimension, Plan, Room } from '../schema';
-import { applyChanges, getRecord, updateRecord } from './recordLists';
+import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
 import { arePointsEqual, isWithinCoordinateLimit } from './validateOutline';
 
 /** An end point this close to the outline of a room counts as inside it. */
@@ -71,6 +71,17 @@ export function updateDimension(
     dimension.roomId = findOwnerRoomId(plan, dimension);
   }
   return applyChanges(plan, { dimensions: updateRecord(plan.dimensions, dimensionId, dimension) });
+}
+
+/** Applies appearance to every dimension of the project. Auto dimensions remain auto. */
+export function restyleDimensions(
+  plan: Plan,
+  appearance: Pick<Dimension, 'color' | 'lineWidthPt' | 'textBgColor'>,
+): Plan {
+  const dimensions = mapRecords(plan.dimensions, (dimension) =>
+    applyChanges(dimension, appearance),
+  );
+  return applyChanges(plan, { dimensions });
 }
 
 /** True when the edge of an edited dimension has moved since the edit. room is its own room. */

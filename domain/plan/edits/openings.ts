@@ -6,10 +6,11 @@ import {
   getSegmentLength,
   type Segment,
 } from '@/domain/geometry/segment';
-import { getOpeningConnections } from '../adjacency/openingConnections';
+import { getOpeningConnections, getRoomOpenings } from '../adjacency/openingConnections';
 import { createOpening } from '../records';
 import type { Opening, Plan } from '../schema';
 import { applyChanges, getRecord, removeRecords, updateRecord } from './recordLists';
+import { EPSILON_MM } from './validateOutline';
 
 const MIRRORED_SWINGS = { left: 'right', right: 'left', none: 'none' } as const;
 
@@ -32,6 +33,14 @@ function clampToOwnEdge(plan: Plan, opening: Opening): Opening {
 export function addOpening(plan: Plan, fields: Parameters<typeof createOpening>[1]): Plan {
   const opening = clampToOwnEdge(plan, createOpening(plan.project, fields));
   return { ...plan, openings: [...plan.openings, opening] };
+}
+
+export function overlapsOtherOpening(plan: Plan, opening: Opening): boolean {
+  const startsBeforeEnd = (a: Opening, b: Opening): boolean =>
+    a.positionMm < b.positionMm + b.widthMm - EPSILON_MM;
+  return getRoomOpenings(plan, opening.roomId)
+    .filter(({ id, edgeIndex }) => id !== opening.id && edgeIndex === opening.edgeIndex)
+    .some((other) => startsBeforeEnd(opening, other) && startsBeforeEnd(other, opening));
 }
 
 /** Returns the neighbor's record of a door or window that was recorded from both sides. */

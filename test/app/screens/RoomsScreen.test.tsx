@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '@/dev/samples/buildPlan';
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom, openMenuItem } from '@/test/support/editorActions';
@@ -74,4 +74,25 @@ it('mounts only the rows near the viewport', async () => {
   await openMenuItem('Room list');
 
   expect((await screen.findAllByText(/Perimeter/)).length).toBeLessThan(50);
+});
+
+it("lists a neighbor's door under the wall that it leads through", async () => {
+  const plan = buildSharedDoorPlan();
+  await renderEditor({ ...plan, openings: [plan.openings[0]] });
+
+  await expandRoom('Room 2');
+
+  expect(screen.getByText('Door in Wall 4, seen from Room 1')).toBeOnTheScreen();
+});
+
+it('reports rooms that overlap', async () => {
+  const cornerLists = [
+    getRectangleCorners(0, 0, 4000, 3000),
+    getRectangleCorners(3000, 0, 2000, 2000),
+  ];
+  await renderEditor(buildPlan(cornerLists.map((cornersMm) => ({ cornersMm }))));
+
+  await openMenuItem('Room list');
+
+  expect(await screen.findByText('Rooms overlap by 2.00 m²')).toBeOnTheScreen();
 });

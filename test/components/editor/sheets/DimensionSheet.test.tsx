@@ -83,3 +83,15 @@ it('offers Follow wall in the info panel after the wall has moved', async () => 
 
   expect(screen.getByText('5.00 m · Follows its wall')).toBeOnTheScreen();
 });
+
+it('applies the color to the other dimensions, which remain auto', async () => {
+  const services = await selectTopDimension();
+
+  await pressButton('Edit dimension');
+  await pressControl('radio', 'Red');
+  await pressControl('switch', 'Apply to all dimensions');
+  await pressButton('Save');
+
+  const { dimensions } = await readSavedPlan(services);
+  expect(dimensions[3]).toMatchObject({ color: '#DC2626', auto: true });
+});

@@ -82,3 +82,15 @@ it('reads a door size typed in centimetres without a unit', async () => {
 
   expect(screen.getByText('0.80 m × 2.05 m · 2.50 m from left')).toBeOnTheScreen();
 });
+
+it.each([
+  ['1.7', 1],
+  ['1.603', 0],
+])('at %s m from the left, shows %i warnings about the existing door', async (text, count) => {
+  await renderRoomWithDoor();
+
+  await pressButton('Add door or window to Wall 1');
+  await typeText('From left', text);
+
+  expect(screen.queryAllByText('That overlaps another door or window')).toHaveLength(count);
+});

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
+import { addLevel } from '@/domain/plan/edits/levels';
 import {
   appendCapturedRooms,
   buildRectanglePlan,
@@ -92,4 +93,14 @@ it('asks before Android Back discards typed text', async () => {
   expect(services.system.requestConfirmation).toHaveBeenCalledWith(
     expect.objectContaining({ title: 'Discard changes?' }),
   );
+});
+
+it('names the level that the room has moved to', async () => {
+  await openRoomSheet(addLevel(buildRectanglePlan(), { id: 'level-2', position: 'above' }));
+
+  await pressButton('Level, Ground floor');
+  await pressControl('radio', 'Level 1');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Moved to Level 1')).toBeOnTheScreen();
 });

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import type { Choice } from '@/components/ui/Choice';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { SegmentedField } from '@/components/ui/SegmentedField';
+import { Sheet } from '@/components/ui/Sheet';
+import { getWallThicknessMm } from '@/domain/editor/snapping/wallFaces';
+import { addPoints, type Point } from '@/domain/geometry/point';
+import { hasFloor } from '@/domain/plan/adjacency/roomGeometry';
+import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
+import { getAdjoiningTranslation, type Side } from '@/domain/plan/edits/adjoiningPosition';
+import { getRecord } from '@/domain/plan/edits/recordLists';
+import { transformRoom } from '@/domain/plan/edits/transformRoom';
+import { useTranslationInput } from '@/hooks/editor/useTranslationInput';
+import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
+import { INPUT_RANGES } from './inputRanges';
+import { TranslationFields } from './TranslationFields';
+
+const SIDE_CHOICES: Choice<Side>[] = [
+  { value: 'left', label: 'Left of it' },
+  { value: 'right', label: 'Right of it' },
+  { value: 'top', label: 'Above' },
+  { value: 'bottom', label: 'Below' },
+];
+
+interface MoveRoomSheetProps {
+  roomId: string;
+  onClose: () => void;
+}
+
+export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactElement {
+  const openPlan = useOpenPlan();
+  const editPlan = useEditPlan();
+  const [neighborId, setNeighborId] = useState<string | null>(null);
+  const [side, setSide] = useState<Side>('right');
+  const shift = useTranslationInput(INPUT_RANGES.distance);
+  const room = getRecord(openPlan.rooms, roomId);
+  const neighborChoices = getLevelRooms(openPlan, room.levelId)
+    .filter((other) => other !== room && hasFloor(other))
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  function getTranslationToNeighbor(): Point {
+    if (neighborId === null) return { x: 0, y: 0 };
+    const neighbor = getRecord(openPlan.rooms, neighborId);
+    const gapMm = getWallThicknessMm(openPlan.project, room, neighbor);
+    return getAdjoiningTranslation(room, neighbor, { side, gapMm });
+  }
+
+  function savePosition(): void {
+    if (shift.value === null) return;
+    const translation = addPoints(getTranslationToNeighbor(), shift.value);
+    if (editPlan((plan) => transformRoom(plan, { roomId, translation }))) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Move room"
+      subtitle={room.name}
+      onClose={onClose}
+      hasUnsavedChanges={neighborId !== null || shift.isEdited}
+    >
+      {neighborChoices.length > 0 && (
+        <ChoiceRow
+          title="Next to"
+          choices={[{ value: null, label: 'None' }, ...neighborChoices]}
+          value={neighborId}
+          onChange={setNeighborId}
+        />
+      )}
+      {neighborId !== null && (
+        <SegmentedField label="Side" choices={SIDE_CHOICES} value={side} onChange={setSide} />
+      )}
+      <TranslationFields input={shift} />
+      <Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE } from './units';
+
+export type Unit = 'm' | 'cm' | 'mm' | 'yd' | 'ft' | 'in';
+
+/** subunits are the units that the next term may have. */
+export const UNITS: Record<Unit, { namePattern: RegExp; mmPerUnit: number; subunits: Unit[] }> = {
+  m: { namePattern: /^(m|met(re|er)s?)$/, mmPerUnit: MM_PER_METRE, subunits: ['cm', 'mm'] },
+  cm: { namePattern: /^(cm|centimet(re|er)s?)$/, mmPerUnit: 10, subunits: ['mm'] },
+  mm: { namePattern: /^(mm|millimet(re|er)s?)$/, mmPerUnit: 1, subunits: [] },
+  yd: { namePattern: /^(yds?|yards?)$/, mmPerUnit: 3 * MM_PER_FOOT, subunits: ['ft', 'in'] },
+  ft: { namePattern: /^('|ft|foot|feet)$/, mmPerUnit: MM_PER_FOOT, subunits: ['in'] },
+  in: { namePattern: /^("|ins?|inch|inches)$/, mmPerUnit: MM_PER_INCH, subunits: [] },
+};
+
+/**
+ * The separators that mean thousands in `3,500` and `3.500`. Metres often have three decimals, and
+ * centimetres and millimetres never do. Imperial lengths follow US notation.
+ */
+export const GROUP_SEPARATORS: Record<Unit, string[]> = {
+  m: [],
+  cm: [',', '.'],
+  mm: [',', '.'],
+  yd: [','],
+  ft: [','],
+  in: [','],
+};
+
+export function findUnit(unitName: string): Unit | undefined {
+  return (Object.keys(UNITS) as Unit[]).find((unit) => UNITS[unit].namePattern.test(unitName));
+}
