@@ -11,6 +11,7 @@ export const LIGHT_COLORS = {
   brandTint: '#DBEAFE',
   foreground: '#0F172A',
   secondaryForeground: '#475569',
+  placeholderForeground: '#64748B',
   disabledForeground: '#94A3B8',
   separator: '#E2E8F0',
   controlBorder: '#CBD5E1',
@@ -43,6 +44,7 @@ export const DARK_COLORS: Colors = {
   brandTint: '#0A84FF20',
   foreground: '#FFFFFF',
   secondaryForeground: '#AEAEB2',
+  placeholderForeground: '#8E8E93',
   disabledForeground: '#8E8E93',
   separator: '#38383A',
   controlBorder: '#48484A',
@@ -88,6 +90,7 @@ export const SHADOWS = {
   high: '0 4px 16px rgba(0, 0, 0, 0.12)',
 } as const;
 
+export const DISABLED_OPACITY = 0.45;
 export const MIN_TOUCH_SIZE_PT = 44;
 export const CONTROL_HEIGHT_PT = 56;
 export const MAX_CONTENT_WIDTH_PT = 720;

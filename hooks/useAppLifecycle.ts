@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
@@ -18,7 +19,9 @@ export function useAppLifecycle(): { isReady: boolean } {
   }, [dispatch]);
 
   useEffect(() => {
-    if (isReady) system.hideSplashScreen();
+    if (!isReady) return;
+    // Icons are blank and have no width until their font has loaded.
+    void Ionicons.loadFont().finally(() => system.hideSplashScreen());
   }, [isReady, system]);
 
   useEffect(() => {

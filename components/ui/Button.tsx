@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   CONTROL_HEIGHT_PT,
+  DISABLED_OPACITY,
   MIN_TOUCH_SIZE_PT,
   RADIUS,
   SPACING,
@@ -95,6 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE_PT, paddingHorizontal: SPACING.md, gap: 6 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

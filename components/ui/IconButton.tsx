@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE_PT, RADIUS, SHADOWS, type ColorName } from '@/config/theme';
+import {
+  DISABLED_OPACITY,
+  MIN_TOUCH_SIZE_PT,
+  RADIUS,
+  SHADOWS,
+  type ColorName,
+} from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -41,9 +47,10 @@ export function IconButton({
         styles.button,
         background && { backgroundColor: colors[background] },
         variant === 'floating' && styles.floating,
+        isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} color={isDisabled ? 'controlBorder' : content} />
+      <Icon name={icon} color={content} />
     </Touchable>
   );
 }
@@ -57,4 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   floating: { boxShadow: SHADOWS.medium },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -45,7 +45,12 @@ export function ListRow({
           )}
         </View>
         {value !== undefined && (
-          <Typography color="secondaryForeground" isMeasurement style={styles.value}>
+          <Typography
+            color="secondaryForeground"
+            isMeasurement
+            numberOfLines={2}
+            style={styles.value}
+          >
             {value}
           </Typography>
         )}

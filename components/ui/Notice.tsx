@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTint, RADIUS, SPACING, type ColorName } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 
@@ -25,8 +26,10 @@ interface NoticeProps {
 export function Notice({ severity = 'info', title, message, children }: NoticeProps): ReactElement {
   const { colors } = useAppTheme();
   const { icon, color } = SEVERITY_STYLES[severity];
+  useAnnouncement(severity === 'info' ? undefined : title);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: getTint(colors[color]) }]}>
+    <View style={[styles.notice, { backgroundColor: colors.cardBackground }]}>
+      <View style={[styles.tint, { backgroundColor: getTint(colors[color]) }]} />
       <View style={styles.row}>
         <Icon name={icon} color={color} sizePt={20} />
         <View style={styles.texts}>
@@ -45,6 +48,7 @@ export function Notice({ severity = 'info', title, message, children }: NoticePr
 
 const styles = StyleSheet.create({
   notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
+  tint: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.control },
   row: { flexDirection: 'row', gap: SPACING.sm },
   texts: { flex: 1 },
 });

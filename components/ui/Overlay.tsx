@@ -1,10 +1,10 @@
-import { Portal, PortalProvider } from '@gorhom/portal';
 import {
   createContext,
   use,
   useEffect,
   useEffectEvent,
   useId,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type ReactElement,
@@ -13,34 +13,6 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
-interface OverlayStack {
-  /** From the bottom overlay to the top one. */
-  overlayIds: string[];
-  setOverlayIds: Dispatch<SetStateAction<string[]>>;
-}
-
-const OverlayStackContext = createContext<OverlayStack | null>(null);
-
-/** Renders overlays above children, which are hidden from screen readers while one is open. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const [overlayIds, setOverlayIds] = useState<string[]>([]);
-  return (
-    <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
-      <PortalProvider>
-        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
-    </OverlayStackContext>
-  );
-}
-
-function useOverlayStack(): OverlayStack {
-  const stack = use(OverlayStackContext);
-  if (!stack) throw new Error('Overlay requires an OverlayHost ancestor');
-  return stack;
-}
-
 interface OverlayProps {
   label: string;
   /** Called for Android Back and the VoiceOver escape gesture while this overlay is topmost. */
@@ -48,11 +20,51 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Keyed by overlayId, in insertion order from the bottom overlay to the top one. */
+type OverlayStack = Map<string, OverlayProps>;
+type SetOverlayStack = Dispatch<SetStateAction<OverlayStack>>;
+
+const SetOverlayStackContext = createContext<SetOverlayStack | null>(null);
+
+/** Renders overlays above children. Screen readers reach only the topmost layer. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [stack, setStack] = useState<OverlayStack>(new Map());
+  return (
+    <SetOverlayStackContext value={setStack}>
+      <View aria-hidden={stack.size > 0} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {[...stack].map(([overlayId, overlay], overlayIndex) => (
+        <View
+          key={overlayId}
+          role="dialog"
+          aria-label={overlay.label}
+          aria-hidden={overlayIndex < stack.size - 1}
+          collapsable={false}
+          onAccessibilityEscape={overlay.onRequestClose}
+          style={StyleSheet.absoluteFill}
+        >
+          {overlay.children}
+        </View>
+      ))}
+    </SetOverlayStackContext>
+  );
+}
+
 /** A modal, full-window layer. children receive only the contexts above OverlayHost. */
-export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
+export function Overlay({ label, onRequestClose, children }: OverlayProps): null {
   const overlayId = useId();
-  const { overlayIds, setOverlayIds } = useOverlayStack();
-  const isCovered = overlayIds.slice(0, -1).includes(overlayId);
+  const setStack = use(SetOverlayStackContext);
+  if (!setStack) throw new Error('Overlay requires an OverlayHost ancestor');
+
+  // Layout effects update the host before the next event is dispatched. With passive effects, a
+  // queued tap could reach stale children, such as the Save button of a sheet that has closed.
+  useLayoutEffect(() => {
+    setStack((stack) => new Map(stack).set(overlayId, { label, onRequestClose, children }));
+  }, [setStack, overlayId, label, onRequestClose, children]);
+  useLayoutEffect(() => {
+    return () => setStack((stack) => new Map([...stack].filter(([id]) => id !== overlayId)));
+  }, [setStack, overlayId]);
 
   const handleBackPress = useEffectEvent(() => {
     onRequestClose();
@@ -61,30 +73,12 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayIds((ids) => [...ids, overlayId]);
     // BackHandler calls the most recently added listener first.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
-    };
-  }, [overlayId, setOverlayIds]);
+    return () => subscription.remove();
+  }, []);
 
-  return (
-    <Portal name={overlayId}>
-      <View
-        key={overlayId}
-        role="dialog"
-        aria-label={label}
-        aria-hidden={isCovered}
-        collapsable={false}
-        onAccessibilityEscape={onRequestClose}
-        style={StyleSheet.absoluteFill}
-      >
-        {children}
-      </View>
-    </Portal>
-  );
+  return null;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -6,6 +6,8 @@ import type { ChoiceProps } from './Choice';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+const MAX_SEGMENTS_PER_ROW = 4;
+
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** The accessibility label of the group. */
   label: string;
@@ -18,6 +20,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const rowCount = Math.ceil(choices.length / MAX_SEGMENTS_PER_ROW);
+  const columnCount = Math.ceil(choices.length / rowCount);
+  // Equal widths, less the gaps. A label that needs more widens its segment or wraps the row.
+  const minWidth = `${100 / columnCount - 4}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => {
@@ -31,6 +37,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(choice.value)}
             style={[
               styles.segment,
+              { minWidth },
               { backgroundColor: isSelected ? colors.brandFill : colors.controlBackground },
             ]}
           >
@@ -53,7 +60,6 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: MIN_TOUCH_SIZE_PT,
     minHeight: MIN_TOUCH_SIZE_PT,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,

@@ -1,16 +1,23 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { Confirmation } from '@/services/system/SystemService';
 import { Overlay } from './Overlay';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContent } from './SheetContent';
+import { SheetContext } from './SheetContext';
+import { SheetFooter } from './SheetFooter';
 import { SheetHeader } from './SheetHeader';
 
 const MAX_WIDTH_PT = 560;
@@ -23,14 +30,14 @@ const DISCARD_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-export const IsInSheetContext = createContext(false);
-
 interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
   /** Makes closing ask for confirmation, and disables closing by dragging. */
   hasUnsavedChanges?: boolean;
+  /** The main action. It stays above the keyboard and does not scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -46,12 +53,24 @@ export function Sheet({
   subtitle,
   onClose,
   hasUnsavedChanges = false,
+  footer,
   children,
 }: SheetProps): ReactElement {
-  const { colors } = useAppTheme();
   const { system } = useServices();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  // BottomSheet can call the callbacks of an earlier render, so they only set this state.
+  const [phase, setPhase] = useState<'opening' | 'open' | 'closed'>('opening');
+
+  // BottomSheet also reports as closed any animation that ends outside its snap points.
+  const handleClosed = useEffectEvent(() => {
+    if (hasUnsavedChanges) sheetRef.current?.expand();
+    else onClose();
+  });
+  useEffect(() => {
+    if (phase === 'closed') handleClosed();
+  }, [phase]);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await system.requestConfirmation(DISCARD_CONFIRMATION))) onClose();
@@ -59,44 +78,31 @@ export function Sheet({
 
   return (
     <Overlay label={title} onRequestClose={requestClose}>
-      <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
+      <SheetBackdrop onPress={requestClose} />
+      <SheetContext value={{ title, subtitle, footer, isOpen: phase === 'open', requestClose }}>
+        <BottomSheet
+          ref={sheetRef}
           accessible={false}
-          tabIndex={-1}
-          onPress={requestClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        />
-      </Animated.View>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundComponent={SheetBackground}
-        handleComponent={null}
-        enablePanDownToClose={!hasUnsavedChanges}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.md}
-        onClose={onClose}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PT) / 2) }}
-      >
-        <BottomSheetScrollView
-          stickyHeaderIndices={[0]}
-          keyboardShouldPersistTaps="handled"
-          style={styles.background}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHeader}
+          footerComponent={footer ? SheetFooter : undefined}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + SPACING.md}
+          onChange={(snapIndex) => setPhase(snapIndex < 0 ? 'closed' : 'open')}
+          onClose={() => setPhase('closed')}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PT) / 2) }}
         >
-          <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <SheetContent hasFooter={Boolean(footer)}>{children}</SheetContent>
+        </BottomSheet>
+      </SheetContext>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.lg },
 });

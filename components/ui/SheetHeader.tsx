@@ -4,21 +4,17 @@ import { RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
+import { useSheet } from './SheetContext';
 
-interface SheetHeaderProps {
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
-}
-
-export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
+export function SheetHeader(): ReactElement {
   const { colors } = useAppTheme();
+  const { title, subtitle, requestClose } = useSheet();
   return (
-    <View style={[styles.header, { backgroundColor: colors.cardBackground }]}>
+    <View style={[styles.header, { borderColor: colors.separator }]}>
       <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
       <View style={styles.titleRow}>
         <HeaderTitle title={title} subtitle={subtitle} />
-        <IconButton icon="close" label="Close" onPress={onClose} />
+        <IconButton icon="close" label="Close" onPress={requestClose} />
       </View>
     </View>
   );
@@ -26,11 +22,10 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): Rea
 
 const styles = StyleSheet.create({
   header: {
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.full },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

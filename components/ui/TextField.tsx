@@ -1,6 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import {
   use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
   useState,
   type ComponentRef,
   type ReactElement,
@@ -10,7 +13,8 @@ import {
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { IsInSheetContext } from './Sheet';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { SheetContext } from './SheetContext';
 import { Typography } from './Typography';
 
 export type TextFieldHandle = ComponentRef<typeof BottomSheetTextInput>;
@@ -29,12 +33,14 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'defaultV
 
 /** Uncontrolled, because rewriting a text input's value ends keyboard dictation on iOS. */
 export function TextField({
+  ref,
   label,
   isLabelHidden = false,
   initialText = '',
   hint,
   error,
   accessory,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -42,9 +48,19 @@ export function TextField({
   const { colors } = useAppTheme();
   const [defaultValue] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = (
-    use(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as typeof BottomSheetTextInput;
+  const sheet = use(SheetContext);
+  const inputRef = useRef<TextFieldHandle>(null);
+  useImperativeHandle(ref, () => inputRef.current ?? undefined);
+  useAnnouncement(error);
+
+  // The native autoFocus prop ignores selectTextOnFocus on iOS, and the keyboard can cover a sheet
+  // whose input takes focus during the opening animation.
+  const shouldFocus = autoFocus && (sheet?.isOpen ?? true);
+  useEffect(() => {
+    if (shouldFocus && !TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
+  }, [shouldFocus]);
+
+  const Input = (sheet ? BottomSheetTextInput : TextInput) as typeof BottomSheetTextInput;
   const validBorderColor = isFocused ? colors.brand : colors.controlBorder;
 
   return (
@@ -64,9 +80,10 @@ export function TextField({
         ]}
       >
         <Input
+          ref={inputRef}
           aria-label={label}
           defaultValue={defaultValue}
-          placeholderTextColor={colors.disabledForeground}
+          placeholderTextColor={colors.placeholderForeground}
           maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={(event) => {
@@ -86,7 +103,7 @@ export function TextField({
         {accessory}
       </View>
       {error !== undefined && (
-        <Typography role="alert" aria-live="polite" variant="caption" color="statusError">
+        <Typography role="alert" variant="caption" color="statusError">
           {error}
         </Typography>
       )}

@@ -26,6 +26,8 @@ export function Typography({
   return (
     <Text
       maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE_PT ? 1.5 : 2}
+      // Unlike View, the native Text does not read aria-live.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         font,
