@@ -8,8 +8,8 @@ import { ignoreFailure } from '@/services/projects/ignoreFailure';
 import type { NewProject } from '@/services/projects/projectStaging';
 import { summarizeProject } from '@/services/projects/projectSummary';
 import type { AppThunk } from './createAppStore';
+import { readPlan } from './loadThunks';
 import { entriesUpdated, selectProjectEntries } from './projectListSlice';
-import { readPlan } from './projectThunks';
 
 /** The path in the cache store that importBackup reads. */
 export const IMPORT_CACHE_PATH = 'import.zip';

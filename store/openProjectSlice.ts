@@ -4,11 +4,17 @@ import { projectsDeleted } from './projectListSlice';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
+interface HistoryStep {
+  plan: Plan;
+  /** The level that was active during the edit, on which undoing or redoing it is visible. */
+  levelId: string | null;
+}
+
 /** The most recently opened project. It stays open until another one replaces it. */
 interface OpenProjectState {
   plan: Plan | null;
-  undoStack: Plan[];
-  redoStack: Plan[];
+  undoStack: HistoryStep[];
+  redoStack: HistoryStep[];
   activeLevelId: string | null;
   /** By project id, each plan that has changed since its last successful flush, open or not. */
   dirtyPlans: Record<string, Plan>;
@@ -32,18 +38,29 @@ function isUndoable(previous: Plan, next: Plan): boolean {
   return undoableKeys.some((key) => previous[key] !== next[key]);
 }
 
-/** nextNoteNumber and quickMeasurements are outside the undo history. */
-function restoreSnapshot(snapshot: Plan, current: Plan, updatedAt: string): Plan {
-  return {
-    ...snapshot,
-    project: { ...snapshot.project, nextNoteNumber: current.project.nextNoteNumber, updatedAt },
-    quickMeasurements: current.quickMeasurements,
-  };
-}
-
 function setDirtyPlan(state: OpenProjectState, plan: Plan): void {
   state.plan = plan;
   state.dirtyPlans[plan.project.id] = plan;
+}
+
+/** nextNoteNumber and quickMeasurements are outside the undo history. */
+function applyHistoryStep(
+  state: OpenProjectState,
+  stackKey: 'undoStack' | 'redoStack',
+  updatedAt: string,
+): void {
+  const step = original(state)[stackKey].at(-1);
+  if (!step) return;
+  const current = getPlan(original(state));
+  const oppositeKey = stackKey === 'undoStack' ? 'redoStack' : 'undoStack';
+  state[stackKey].pop();
+  state[oppositeKey].push({ plan: current, levelId: step.levelId });
+  state.activeLevelId = step.levelId;
+  setDirtyPlan(state, {
+    ...step.plan,
+    project: { ...step.plan.project, nextNoteNumber: current.project.nextNoteNumber, updatedAt },
+    quickMeasurements: current.quickMeasurements,
+  });
 }
 
 // Reducers read plans through original(), so that Immer creates no drafts of their records.
@@ -65,31 +82,25 @@ export const openProjectSlice = createSlice({
       const { id } = action.payload.project;
       if (original(state).dirtyPlans[id] === action.payload) delete state.dirtyPlans[id];
     },
+    /** An edit of a project that is not open has no undo step. */
     planEdited: (state, action: PayloadAction<{ plan: Plan; updatedAt: string }>) => {
       const { plan, updatedAt } = action.payload;
-      const previous = getPlan(original(state));
-      if (isUndoable(previous, plan)) {
-        state.undoStack.push(previous);
-        if (state.undoStack.length > MAX_UNDO_STEP_COUNT) state.undoStack.shift();
-        state.redoStack = [];
-      }
-      setDirtyPlan(state, { ...plan, project: { ...plan.project, updatedAt } });
+      const updatedPlan = { ...plan, project: { ...plan.project, updatedAt } };
+      state.dirtyPlans[plan.project.id] = updatedPlan;
+
+      const previous = original(state).plan;
+      if (previous?.project.id !== plan.project.id) return;
+      state.plan = updatedPlan;
+      if (!isUndoable(previous, plan)) return;
+      state.undoStack.push({ plan: previous, levelId: state.activeLevelId });
+      if (state.undoStack.length > MAX_UNDO_STEP_COUNT) state.undoStack.shift();
+      state.redoStack = [];
     },
     editUndone: (state, action: PayloadAction<{ updatedAt: string }>) => {
-      const snapshot = original(state)?.undoStack.at(-1);
-      if (!snapshot) return;
-      const current = getPlan(original(state));
-      state.undoStack.pop();
-      state.redoStack.push(current);
-      setDirtyPlan(state, restoreSnapshot(snapshot, current, action.payload.updatedAt));
+      applyHistoryStep(state, 'undoStack', action.payload.updatedAt);
     },
     editRedone: (state, action: PayloadAction<{ updatedAt: string }>) => {
-      const snapshot = original(state)?.redoStack.at(-1);
-      if (!snapshot) return;
-      const current = getPlan(original(state));
-      state.redoStack.pop();
-      state.undoStack.push(current);
-      setDirtyPlan(state, restoreSnapshot(snapshot, current, action.payload.updatedAt));
+      applyHistoryStep(state, 'redoStack', action.payload.updatedAt);
     },
     levelActivated: (state, action: PayloadAction<string>) => {
       state.activeLevelId = action.payload;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { validateOutline } from './edits/validateOutline';
+import { MAX_NOTE_COUNT, MAX_ROOM_COUNT } from './limits';
 import { normalizePlan } from './normalizePlan';
 import { hasValidReferences } from './planIntegrity';
 import { planSchema, type Plan, type Room } from './schema';
@@ -84,7 +85,7 @@ export function parseProjectFile(text: string): ProjectFileResult {
   return { plan };
 }
 
-/** Applies the checks of parseProjectFile to the references and to the records that are new. */
+/** Applies the checks of parseProjectFile to the counts, the references and the new records. */
 export function isPlanValid(plan: Plan): boolean {
   const selectNew = <T extends object>(records: T[]): T[] =>
     records.filter((record) => !validRecords.has(record));
@@ -97,6 +98,8 @@ export function isPlanValid(plan: Plan): boolean {
     quickMeasurements: selectNew(plan.quickMeasurements),
   };
   const isValid =
+    plan.rooms.length <= MAX_ROOM_COUNT &&
+    plan.notes.length <= MAX_NOTE_COUNT &&
     parsePlan(newRecords).success &&
     newRecords.rooms.every(hasValidOutline) &&
     hasValidReferences(plan);

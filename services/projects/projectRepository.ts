@@ -14,14 +14,14 @@ import {
 } from './projectStaging';
 import { describeReadError, summarizeProject, type ProjectListEntry } from './projectSummary';
 import { createRevisionWriter } from './revisionWriter';
-import { readLatestRevision } from './revisions';
+import { readLatestRevision, type LoadedRevision } from './revisions';
 
 /** The operations on one project run one at a time, in the order of their calls. */
 export interface ProjectRepository {
   listProjects(): Promise<ProjectListEntry[]>;
   loadProject(projectId: string): Promise<Plan>;
   /** Also deletes unused photos, so the project must have no undo history, form or unsaved edit. */
-  loadProjectForEditing(projectId: string): Promise<Plan>;
+  loadProjectForEditing(projectId: string): Promise<LoadedRevision>;
   /** Does nothing when plan is the one saved last, or when its project has been deleted. */
   saveProject(plan: Plan): Promise<void>;
   /** Saves plan and updates its index entry, which costs a thumbnail and the area totals. */
@@ -83,6 +83,8 @@ export function createProjectRepository({
     }
     deletedIds.add(projectId);
     await discardStagedProject(documentStore, projectId);
+    // On a full disk, the first attempt can fail, because the key-value store also needs space.
+    await index.removeEntry(projectId);
   }
 
   return {
@@ -107,10 +109,10 @@ export function createProjectRepository({
 
     loadProjectForEditing: (projectId) =>
       enqueueOperation(projectId, async () => {
-        const { plan, revision } = await readLatestRevision(documentStore, projectId);
-        revisionWriter.setBaseRevision(projectId, revision);
-        await ignoreFailure(deleteUnusedPhotos(documentStore, plan, revision));
-        return plan;
+        const loaded = await readLatestRevision(documentStore, projectId);
+        revisionWriter.registerLoadedRevision(projectId, loaded.revision);
+        await ignoreFailure(deleteUnusedPhotos(documentStore, loaded.plan, loaded.revision));
+        return loaded;
       }),
 
     saveProject: (plan) => enqueueOperation(plan.project.id, () => saveProject(plan)),
@@ -139,6 +141,7 @@ export function createProjectRepository({
 
     addPhoto: (projectId, jpegBytes) =>
       enqueueOperation(projectId, async () => {
+        if (deletedIds.has(projectId)) throw new Error(`projectId ${projectId} is deleted`);
         const photoFileName = `${createId()}.jpg`;
         await documentStore.writeFile(getPhotoPath(projectId, photoFileName), jpegBytes);
         return photoFileName;

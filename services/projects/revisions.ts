@@ -11,6 +11,13 @@ import { getProjectDirectory, getRevisionPath } from './projectPaths';
 const REVISION_FILE_PATTERN = /^[1-9]\d*\.json$/;
 const TEMPORARY_FILE_PATTERN = /^\d+\.tmp$/;
 
+export interface LoadedRevision {
+  plan: Plan;
+  revision: number;
+  /** True when a higher revision exists but is damaged. */
+  isFallback: boolean;
+}
+
 export class UnreadableProjectError extends Error {
   constructor(
     projectId: string,
@@ -37,10 +44,11 @@ export async function readRevision(
   revision: number,
 ): Promise<ProjectFileResult> {
   const path = getRevisionPath(getProjectDirectory(projectId), revision);
-  const text = await fileStore.readText(path).catch(() => null);
   // On iOS, readText also rejects for a file that is truncated within a UTF-8 sequence.
-  if (text === null) await fileStore.readBytes(path);
-  const result = parseProjectFile(text ?? '');
+  const text = await fileStore
+    .readText(path)
+    .catch(async () => new TextDecoder().decode(await fileStore.readBytes(path)));
+  const result = parseProjectFile(text);
   // Saving a plan with another id would overwrite that project.
   if ('plan' in result && result.plan.project.id !== projectId) {
     return { error: 'damaged', projectName: result.plan.project.name };
@@ -52,11 +60,14 @@ export async function readRevision(
 export async function readLatestRevision(
   fileStore: FileStore,
   projectId: string,
-): Promise<{ plan: Plan; revision: number }> {
+): Promise<LoadedRevision> {
   let projectName: string | null = null;
-  for (const revision of await listRevisions(fileStore, projectId)) {
+  const revisions = await listRevisions(fileStore, projectId);
+  for (const revision of revisions) {
     const result = await readRevision(fileStore, projectId, revision);
-    if ('plan' in result) return { plan: result.plan, revision };
+    if ('plan' in result) {
+      return { plan: result.plan, revision, isFallback: revision !== revisions[0] };
+    }
     projectName ??= result.projectName;
     if (result.error !== 'damaged')
       throw new UnreadableProjectError(projectId, result.error, projectName);

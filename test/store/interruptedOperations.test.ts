@@ -7,6 +7,7 @@ import {
   deleteProjects,
   duplicateProject,
   editProject,
+  openProject,
 } from '@/store/projectThunks';
 import { FAULT_KINDS, injectStorageFault } from '@/test/fakes/injectStorageFault';
 import {
@@ -64,8 +65,9 @@ async function runWithFault(runOperation, faultKind, operationIndex) {
   const services = await createServices();
   const faults = injectStorageFault(services);
   const store = await launchStore(faults.services);
-  // With three revisions stored, the next save also deletes one.
-  for (const name of ['Second', 'Third']) {
+  await store.dispatch(openProject('format-1'));
+  // With four revisions stored, the next save also deletes one.
+  for (const name of ['Second', 'Third', 'Fourth']) {
     await store.dispatch(editProject('format-1', createRenameEdit(name)));
     await store.dispatch(flushSaves());
   }

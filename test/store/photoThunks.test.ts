@@ -40,6 +40,8 @@ async function openFixture() {
   };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('the lifetime of a photo file', () => {
   it('starts before addPhoto resolves', async () => {
     const { store, documentStore } = await openFixture();
@@ -96,7 +98,7 @@ describe('the lifetime of a photo file', () => {
   it('ends on reopening when no revision refers to it any more', async () => {
     const { editAndSave, reopenProject, listPhotos } = await openFixture();
     await editAndSave(deletePhotoNote);
-    await reopenProject();
+    jest.advanceTimersByTime(60_000);
     await editAndSave(createRenameEdit('A'));
 
     await reopenProject();

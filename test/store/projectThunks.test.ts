@@ -1,12 +1,16 @@
 import { mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { createDiskFileStore } from '@/dev/fakes/createDiskFileStore';
+import { writeToExportCache } from '@/services/exports/exportCache';
 import { flushSaves } from '@/store/autosave';
+import { createBackup } from '@/store/backupThunks';
 import { editPlan } from '@/store/editThunks';
+import { selectOpenPlan } from '@/store/openProjectSlice';
 import { selectProjectEntries } from '@/store/projectListSlice';
-import { deleteProjects, duplicateProject, openProject } from '@/store/projectThunks';
+import { deleteProjects, duplicateProject, editProject, openProject } from '@/store/projectThunks';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import {
+  buildRoomPlan,
   createRenameEdit,
   createSeededServices,
   FIXTURE_PHOTOS,
@@ -22,6 +26,8 @@ async function launchWithFixture() {
   const services = await createSeededServices();
   return { services, documentStore: services.documentStore, store: await launchStore(services) };
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('startApp', () => {
   it('loads projects and photos after the document directory has moved', async () => {
@@ -74,6 +80,44 @@ describe('openProject', () => {
 
     expect(selectProjectEntries(store.getState())).toMatchObject([{ roomCount: 1 }]);
   });
+
+  it('reports that a damaged revision was skipped', async () => {
+    const { documentStore, store } = await launchWithFixture();
+    await documentStore.writeFile('projects/format-1/2.json', '');
+
+    await store.dispatch(openProject('format-1'));
+
+    expect(store.getState().toast?.message).toMatch(/^The last save was damaged/);
+  });
+
+  it('shows no message for an intact project', async () => {
+    const { store } = await launchWithFixture();
+
+    await store.dispatch(openProject('format-1'));
+
+    expect(store.getState().toast).toBeNull();
+  });
+});
+
+describe('editProject', () => {
+  it('does not replace a project that is opened while it loads', async () => {
+    const store = await launchStore(await createSeededServices([buildRoomPlan('loft', 'Loft')]));
+    await store.dispatch(openProject('loft'));
+
+    await Promise.all([
+      store.dispatch(editProject('format-1', createRenameEdit('Attic'))),
+      store.dispatch(openProject('loft')),
+    ]);
+
+    expect(selectOpenPlan(store.getState()).project.name).toBe('Loft');
+  });
+
+  it('resolves with false when the project is unreadable', async () => {
+    const { documentStore, store } = await launchWithFixture();
+    await documentStore.writeFile('projects/format-1/1.json', '');
+
+    expect(await store.dispatch(editProject('format-1', createRenameEdit('Attic')))).toBe(false);
+  });
 });
 
 describe('duplicateProject', () => {
@@ -101,6 +145,26 @@ describe('duplicateProject', () => {
     await store.dispatch(duplicateProject('format-1'));
 
     expect(getListedNames(store)).toContain('Attic copy');
+  });
+
+  it('shortens a name of 80 emoji to a valid one', async () => {
+    const { services, store } = await launchWithFixture();
+    await store.dispatch(editProject('format-1', createRenameEdit('🏠'.repeat(80))));
+
+    await store.dispatch(duplicateProject('format-1'));
+
+    expect((await readStoredProjects(services)).map(({ listedName }) => listedName)).toContain(
+      `${'🏠'.repeat(37)} copy`,
+    );
+  });
+
+  it('names the cause when the project is damaged', async () => {
+    const { documentStore, store } = await launchWithFixture();
+    await documentStore.writeFile('projects/format-1/1.json', '');
+
+    await store.dispatch(duplicateProject('format-1'));
+
+    expect(store.getState().toast?.message).toBe("This project's file is damaged");
   });
 
   it('does not copy a capture draft', async () => {
@@ -144,6 +208,34 @@ describe('deleteProjects', () => {
     expect(getListedNames(store)).toEqual([]);
     expect(await readStoredProjects(services)).toEqual([]);
   });
+
+  it('removes the index entry when the disk was full until the files were deleted', async () => {
+    const { services, store } = await launchWithFixture();
+    jest
+      .spyOn(services.keyValueStore, 'removeItem')
+      .mockRejectedValueOnce(new Error('disk is full'));
+
+    await store.dispatch(deleteProjects(['format-1']));
+
+    expect(await services.keyValueStore.getItem('project:format-1')).toBeNull();
+  });
+
+  it.each([
+    [14, 1],
+    [15, 0],
+  ])(
+    '%d minutes after an export, leaves %d cached copies of it',
+    async (minuteCount, expectedCount) => {
+      const { services, store } = await launchWithFixture();
+      const { file } = await store.dispatch(createBackup(['format-1']));
+      await writeToExportCache(file, services, () => {});
+      jest.useFakeTimers({ now: Date.now() + minuteCount * 60_000 });
+
+      await store.dispatch(deleteProjects(['format-1']));
+
+      expect(await services.cacheStore.listDirectory('exports')).toHaveLength(expectedCount);
+    },
+  );
 
   it('still lists a project that could not be deleted, and reports the failure', async () => {
     const { documentStore, store } = await launchWithFixture();

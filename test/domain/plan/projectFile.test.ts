@@ -124,6 +124,16 @@ describe('isPlanValid', () => {
     expect(isPlanValid(FIXTURE_PLAN)).toBe(true);
   });
 
+  it('counts the notes that it has validated before towards the limit', () => {
+    const notes = Array.from({ length: 5001 }, (_, index) => ({
+      ...FIXTURE_PLAN.notes[0],
+      id: `note-${index}`,
+    }));
+    isPlanValid({ ...FIXTURE_PLAN, notes: notes.slice(0, 5000) });
+
+    expect(isPlanValid({ ...FIXTURE_PLAN, notes })).toBe(false);
+  });
+
   it.each(INVALID_DOCUMENTS)('refuses %s', (_, modifyDocument) => {
     expect(isPlanValid(modifyFixture(modifyDocument))).toBe(false);
   });

@@ -13,6 +13,8 @@ async function setUpRepository() {
   return { ...services, repository: createProjectRepository(services), listFiles };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('loading', () => {
   it('orders revisions numerically', async () => {
     const { documentStore, repository } = await setUpRepository();
@@ -61,6 +63,14 @@ describe('loading', () => {
     await expect(repository.loadProject('format-1')).rejects.toThrow('access denied');
   });
 
+  it('does not fall back from an intact revision whose first read fails', async () => {
+    const { documentStore, repository } = await setUpRepository();
+    await repository.saveProject(createRenamedPlan('Latest'));
+    jest.spyOn(documentStore, 'readText').mockRejectedValueOnce(new Error('too many open files'));
+
+    expect((await repository.loadProject('format-1')).project.name).toBe('Latest');
+  });
+
   it("refuses a file with another project's id", async () => {
     const { documentStore, repository } = await setUpRepository();
     await documentStore.copyFile(`${DIRECTORY}/1.json`, 'projects/other/1.json');
@@ -70,22 +80,44 @@ describe('loading', () => {
 });
 
 describe('saving', () => {
-  it('retains the base revision, the previous one and the latest', async () => {
+  it('retains at most four revisions', async () => {
     const { repository, listFiles } = await setUpRepository();
 
-    for (const name of ['B', 'C', 'D', 'E']) await repository.saveProject(createRenamedPlan(name));
+    for (const name of 'BCDEF') await repository.saveProject(createRenamedPlan(name));
 
-    expect(await listFiles()).toEqual(['1.json', '4.json', '5.json', 'photos']);
+    expect(await listFiles()).toEqual(['1.json', '2.json', '5.json', '6.json', 'photos']);
   });
 
-  it('moves the base revision when the project is loaded for editing', async () => {
+  it('deletes the predecessors of a revision that is a minute old', async () => {
+    const { repository, listFiles } = await setUpRepository();
+    await repository.saveProject(createRenamedPlan('B'));
+
+    jest.advanceTimersByTime(60_000);
+    await repository.saveProject(createRenamedPlan('C'));
+
+    expect(await listFiles()).toEqual(['2.json', '3.json', 'photos']);
+  });
+
+  it('retains a recent revision that is a minute old throughout a long session', async () => {
+    const { repository, listFiles } = await setUpRepository();
+
+    // Revision n is saved 10 × (n - 1) s after the start.
+    for (let revision = 2; revision <= 30; revision++) {
+      jest.advanceTimersByTime(10_000);
+      await repository.saveProject(createRenamedPlan(`Revision ${revision}`));
+    }
+
+    expect(await listFiles()).toEqual(['22.json', '26.json', '29.json', '30.json', 'photos']);
+  });
+
+  it('retains the old revision when the project is reloaded just after a save', async () => {
     const { repository, listFiles } = await setUpRepository();
     await repository.saveProject(createRenamedPlan('B'));
 
     await repository.loadProjectForEditing('format-1');
     await repository.saveProject(createRenamedPlan('C'));
 
-    expect(await listFiles()).toEqual(['2.json', '3.json', 'photos']);
+    expect(await listFiles()).toContain('1.json');
   });
 
   it('deletes damaged revisions and temporary files, and no other file', async () => {
