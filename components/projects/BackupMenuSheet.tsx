@@ -18,6 +18,7 @@ export function BackupMenuSheet({
   onClose,
 }: BackupMenuSheetProps): ReactElement {
   const entries = useAppSelector(selectProjectEntries);
+  const isListComplete = useAppSelector((state) => state.projectList.status === 'loaded');
 
   function startImport(): void {
     onClose();
@@ -31,7 +32,7 @@ export function BackupMenuSheet({
         them to another device.
       </Typography>
       <RowGroup>
-        {entries.some(isReadable) && (
+        {isListComplete && entries.some(isReadable) && (
           <ListRow
             title="Back up all projects"
             icon="archive"

@@ -18,7 +18,7 @@ interface ProjectFormSheetProps {
   /** Called after onClose, so it may navigate. */
   onSave: (fields: ProjectFields) => void;
   onClose: () => void;
-  /** Further fields, above the Save button. */
+  /** Further fields. */
   children?: ReactNode;
 }
 
@@ -51,7 +51,12 @@ export function ProjectFormSheet({
   }
 
   return (
-    <Sheet title={title} hasUnsavedChanges={isEdited} onClose={onClose}>
+    <Sheet
+      title={title}
+      hasUnsavedChanges={isEdited}
+      footer={<Button label="Save" onPress={submitForm} />}
+      onClose={onClose}
+    >
       <TextField
         ref={nameFieldRef}
         label="Name"
@@ -83,7 +88,6 @@ export function ProjectFormSheet({
         />
       </RowGroup>
       {children}
-      <Button label="Save" onPress={submitForm} />
     </Sheet>
   );
 }

@@ -52,6 +52,23 @@ describe('Back up', () => {
     expect(screen.getByText("1 project can't be opened and won't be included")).toBeOnTheScreen();
   });
 
+  it('is not offered for all projects while the list is incomplete', async () => {
+    const services = createAppServices();
+    jest
+      .spyOn(services.documentStore, 'listDirectory')
+      .mockRejectedValue(new Error('access denied'));
+    services.transfer.setPickedFile(await exportBackupBytes(await createSeededServices()));
+    await renderApp({ services });
+    await pressButton('Backup menu');
+    await pressButton(/^Import backup/);
+    await screen.findByText('Imported 1 project');
+
+    await pressButton('Backup menu');
+
+    await screen.findByText('Backup and transfer');
+    expect(screen.queryByText('Back up all projects')).not.toBeOnTheScreen();
+  });
+
   it('names the size limit', async () => {
     const services = await renderProjects();
     await screen.findByText('Loft');
