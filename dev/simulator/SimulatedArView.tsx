@@ -17,7 +17,14 @@ import { FLAT_ROOMS } from './flat';
 import { RoomPicture } from './RoomPicture';
 import { simulateFrame } from './simulatedFrame';
 import { SimulatorButtons } from './SimulatorButtons';
-import { advanceTime, dragView, endDrag, enterRoom, type SimulatorStore } from './simulatorStore';
+import {
+  advanceTime,
+  changeSettings,
+  dragView,
+  endDrag,
+  enterRoom,
+  type SimulatorStore,
+} from './simulatorStore';
 import { createNoisyTracker } from './trackingNoise';
 
 const FRAME_INTERVAL_MS = 33;
@@ -28,11 +35,12 @@ interface SimulatedArViewProps extends ArViewProps {
 }
 
 export function SimulatedArView(props: SimulatedArViewProps): ReactElement {
-  const { store, ref, isRunning, onFrame, style } = props;
+  const { store, ref, isRunning, onFrame, onError, style } = props;
   const { roomIndex, orientation, isNoisy } = useSyncExternalStore(store.subscribe, store.getState);
   const [session] = useState(createAnchorSession);
   const [viewSize, setViewSize] = useState<ViewSize | null>(null);
   const emitFrame = useEffectEvent(onFrame);
+  const emitError = useEffectEvent(onError);
   useImperativeHandle(ref, () => session, [session]);
 
   // Every session starts at the first corner of the first room.
@@ -65,6 +73,10 @@ export function SimulatedArView(props: SimulatedArViewProps): ReactElement {
           timestampMs: timeMs,
         }),
       );
+      if (state.trackingCondition === 'Session error') {
+        store.dispatch(changeSettings({ trackingCondition: 'Normal' }));
+        emitError('Simulated session error');
+      }
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [store, session, isRunning, isNoisy, viewSize]);

@@ -3,12 +3,13 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLAT_ROOMS } from './flat';
-import { changeSettings, turnToCorner, type SimulatorStore } from './simulatorStore';
+import { changeSettings, enterRoom, turnToCorner, type SimulatorStore } from './simulatorStore';
 
-/** Enough frames to replace every sample of the app's aim filter. */
-const STEADY_FRAME_COUNT = 8;
+/** Enough frames to outlast the app's aim filter and its double-tap timeout. */
+const STEADY_FRAME_COUNT = 10;
 /** Clears the app's top bar. */
 const MENU_TOP_OFFSET = 96;
+const WALK_TOP_OFFSET = 148;
 
 interface SimulatorButtonsProps {
   store: SimulatorStore;
@@ -18,6 +19,7 @@ interface SimulatorButtonsProps {
 export function SimulatorButtons({ store }: SimulatorButtonsProps): ReactElement {
   const insets = useSafeAreaInsets();
   const state = useSyncExternalStore(store.subscribe, store.getState);
+  const nextRoomIndex = (state.roomIndex + 1) % FLAT_ROOMS.length;
   const aimName =
     state.steadyFrameCount < STEADY_FRAME_COUNT ? 'moving' : (state.target?.name ?? 'free aim');
 
@@ -29,11 +31,20 @@ export function SimulatorButtons({ store }: SimulatorButtonsProps): ReactElement
         style={[styles.button, styles.menu, { top: insets.top + MENU_TOP_OFFSET }]}
         onPress={() => store.dispatch(changeSettings({ isPanelOpen: true }))}
       >
-        <Ionicons name="walk" size={18} color="#FFFFFF" />
+        <Ionicons name="options" size={18} color="#FFFFFF" />
         <View>
           <Text style={styles.location}>{`${FLAT_ROOMS[state.roomIndex].name}, ${aimName}`}</Text>
           <Text style={styles.hint}>Simulator: drag to aim</Text>
         </View>
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`Walk to ${FLAT_ROOMS[nextRoomIndex].name}`}
+        style={[styles.button, styles.menu, { top: insets.top + WALK_TOP_OFFSET }]}
+        onPress={() => store.dispatch(enterRoom(nextRoomIndex))}
+      >
+        <Ionicons name="walk" size={18} color="#FFFFFF" />
+        <Text style={styles.location}>{`Walk to ${FLAT_ROOMS[nextRoomIndex].name}`}</Text>
       </Pressable>
       <Pressable
         role="button"

@@ -5,17 +5,16 @@ import { FLAT_ROOMS } from './flat';
 import { TRACKING_CONDITIONS, type TrackingCondition } from './simulatedFrame';
 import {
   changeSettings,
+  DEVICE_CONDITIONS,
   enterRoom,
-  type DeviceCondition,
   type SimulatorStore,
 } from './simulatorStore';
 
 const ROOM_NAMES = FLAT_ROOMS.map((room) => room.name);
-const DEVICE_CONDITIONS: DeviceCondition[] = ['Working', 'Camera denied', 'No AR support'];
 
 interface ChoiceGroupProps<Choice> {
   title: string;
-  choices: Choice[];
+  choices: readonly Choice[];
   selectedChoice: Choice;
   onSelect: (choice: Choice) => void;
 }

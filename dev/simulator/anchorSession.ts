@@ -8,13 +8,14 @@ export interface AnchorSession extends ArSession {
   shiftAnchors(offset: Vector3): void;
 }
 
-/** An in-memory ArSession. */
-export function createAnchorSession(): AnchorSession {
+/** An in-memory ArSession. addAnchor resolves after the result of waitForAnchor. */
+export function createAnchorSession(waitForAnchor?: () => Promise<void>): AnchorSession {
   const createAnchorId = createIdSequence('anchor');
   let anchors: ArAnchor[] = [];
 
   return {
     async addAnchor(position) {
+      await waitForAnchor?.();
       const id = createAnchorId();
       anchors = [...anchors, { id, position }];
       return id;

@@ -25,15 +25,17 @@ export function createArSimulator(): ArSimulator {
   }
 
   // The settings are unreachable without a camera view, so each device condition resets itself:
-  // missing AR support after one check, and a denied permission when the app opens Settings.
+  // a denied permission when the app opens Settings, and the others after one check.
   async function resetDeviceCondition(): Promise<void> {
     store.dispatch(changeSettings({ deviceCondition: 'Working' }));
   }
 
   async function getAvailability(): Promise<ArAvailability> {
-    if (store.getState().deviceCondition !== 'No AR support') return 'supported';
+    const { deviceCondition } = store.getState();
+    if (deviceCondition === 'Working' || deviceCondition === 'Camera denied') return 'supported';
     await resetDeviceCondition();
-    return 'unsupported';
+    if (deviceCondition === 'AR check times out') return new Promise(() => undefined);
+    return deviceCondition === 'ARCore missing' ? 'installRequired' : 'unsupported';
   }
 
   async function getStatus(): Promise<CameraPermissionStatus> {
@@ -41,7 +43,7 @@ export function createArSimulator(): ArSimulator {
   }
 
   return {
-    ar: { ArView, getAvailability, requestInstall: async () => 'installed' },
+    ar: { ArView, getAvailability, requestInstall: async () => 'declined' },
     cameraPermission: { getStatus, requestAccess: getStatus, openSettings: resetDeviceCondition },
     SimulatorControls,
   };

@@ -13,7 +13,7 @@ import { createAnchorSession, type AnchorSession } from './anchorSession';
 import { createFrame, createPlane, SCRIPTED_CAMERA_POSITION } from './scriptedFrames';
 
 const FRAME_INTERVAL_MS = 50;
-/** Enough frames to replace every sample of the aim filter. */
+/** Enough frames to outlast the aim filter and the double-tap timeout. */
 const STEADY_FRAME_COUNT = 6;
 
 export interface ScriptedAr {
@@ -27,6 +27,8 @@ export interface ScriptedAr {
   aimAt(target: Vector3, fields?: Partial<ArFrame>): void;
   /** Simulates a tracking correction: the camera, planes, hits and anchors all move by offset. */
   shiftWorld(offset: Vector3): void;
+  /** Keeps every addAnchor call pending until the returned function is called. */
+  deferAnchors(): () => void;
   failSession(message: string): void;
   /** Counts the mounted views whose isRunning is true. */
   getLiveSessionCount(): number;
@@ -44,11 +46,12 @@ export function createScriptedAr(): ScriptedAr {
   let permissionPromptResult: CameraPermissionStatus = 'granted';
   let installPromptCount = 0;
   let settingsOpenCount = 0;
+  let anchorDelay = Promise.resolve();
   let timestampMs = 0;
   let worldOffset: Vector3 = { x: 0, y: 0, z: 0 };
 
   function ArView({ ref, isRunning, onFrame, onError, style }: ArViewProps): ReactElement {
-    const [session] = useState(createAnchorSession);
+    const [session] = useState(() => createAnchorSession(() => anchorDelay));
     useImperativeHandle(ref, () => session, [session]);
     useEffect(() => {
       views.set(session, { isRunning, onFrame, onError });
@@ -106,6 +109,11 @@ export function createScriptedAr(): ScriptedAr {
     shiftWorld(offset) {
       worldOffset = addVectors(worldOffset, offset);
       for (const session of views.keys()) session.shiftAnchors(offset);
+    },
+    deferAnchors() {
+      let resolveDelay: () => void;
+      anchorDelay = new Promise((resolve) => (resolveDelay = resolve));
+      return () => resolveDelay();
     },
     failSession(message) {
       for (const view of [...views.values()]) view.onError(message);

@@ -13,6 +13,7 @@ export const TRACKING_CONDITIONS = {
   'Few features': { trackingState: 'limited', trackingFailureReason: 'insufficientFeatures' },
   Relocalizing: { trackingState: 'limited', trackingFailureReason: 'relocalizing' },
   'Not available': { trackingState: 'notAvailable', trackingFailureReason: 'cameraUnavailable' },
+  'Session error': { trackingState: 'notAvailable', trackingFailureReason: null },
 } satisfies Record<string, Pick<ArFrame, 'trackingState' | 'trackingFailureReason'>>;
 
 export type TrackingCondition = keyof typeof TRACKING_CONDITIONS;

@@ -17,7 +17,15 @@ export const DRAG_RAD_PER_POINT = convertToRadians(0.3);
 const TURN_RAD_PER_MS = convertToRadians(0.45);
 const MAX_PITCH_RAD = convertToRadians(85);
 
-export type DeviceCondition = 'Working' | 'Camera denied' | 'No AR support';
+export const DEVICE_CONDITIONS = [
+  'Working',
+  'Camera denied',
+  'No AR support',
+  'ARCore missing',
+  'AR check times out',
+] as const;
+
+type DeviceCondition = (typeof DEVICE_CONDITIONS)[number];
 
 interface SimulatorSettings {
   trackingCondition: TrackingCondition;
