@@ -1,3 +1,5 @@
+import { splitIntoChains } from '@/domain/capture/room/splitIntoChains';
+import { isRejected, type PlanEdit } from '@/domain/plan/edit';
 import { addCapturedRooms } from '@/domain/plan/measure/addCapturedRooms';
 import { getCaptureRooms } from '@/domain/plan/measure/roomCapture';
 import {
@@ -38,17 +40,32 @@ export function storeCaptureDraft(draft: CaptureDraft): AppThunk {
   };
 }
 
-/** Adds draft.room to the open plan, and deletes the stored draft once that plan is on disk. */
-export function commitCaptureDraft(draft: CaptureDraft): AppThunk<boolean> {
-  return (dispatch, _getState, { services }) => {
-    const { levelId, captureId, kind, room } = draft;
-    const fields = { levelId, captureId, kind, rooms: [room] };
-    if (!dispatch(editPlan((plan) => addCapturedRooms(plan, fields, services.createId)))) {
-      return false;
-    }
+/** Applies edit to the open plan, and deletes the stored draft once that plan is on disk. */
+function replaceDraft(edit: PlanEdit): AppThunk<boolean> {
+  return (dispatch) => {
+    if (!dispatch(editPlan(edit))) return false;
     dispatch(discardCaptureDraft(dispatch(flushSaves())));
     return true;
   };
+}
+
+export function commitCaptureDraft({ room, ...fields }: CaptureDraft): AppThunk<boolean> {
+  return (dispatch, _getState, { services: { createId } }) =>
+    dispatch(
+      replaceDraft((plan) => addCapturedRooms(plan, { ...fields, rooms: [room] }, createId)),
+    );
+}
+
+/** The user can no longer undo these corners, so edges that cross become separate open chains. */
+export function commitUnfinishedDraft({ room, ...fields }: CaptureDraft): AppThunk<boolean> {
+  return (dispatch, _getState, { services: { createId } }) =>
+    dispatch(
+      replaceDraft((plan) => {
+        const result = addCapturedRooms(plan, { ...fields, rooms: [room] }, createId);
+        if (!isRejected(result)) return result;
+        return addCapturedRooms(plan, { ...fields, rooms: splitIntoChains(room) }, createId);
+      }),
+    );
 }
 
 /** Adds the corners of an interrupted capture to the open plan. */
@@ -65,8 +82,8 @@ export function recoverCaptureDraft(): AppThunk<Promise<void>> {
     // The app may have been killed before a new level was saved.
     const { levels } = plan.project;
     const levelId = (levels.find(({ id }) => id === draft.levelId) ?? levels[0]).id;
-    if (!dispatch(commitCaptureDraft({ ...draft, levelId })))
-      return dispatch(discardCaptureDraft());
+    // A draft that exceeds a limit of the plan is retained, until the user has made space for it.
+    if (!dispatch(commitUnfinishedDraft({ ...draft, levelId }))) return;
     dispatch(levelActivated(levelId));
     dispatch(toastShown('Your unfinished capture was recovered'));
   };

@@ -15,9 +15,9 @@ export function CaptureScreen(): ReactElement {
   const selectTool = useSelectTool();
   const continueChain = useContinueChain();
 
-  function selectDrawTool(continuesChain: boolean): void {
+  function selectDrawTool(hasSavedCorners: boolean): void {
     const latestRoom = selectOpenPlan(store.getState()).rooms.at(-1);
-    if (continuesChain && latestRoom) continueChain(latestRoom);
+    if (hasSavedCorners && latestRoom && !latestRoom.closed) continueChain(latestRoom);
     else void selectTool('draw');
   }
 

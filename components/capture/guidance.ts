@@ -18,6 +18,11 @@ const GUIDANCE_BY_STATUS: Record<Exclude<ArStatus, 'ready'>, Guidance> = {
   notAvailable: FINDING_FLOOR,
   initializing: FINDING_FLOOR,
   noFloor: FINDING_FLOOR,
+  cameraTooLow: {
+    severity: 'warning',
+    title: 'Too close',
+    message: 'Point at the floor from chest height',
+  },
   excessiveMotion: { severity: 'error', title: 'Too fast', message: 'Move the phone more slowly' },
   insufficientLight: { severity: 'error', title: 'Too dark', message: 'Turn on more lights' },
   insufficientFeatures: {
@@ -54,7 +59,7 @@ const GUIDANCE_BY_STATUS: Record<Exclude<ArStatus, 'ready'>, Guidance> = {
 /** Losing the tracking after points were placed is not the same as starting up. */
 function getProblemGuidance(status: Exclude<ArStatus, 'ready'>, hasPoints: boolean): Guidance {
   const guidance = GUIDANCE_BY_STATUS[status];
-  const isLost = hasPoints && guidance === FINDING_FLOOR;
+  const isLost = hasPoints && (status === 'notAvailable' || status === 'initializing');
   return isLost ? { ...guidance, severity: 'error', title: 'Tracking lost' } : guidance;
 }
 
@@ -64,7 +69,7 @@ function getCaptureInstruction(state: CaptureState): string {
     return state.corners.length === 0 ? 'Aim at a floor corner' : 'Aim at the next corner';
   }
   if (state.markKind === 'ceiling') return 'Aim where a wall meets the ceiling';
-  return state.markStart ? 'Aim at the opposite corner' : `Aim at a corner of a ${state.markKind}`;
+  return state.markStart ? 'Aim at the opposite corner' : `Aim at a ${state.markKind} corner`;
 }
 
 export function getCaptureGuidance(status: ArStatus, state: CaptureState): Guidance {

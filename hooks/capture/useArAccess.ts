@@ -4,7 +4,7 @@ import { allowInstallPrompt, requestArAccess, type ArAccess } from '@/services/c
 import { useIsInForeground } from './useIsInForeground';
 
 interface ArAccessControls {
-  /** Null until the first check completes. */
+  /** Null during the first check and during a retry. */
   access: ArAccess | null;
   retryAccess: () => void;
   openSettings: () => void;
@@ -36,6 +36,7 @@ export function useArAccess(): ArAccessControls {
   return {
     access,
     retryAccess() {
+      setAccess(null);
       allowInstallPrompt(ar);
       checkAccess();
     },

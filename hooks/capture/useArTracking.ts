@@ -11,17 +11,20 @@ export interface ArTracking {
   sessionId: string;
   status: ArStatus;
   canPlacePoint: boolean;
-  /** Anchors the aim. Resolves with null when no point was placed. */
-  placePoint: () => Promise<{ point: AnchoredPoint; world: TrackedWorld } | null>;
+  /** True while placePoint is pending. Its applyPoint would overwrite any state change until then. */
+  isPlacingPoint: boolean;
+  /** Anchors the aim, and calls applyPoint unless no point was placed. */
+  placePoint: (applyPoint: (point: AnchoredPoint, world: TrackedWorld) => void) => Promise<void>;
   restartSession: () => void;
 }
 
-/** Renders the caller again only when status or canPlacePoint changes, not on each frame. */
+/** Renders the caller again only when a field of the result changes, not on each frame. */
 export function useArTracking(): ArTracking {
   const { createId } = useServices();
   const showToast = useShowToast();
   const [tracker] = useState(createArTracker);
   const [sessionId, setSessionId] = useState(createId);
+  const [isPlacingPoint, setIsPlacingPoint] = useState(false);
   const { subscribe, getWorld } = tracker;
   const status = useSyncExternalStore(subscribe, () => getWorld()?.status ?? 'notAvailable');
   const canPlacePoint = useSyncExternalStore(subscribe, () => Boolean(getWorld()?.aimPoint));
@@ -31,14 +34,21 @@ export function useArTracking(): ArTracking {
     sessionId,
     status,
     canPlacePoint,
-    async placePoint() {
+    isPlacingPoint,
+    async placePoint(applyPoint) {
+      if (isPlacingPoint) return;
+      setIsPlacingPoint(true);
       const point = await tracker.anchorAim().catch(() => {
         showToast("Couldn't place that point. Hold still and try again.");
         return null;
       });
+      setIsPlacingPoint(false);
       const world = getWorld();
-      return point && world && { point, world };
+      if (point && world) applyPoint(point, world);
     },
-    restartSession: () => setSessionId(createId()),
+    restartSession() {
+      setIsPlacingPoint(false);
+      setSessionId(createId());
+    },
   };
 }

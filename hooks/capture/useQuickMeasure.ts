@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import {
   addMeasurePoint,
@@ -8,6 +8,8 @@ import {
   listMeasurePoints,
   type MeasureState,
 } from '@/domain/capture/quickMeasure/measureState';
+import type { AnchoredPoint } from '@/domain/capture/tracking/anchoredPoint';
+import type { TrackedWorld } from '@/domain/capture/tracking/trackedWorld';
 import { getNearestRoundingMm } from '@/domain/units/counterparts';
 import { formatLength } from '@/domain/units/formatLength';
 import type { Units } from '@/domain/units/units';
@@ -37,17 +39,22 @@ export function useQuickMeasure(tracking: ArTracking): QuickMeasureControls {
   const units = selectedUnits ?? settings.defaultUnits;
   const roundingMm = getNearestRoundingMm(settings.defaultRoundingMm, units);
 
-  useEffect(() => navigation.addListener('blur', () => setState(dropMeasurePoints)), [navigation]);
+  function restartSession(): void {
+    setState(dropMeasurePoints);
+    tracking.restartSession();
+  }
+
+  const handleBlur = useEffectEvent(restartSession);
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   function changeState(nextState: MeasureState): void {
+    if (tracking.isPlacingPoint) return;
     setState(nextState);
     tracking.tracker.retainAnchors(listMeasurePoints(nextState));
   }
 
-  async function addPoint(): Promise<void> {
-    const placement = await tracking.placePoint();
-    if (!placement) return;
-    const result = addMeasurePoint(state, placement.point, placement.world.anchorPositions);
+  function applyPoint(point: AnchoredPoint, world: TrackedWorld): void {
+    const result = addMeasurePoint(state, point, world.anchorPositions);
     const isRejected = 'rejection' in result;
     if (isRejected) showToast('Too close to the start point');
     system.playHaptic(isRejected ? 'warning' : 'snap');
@@ -70,11 +77,8 @@ export function useQuickMeasure(tracking: ArTracking): QuickMeasureControls {
     changeState,
     changeUnits: setSelectedUnits,
     formatLength: (lengthMm) => formatLength(lengthMm, units, roundingMm),
-    addPoint,
+    addPoint: () => tracking.placePoint(applyPoint),
     clearMeasurements,
-    restartSession() {
-      setState(dropMeasurePoints);
-      tracking.restartSession();
-    },
+    restartSession,
   };
 }

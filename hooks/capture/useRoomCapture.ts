@@ -9,18 +9,26 @@ import {
   type CaptureResult,
   type CaptureState,
 } from '@/domain/capture/room/captureState';
-import { getSavedCorners, resolveRoom, type SavedCorner } from '@/domain/capture/room/resolveRoom';
-import type { AnchorPositions } from '@/domain/capture/tracking/anchoredPoint';
+import { resolveRoom } from '@/domain/capture/room/resolveRoom';
+import { createSavedRoom, type SavedRoom } from '@/domain/capture/room/savedRoom';
+import type { AnchoredPoint, AnchorPositions } from '@/domain/capture/tracking/anchoredPoint';
+import type { TrackedWorld } from '@/domain/capture/tracking/trackedWorld';
 import { MAX_CORNER_COUNT, MIN_CORNER_DISTANCE_MM } from '@/domain/plan/limits';
 import { DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
 import type { Room } from '@/domain/plan/schema';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { CaptureDraft } from '@/services/capture/captureDrafts';
-import { commitCaptureDraft, isDraftUsable, storeCaptureDraft } from '@/store/captureThunks';
+import {
+  commitCaptureDraft,
+  commitUnfinishedDraft,
+  isDraftUsable,
+  storeCaptureDraft,
+} from '@/store/captureThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { REJECTION_MESSAGES } from '@/store/rejectionMessages';
 import type { ArTracking } from './useArTracking';
+import { useStoreySwitch } from './useStoreySwitch';
 
 const CORNER_LIMITS = { minDistanceMm: MIN_CORNER_DISTANCE_MM, maxCount: MAX_CORNER_COUNT };
 
@@ -34,23 +42,20 @@ const CAPTURE_REJECTION_MESSAGES: Record<CaptureRejection, string> = {
 export interface RoomCaptureControls {
   state: CaptureState;
   kind: Room['kind'];
-  savedRooms: SavedCorner[][];
+  savedRooms: SavedRoom[];
   changeState: (state: CaptureState) => void;
   changeKind: (kind: Room['kind']) => void;
   addPoint: () => Promise<void>;
   /** Closes the shape without saving it, so that its walls can be marked. */
   startMarking: () => void;
-  /** Closes the shape, adds it to the plan and starts the next room. False means rejected. */
+  /** Closes the shape, adds it to the plan and starts the next room. False means not saved. */
   saveRoom: () => boolean;
   /** Adds the corners to the plan as they are, before their AR session is abandoned. */
   saveUnfinishedRoom: () => boolean;
 }
 
-export function useRoomCapture({
-  tracker,
-  sessionId,
-  placePoint,
-}: ArTracking): RoomCaptureControls {
+export function useRoomCapture(tracking: ArTracking): RoomCaptureControls {
+  const { tracker, sessionId, isPlacingPoint } = tracking;
   const dispatch = useAppDispatch();
   const { system } = useServices();
   const showToast = useShowToast();
@@ -58,7 +63,9 @@ export function useRoomCapture({
   const levelId = useActiveLevel().id;
   const [state, setState] = useState(EMPTY_CAPTURE);
   const [kind, setKind] = useState<Room['kind']>('interior');
-  const [savedRooms, setSavedRooms] = useState<SavedCorner[][]>([]);
+  const [savedRooms, setSavedRooms] = useState<SavedRoom[]>([]);
+  const latestRoom = savedRooms.at(-1);
+  const switchStorey = useStoreySwitch(savedRooms);
 
   function getAnchorPositions(): AnchorPositions {
     return tracker.getWorld()?.anchorPositions ?? new Map();
@@ -66,16 +73,19 @@ export function useRoomCapture({
 
   function createDraft(draftState: CaptureState): CaptureDraft {
     const room = resolveRoom(draftState, {
-      savedRooms,
+      latestRoom,
       anchorPositions: getAnchorPositions(),
       openingDefaults: DEFAULT_OPENING_SIZES[units],
     });
-    return { room, kind, levelId, captureId: sessionId, savedRoomCount: savedRooms.length };
+    const savedRoomCount = savedRooms.filter((savedRoom) => savedRoom.levelId === levelId).length;
+    // The rooms of one capture are kept from overlapping, so each level is a capture of its own.
+    return { room, kind, levelId, captureId: `${sessionId}:${levelId}`, savedRoomCount };
   }
 
   function changeState(nextState: CaptureState): void {
+    if (isPlacingPoint) return;
     setState(nextState);
-    tracker.retainAnchors([...savedRooms.flat(), ...listCapturePoints(nextState)]);
+    tracker.retainAnchors(listCapturePoints(nextState).concat(latestRoom?.anchoredCorners ?? []));
     dispatch(storeCaptureDraft(createDraft(nextState)));
   }
 
@@ -87,28 +97,29 @@ export function useRoomCapture({
     return state;
   }
 
-  async function addPoint(): Promise<void> {
-    const placement = await placePoint();
-    if (!placement) return;
-    const { point, world } = placement;
+  function applyPoint(point: AnchoredPoint, world: TrackedWorld): void {
+    if (state.corners.length === 0) switchStorey(point.hitPoint.y);
     const nextState = unwrapResult(addCapturePoint(state, point, world, CORNER_LIMITS));
     if (nextState !== state) system.playHaptic('snap');
     changeState(nextState);
   }
 
   function saveRoom(): boolean {
+    if (isPlacingPoint) return false;
     const closedState = unwrapResult(closeShape(state, getAnchorPositions()));
     const draft = createDraft(closedState);
     if (!closedState.isClosed || !dispatch(commitCaptureDraft(draft))) return false;
     system.playHaptic('success');
-    setSavedRooms([...savedRooms, getSavedCorners(closedState, draft.room)]);
+    setSavedRooms([...savedRooms, createSavedRoom(draft.room, levelId, state.corners)]);
     setState(EMPTY_CAPTURE);
+    setKind('interior');
+    tracker.retainAnchors(state.corners);
     return true;
   }
 
   function saveUnfinishedRoom(): boolean {
     const draft = createDraft(state);
-    if (isDraftUsable(draft) && !dispatch(commitCaptureDraft(draft))) return false;
+    if (isDraftUsable(draft) && !dispatch(commitUnfinishedDraft(draft))) return false;
     setSavedRooms([]);
     setState(EMPTY_CAPTURE);
     return true;
@@ -123,7 +134,7 @@ export function useRoomCapture({
       setKind(nextKind);
       dispatch(storeCaptureDraft({ ...createDraft(state), kind: nextKind }));
     },
-    addPoint,
+    addPoint: () => tracking.placePoint(applyPoint),
     startMarking: () => changeState(unwrapResult(closeShape(state, getAnchorPositions()))),
     saveRoom,
     saveUnfinishedRoom,

@@ -9,6 +9,9 @@ import {
 } from '@/domain/capture/tracking/trackedWorld';
 import type { ArSession } from '@/services/ar/ArService';
 
+/** Hand jitter would otherwise turn the second tap of a double tap into a separate point. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 /** Receives a session's frames outside React and Redux, and manages its anchors. */
 export interface ArTracker {
   /** The ref callback of the ArView. Every session starts a new world. */
@@ -19,7 +22,10 @@ export interface ArTracker {
   getWorld(): TrackedWorld | null;
   /** Calls listener after each frame. Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
-  /** Anchors the filtered aim. Resolves with null without an aim, or while a call is pending. */
+  /**
+   * Anchors the filtered aim. Resolves with null without an aim, for the second tap of a double tap,
+   * and when the session ends before the anchor is added.
+   */
   anchorAim(): Promise<AnchoredPoint | null>;
   /** Removes every anchor that none of points refers to. */
   retainAnchors(points: readonly AnchoredPoint[]): void;
@@ -30,7 +36,7 @@ export function createArTracker(): ArTracker {
   const anchorIds = new Set<string>();
   let session: ArSession | null = null;
   let world: TrackedWorld | null = null;
-  let isAnchorPending = false;
+  let tapTimestampMs = -Infinity;
 
   function setWorld(nextWorld: TrackedWorld | null): void {
     world = nextWorld;
@@ -40,7 +46,7 @@ export function createArTracker(): ArTracker {
   return {
     attachSession(nextSession) {
       session = nextSession;
-      isAnchorPending = false;
+      tapTimestampMs = -Infinity;
       anchorIds.clear();
       setWorld(null);
     },
@@ -57,16 +63,16 @@ export function createArTracker(): ArTracker {
     },
 
     async anchorAim() {
-      const sample = world && getMedianSample(world.aimSamples);
-      if (!session || !sample || isAnchorPending) return null;
-      isAnchorPending = true;
-      try {
-        const anchorId = await session.addAnchor(sample.hitPoint);
-        anchorIds.add(anchorId);
-        return { ...sample, anchorId };
-      } finally {
-        isAnchorPending = false;
-      }
+      if (!session || !world) return null;
+      const sample = getMedianSample(world.aimSamples);
+      if (!sample || world.frame.timestampMs - tapTimestampMs < DOUBLE_TAP_TIMEOUT_MS) return null;
+      tapTimestampMs = world.frame.timestampMs;
+
+      const anchoringSession = session;
+      const anchorId = await anchoringSession.addAnchor(sample.hitPoint);
+      if (session !== anchoringSession) return null;
+      anchorIds.add(anchorId);
+      return { ...sample, anchorId };
     },
 
     retainAnchors(points) {

@@ -51,6 +51,27 @@ test('captures two adjoining rooms with a hidden corner and a door', async ({ pa
   await expect(page.getByRole('button', { name: /Switch level$/ })).toContainText('21.60 m²');
 });
 
+test('captures the whole flat within 10% of its area with tracking noise', async ({ page }) => {
+  test.slow();
+  await openCapture(page);
+  await chooseSimulatorSetting(page, 'Typical noise');
+
+  for (const { corners } of FLAT_ROOMS) {
+    await addCorners(
+      page,
+      corners.map((_, cornerIndex) => cornerIndex + 1),
+    );
+    await tapButton(page, 'Close and add next room');
+    await tapButton(page, /^Walk to/);
+  }
+  await tapButton(page, 'Done');
+
+  // 12 + 9.6 + 11.36 + 5.42 = 38.38 m²
+  const levelText = await page.getByRole('button', { name: /Switch level$/ }).innerText();
+  const areaM2 = Number(/([\d.]+)\sm²/.exec(levelText)[1]);
+  expect(Math.abs(areaM2 / 38.38 - 1)).toBeLessThan(0.1);
+});
+
 test('keeps the corners when the device rotates', async ({ page }) => {
   await openCapture(page);
   await addCorners(page, [1, 2, 3]);

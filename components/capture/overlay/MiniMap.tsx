@@ -17,6 +17,8 @@ import { formatCount } from '@/domain/units/formatCount';
 import type { ArTracker } from '@/services/capture/arTracker';
 
 const SIZE_PT = 96;
+/** Each update formats every room's path and, on Android, rasterizes the Svg in software. */
+const UPDATE_INTERVAL_MS = 60;
 const EMPTY_PATHS: MiniMapPaths = { savedRooms: '', currentRoom: '', liveEdge: '', camera: '' };
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -34,19 +36,20 @@ interface MiniMapProps extends MiniMapInput {
   tracker: ArTracker;
 }
 
-export function MiniMap({ tracker, savedRooms, state }: MiniMapProps): ReactElement {
+export function MiniMap({ tracker, savedRooms, levelId, state }: MiniMapProps): ReactElement {
   const { colors } = useAppTheme();
   const paths = useSharedValue(EMPTY_PATHS);
 
-  useEffect(
-    () =>
-      tracker.subscribe(() => {
-        const world = tracker.getWorld();
-        if (world?.frame.trackingState !== 'normal') return;
-        paths.set(buildMiniMap({ savedRooms, state }, world, SIZE_PT));
-      }),
-    [tracker, savedRooms, state, paths],
-  );
+  useEffect(() => {
+    let updateTimestampMs = -Infinity;
+    return tracker.subscribe(() => {
+      const world = tracker.getWorld();
+      if (world?.frame.trackingState !== 'normal') return;
+      if (world.frame.timestampMs - updateTimestampMs < UPDATE_INTERVAL_MS) return;
+      updateTimestampMs = world.frame.timestampMs;
+      paths.set(buildMiniMap({ savedRooms, levelId, state }, world, SIZE_PT));
+    });
+  }, [tracker, savedRooms, levelId, state, paths]);
 
   return (
     <View

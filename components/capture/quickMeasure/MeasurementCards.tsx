@@ -72,8 +72,10 @@ export function MeasurementCards({
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.lg },
-  cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  cards: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,

@@ -50,6 +50,7 @@ export function SaveMeasurementSheet({
       title="Save to project"
       hasUnsavedChanges={label !== measurement.label || newProjectName !== ''}
       onClose={onClose}
+      footer={<Button label="Save" isBusy={isSaving} onPress={submitForm} />}
     >
       <Typography variant="heading" isMeasurement>
         {lengthText}
@@ -81,7 +82,6 @@ export function SaveMeasurementSheet({
           returnKeyType="done"
         />
       )}
-      <Button label="Save" isBusy={isSaving} onPress={submitForm} />
     </Sheet>
   );
 }

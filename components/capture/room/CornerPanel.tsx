@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +9,9 @@ import type { RoomCaptureControls } from '@/hooks/capture/useRoomCapture';
 import { ArPanel } from '../ArPanel';
 import { panelStyles } from '../panelStyles';
 import { RoomTitle } from './RoomTitle';
+
+/** On a narrower screen, the icon and the longest label would make their buttons wrap. */
+const MIN_FULL_WIDTH_PT = 375;
 
 export interface CapturePanelProps {
   capture: RoomCaptureControls;
@@ -25,6 +28,7 @@ export function CornerPanel({
   onFinish,
 }: CapturePanelProps): ReactElement {
   const { state, changeState } = capture;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_WIDTH_PT;
   const isBetweenRooms = state.corners.length === 0 && capture.savedRooms.length > 0;
   const actions = (
     <>
@@ -37,6 +41,7 @@ export function CornerPanel({
       />
       <Button
         label="Add corner"
+        icon={isNarrow ? undefined : 'add'}
         isDisabled={!canPlacePoint}
         onPress={capture.addPoint}
         style={panelStyles.mainButton}
@@ -73,7 +78,8 @@ export function CornerPanel({
             style={panelStyles.button}
           />
           <Button
-            label="Close and add next room"
+            label={isNarrow ? 'Next room' : 'Close and add next room'}
+            accessibilityLabel="Close and add next room"
             variant="outlined"
             isCompact
             onPress={capture.saveRoom}

@@ -3,13 +3,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
+import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getCaptureAimPolicy } from '@/domain/capture/room/captureAim';
 import { buildCaptureScene } from '@/domain/capture/room/captureScene';
 import { useArTracking } from '@/hooks/capture/useArTracking';
 import { useCaptureExit } from '@/hooks/capture/useCaptureExit';
 import { useRoomCapture } from '@/hooks/capture/useRoomCapture';
-import { useLengthFormatter } from '@/hooks/useOpenPlan';
+import { useActiveLevel, useLengthFormatter } from '@/hooks/useOpenPlan';
 import { ArCameraView } from '../ArCameraView';
 import { getCaptureGuidance } from '../guidance';
 import { MiniMap } from '../overlay/MiniMap';
@@ -20,14 +21,16 @@ import { WallMarkPanel } from './WallMarkPanel';
 
 interface RoomCaptureViewProps {
   cancelButton: ReactNode;
-  /** continuesChain is true when the plan's last room is the unfinished shape of this capture. */
-  onSelectDrawTool: (continuesChain: boolean) => void;
+  /** hasSavedCorners is true when the plan's last room holds the corners of this capture. */
+  onSelectDrawTool: (hasSavedCorners: boolean) => void;
 }
 
 export function RoomCaptureView({
   cancelButton,
   onSelectDrawTool,
 }: RoomCaptureViewProps): ReactElement {
+  const { system } = useServices();
+  const levelId = useActiveLevel().id;
   const { isDark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const formatLength = useLengthFormatter();
@@ -41,18 +44,26 @@ export function RoomCaptureView({
   const hasProgress = state.corners.length > 0 || savedRooms.length > 0;
   const Panel = state.isClosed ? WallMarkPanel : CornerPanel;
 
-  function finishCapture(): void {
-    if (state.corners.length === 0 || capture.saveRoom()) exitCapture();
-  }
-
   function restartCamera(): void {
     if (capture.saveUnfinishedRoom()) tracking.restartSession();
   }
 
   function drawByHand(): void {
     if (!capture.saveUnfinishedRoom()) return;
-    onSelectDrawTool(hasWall && !state.isClosed);
+    onSelectDrawTool(hasWall);
     exitCapture();
+  }
+
+  async function finishCapture(): Promise<void> {
+    if (tracking.isPlacingPoint) return;
+    if (state.corners.length === 0 || capture.saveRoom()) return exitCapture();
+    const isConfirmed = await system.requestConfirmation({
+      title: "This shape can't be closed",
+      message: 'Add or undo corners and try again, or keep these corners and finish on the plan.',
+      confirmLabel: 'Finish by hand',
+      cancelLabel: 'Keep capturing',
+    });
+    if (isConfirmed) drawByHand();
   }
 
   return (
@@ -75,14 +86,19 @@ export function RoomCaptureView({
         }
         miniMap={
           hasProgress && (
-            <MiniMap tracker={tracking.tracker} savedRooms={savedRooms} state={state} />
+            <MiniMap
+              tracker={tracking.tracker}
+              savedRooms={savedRooms}
+              levelId={levelId}
+              state={state}
+            />
           )
         }
         restartPanel={
           <RestartPanel
             message={
               hasWall
-                ? 'Either way, the corners you placed are added to the plan.'
+                ? 'Whichever you choose, your corners are added to the plan.'
                 : 'Restart it, or draw the room instead.'
             }
             bottomInsetPt={insets.bottom}

@@ -1,9 +1,11 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { addPoints, rotatePoint, type Point } from '@/domain/geometry/point';
-import { getPlanCorners, type CaptureState } from '../room/captureState';
-import type { AnchoredPoint } from '../tracking/anchoredPoint';
+import type { Vector3 } from '@/domain/geometry/vector3';
+import type { CaptureState } from '../room/captureState';
+import { createWorldCorrection, type SavedRoom } from '../room/savedRoom';
+import { locatePoint } from '../tracking/anchoredPoint';
 import type { TrackedWorld } from '../tracking/trackedWorld';
-import { convertToPlanPoint } from '../worldSpace';
+import { convertToPlanPoint, getRayPoint } from '../worldSpace';
 
 const MARGIN_PT = 12;
 /** Stops the map from magnifying the first wall to its full size. */
@@ -25,7 +27,9 @@ export interface MiniMapPaths {
 }
 
 export interface MiniMapInput {
-  savedRooms: readonly (readonly AnchoredPoint[])[];
+  savedRooms: readonly SavedRoom[];
+  /** Rooms on other levels are not drawn. */
+  levelId: string;
   state: CaptureState;
 }
 
@@ -43,9 +47,16 @@ export function buildMiniMap(
   sizePt: number,
 ): MiniMapPaths {
   const { frame, anchorPositions, aimPoint } = world;
-  const savedRooms = input.savedRooms.map((corners) => getPlanCorners(corners, anchorPositions));
-  const currentRoom = getPlanCorners(input.state.corners, anchorPositions);
-  const camera = convertToPlanPoint(frame.cameraPosition);
+  const correctPoint = createWorldCorrection(input.savedRooms.at(-1), anchorPositions);
+  const getPosition = (point: Vector3): Point => convertToPlanPoint(correctPoint(point));
+  const savedRooms = input.savedRooms
+    .filter(({ levelId }) => levelId === input.levelId)
+    .map(({ corners }) => corners);
+  const currentRoom = input.state.corners.map((corner) =>
+    getPosition(locatePoint(corner, anchorPositions)),
+  );
+  const camera = getPosition(frame.cameraPosition);
+  const viewTarget = getPosition(getRayPoint(frame, 1));
 
   const [first, second] = savedRooms.at(0) ?? currentRoom;
   const rotationRad = second ? -Math.atan2(second.y - first.y, second.x - first.x) : 0;
@@ -61,8 +72,8 @@ export function buildMiniMap(
   }
 
   const lastCorner = input.state.isClosed ? undefined : currentRoom.at(-1);
-  const liveEdge = lastCorner && aimPoint ? [lastCorner, convertToPlanPoint(aimPoint)] : [];
-  const headingRad = Math.atan2(frame.cameraDirection.z, frame.cameraDirection.x) + rotationRad;
+  const liveEdge = lastCorner && aimPoint ? [lastCorner, getPosition(aimPoint)] : [];
+  const headingRad = Math.atan2(viewTarget.y - camera.y, viewTarget.x - camera.x) + rotationRad;
   const cameraArrow = CAMERA_ARROW_PT.map((point) =>
     addPoints(convertToMapPoint(camera), rotatePoint(point, headingRad)),
   );

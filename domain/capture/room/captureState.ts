@@ -1,7 +1,14 @@
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { hasSelfIntersection } from '@/domain/geometry/polygon';
 import type { Vector3 } from '@/domain/geometry/vector3';
-import { locatePoint, type AnchoredPoint, type AnchorPositions } from '../tracking/anchoredPoint';
+import { fitRoom } from '../fit/fitRoom';
+import type { Observation } from '../observation';
+import {
+  locatePoint,
+  locateSample,
+  type AnchoredPoint,
+  type AnchorPositions,
+} from '../tracking/anchoredPoint';
 import { convertToPlanPoint } from '../worldSpace';
 import type { WallMark, WallMarkKind, WallPoint } from './wallMarks';
 
@@ -60,6 +67,28 @@ export function getPlanCorners(
   return corners.map((corner) => convertToPlanPoint(locatePoint(corner, anchorPositions)));
 }
 
+export function locateObservation(
+  corner: PlacedCorner,
+  anchorPositions: AnchorPositions,
+): Observation {
+  return { ...locateSample(corner, anchorPositions), isOccluded: corner.isOccluded };
+}
+
+/** Noise can make the neighbours of a very short wall cross, which the fit is able to undo. */
+function rejectCrossingEdges(state: CaptureState, anchorPositions: AnchorPositions): CaptureResult {
+  const { corners, closingCorner, isClosed } = state;
+  if (!hasSelfIntersection(getPlanCorners(corners, anchorPositions), isClosed)) return state;
+  const fit = fitRoom({
+    observations: corners.map((corner) => locateObservation(corner, anchorPositions)),
+    closingObservation: closingCorner && locateObservation(closingCorner, anchorPositions),
+    isClosed,
+    isSquaringEnabled: true,
+    scaleFactor: null,
+    measuredLengths: [],
+  });
+  return fit ? state : { rejection: 'selfIntersection' };
+}
+
 export function canCloseShape(state: CaptureState): boolean {
   return state.corners.length >= MIN_CLOSED_CORNER_COUNT;
 }
@@ -77,9 +106,7 @@ export function isAtFirstCorner(
 
 export function closeShape(state: CaptureState, anchorPositions: AnchorPositions): CaptureResult {
   if (!canCloseShape(state)) return { rejection: 'tooFewCorners' };
-  const corners = getPlanCorners(state.corners, anchorPositions);
-  if (hasSelfIntersection(corners, true)) return { rejection: 'selfIntersection' };
-  return { ...state, isClosed: true, isCornerHidden: false };
+  return rejectCrossingEdges({ ...state, isClosed: true, isCornerHidden: false }, anchorPositions);
 }
 
 export function addCorner(
@@ -93,17 +120,15 @@ export function addCorner(
     return closeShape({ ...state, closingCorner: { ...point, isOccluded } }, anchorPositions);
   }
 
-  const corners = getPlanCorners(state.corners, anchorPositions);
   const corner = convertToPlanPoint(point.hitPoint);
-  const previousCorner = corners.at(-1);
+  const previousCorner = getPlanCorners(state.corners, anchorPositions).at(-1);
   if (previousCorner && getDistance(previousCorner, corner) < limits.minDistanceMm) {
     return { rejection: 'cornerTooClose' };
   }
-  if (corners.length >= limits.maxCount) return { rejection: 'cornerLimit' };
-  if (hasSelfIntersection([...corners, corner], false)) return { rejection: 'selfIntersection' };
+  if (state.corners.length >= limits.maxCount) return { rejection: 'cornerLimit' };
 
-  const placedCorner = { ...point, isOccluded: state.isCornerHidden };
-  return { ...state, corners: [...state.corners, placedCorner], isCornerHidden: false };
+  const corners = [...state.corners, { ...point, isOccluded: state.isCornerHidden }];
+  return rejectCrossingEdges({ ...state, corners, isCornerHidden: false }, anchorPositions);
 }
 
 /** Reverts the latest of: the start of a mark, a mark, closing the shape, a corner. */

@@ -10,6 +10,7 @@ const MAX_USABLE_ANGLE_DEG = 83;
 export type AimStatus =
   | 'ready'
   | 'noFloor'
+  | 'cameraTooLow'
   | 'farAway'
   | 'outOfRange'
   | 'aboveHorizon'

@@ -9,7 +9,7 @@ const MIN_ROOM_AREA_M2 = 1;
 const MAX_BED_AREA_M2 = 5;
 
 /** Excludes ceilings, and most tables and worktops. */
-export const MIN_CAMERA_HEIGHT_M = 0.7;
+const MIN_CAMERA_HEIGHT_M = 0.7;
 /** The phone of a standing user is at least this far above the floor. */
 const MIN_STANDING_HEIGHT_M = 1.1;
 /** Excludes the storey below. */
@@ -70,4 +70,12 @@ export function findFloorPlane(frame: ArFrame, currentPlaneId: string | null): A
     )
     .map(({ plane }) => plane);
   return rankedPlanes.find(({ areaM2 }) => areaM2 >= MIN_ROOM_AREA_M2) ?? rankedPlanes[0] ?? null;
+}
+
+/** True when the aimed plane is too near to be distinguished from a table. */
+export function isCameraTooLow(frame: ArFrame): boolean {
+  const { hitPoint, planeId, planeAlignment, cameraPosition } = frame;
+  if (!hitPoint || planeId === null || planeAlignment !== 'horizontal') return false;
+  const cameraHeightM = cameraPosition.y - hitPoint.y;
+  return cameraHeightM > 0 && cameraHeightM < MIN_CAMERA_HEIGHT_M;
 }

@@ -4,6 +4,7 @@ import type { Aim, AimStatus } from './aim';
 import { appendAimSample, type TimedAimSample } from './aimFilter';
 import type { AnchorPositions } from './anchoredPoint';
 import { selectFloor, type Floor } from './floor';
+import { isCameraTooLow } from './floorPlane';
 
 /** An anchor that moves further than this between frames indicates a tracking correction. */
 const CORRECTION_THRESHOLD_M = 0.01;
@@ -71,7 +72,8 @@ export function trackFrame(
   for (const { id, position } of frame.anchors) anchorPositions.set(id, position);
 
   const floor = selectFloor(previousFloor, frame, policy.isFloorLocked);
-  const { status, point } = policy.resolveAim({ frame, floor, anchorPositions });
+  const { status: aimStatus, point } = policy.resolveAim({ frame, floor, anchorPositions });
+  const status = aimStatus === 'noFloor' && isCameraTooLow(frame) ? 'cameraTooLow' : aimStatus;
   const { timestampMs, cameraPosition } = frame;
   const aimSamples = point
     ? appendAimSample(samples, { timestampMs, cameraPosition, hitPoint: point })

@@ -3,18 +3,25 @@ import { createFloorPoint, createFrame } from '@/dev/simulator/scriptedFrames';
 import { getMeasureAimPolicy } from '@/domain/capture/quickMeasure/measureAim';
 import { createArTracker } from '@/services/capture/arTracker';
 
+function emitFrame(tracker, timestampMs) {
+  const frame = createFrame(createFloorPoint(0, 0), { timestampMs });
+  tracker.handleFrame(frame, getMeasureAimPolicy('line'));
+}
+
 function createAimedTracker() {
   const tracker = createArTracker();
   const session = createAnchorSession();
   tracker.attachSession(session);
-  tracker.handleFrame(createFrame(createFloorPoint(0, 0)), getMeasureAimPolicy('line'));
+  emitFrame(tracker, 0);
   return { tracker, session };
 }
 
-it('ignores a second tap while the first anchor is pending', async () => {
+it('ignores the second tap of a double tap', async () => {
   const { tracker, session } = createAimedTracker();
+  await tracker.anchorAim();
+  emitFrame(tracker, 200);
 
-  await Promise.all([tracker.anchorAim(), tracker.anchorAim()]);
+  await tracker.anchorAim();
 
   expect(session.listAnchors()).toHaveLength(1);
 });
@@ -23,6 +30,7 @@ it('anchors again after a failed attempt', async () => {
   const { tracker, session } = createAimedTracker();
   jest.spyOn(session, 'addAnchor').mockRejectedValueOnce(new Error('not tracking'));
   await expect(tracker.anchorAim()).rejects.toThrow('not tracking');
+  emitFrame(tracker, 1000);
 
   expect(await tracker.anchorAim()).toMatchObject({ anchorId: 'anchor-1' });
 });
@@ -30,6 +38,7 @@ it('anchors again after a failed attempt', async () => {
 it('removes the anchors that are not retained', async () => {
   const { tracker, session } = createAimedTracker();
   await tracker.anchorAim();
+  emitFrame(tracker, 1000);
 
   tracker.retainAnchors([await tracker.anchorAim()]);
 

@@ -16,6 +16,8 @@ const NEXT_ROOM_CORNERS_MM = [
   [4100, 3000],
 ];
 
+const BOW_TIE_CORNERS_MM = [0, 1, 3, 2].map((cornerIndex) => ROOM_CORNERS_MM[cornerIndex]);
+
 function getRoundedCorners(room) {
   return room.corners.map(({ x, y }) => [x, y].map((value) => Math.abs(Math.round(value))));
 }
@@ -57,6 +59,37 @@ it('refuses a crossing edge', async () => {
 
   expect(screen.getByText("Edges can't cross")).toBeOnTheScreen();
   expect(screen.getByText('3 corners')).toBeOnTheScreen();
+});
+
+it('saves a room whose short first wall was observed in reverse', async () => {
+  const services = await renderCapture();
+  await pressControl('checkbox', 'Corner is hidden');
+
+  await addCorners(services, [[50, -10], [-10, 50], ...ROOM_CORNERS_MM.slice(1)]);
+  await pressButton('Close shape');
+
+  expect((await readSavedPlan(services)).rooms).toMatchObject([{ closed: true }]);
+});
+
+it('keeps a shape that cannot be closed as an open chain to finish by hand', async () => {
+  const services = await renderCapture();
+  await addCorners(services, BOW_TIE_CORNERS_MM);
+
+  await pressButton('Close shape');
+
+  expect((await readSavedPlan(services)).rooms).toMatchObject([
+    { closed: false, perimeterMm: expect.closeTo(13_000) },
+  ]);
+});
+
+it('continues the capture when the user declines to finish by hand', async () => {
+  const services = await renderCapture();
+  services.system.requestConfirmation.mockResolvedValueOnce(false);
+  await addCorners(services, BOW_TIE_CORNERS_MM);
+
+  await pressButton('Close shape');
+
+  expect(screen.getByText('4 corners')).toBeOnTheScreen();
 });
 
 it('keeps the shape when the world shifts by 100 mm after corner 2', async () => {

@@ -126,6 +126,18 @@ it('offers manual drawing on an unsupported device', async () => {
   expect(await screen.findByRole('tab', { name: 'Add Room' })).toBeSelected();
 });
 
+it('shows progress while a retried check is pending', async () => {
+  const services = createAppServices();
+  services.scriptedAr.setAvailability('installRequired');
+  services.scriptedAr.setInstallStatus('declined');
+  await renderCapture({ services });
+  services.ar.requestInstall = () => new Promise(() => {});
+
+  await pressButton('Install');
+
+  expect(screen.getByLabelText('Starting the camera')).toBeOnTheScreen();
+});
+
 it('prompts only once when the ARCore install is declined', async () => {
   const services = createAppServices();
   services.scriptedAr.setAvailability('installRequired');

@@ -1,14 +1,15 @@
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
-import { getSavedCorners, resolveRoom } from '@/domain/capture/room/resolveRoom';
+import { resolveRoom } from '@/domain/capture/room/resolveRoom';
+import { createSavedRoom } from '@/domain/capture/room/savedRoom';
 import { DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
 import { closeRectangle, matchCloseTo, placeCorners, RECTANGLE_MM } from '../scriptedCapture';
 
-function createContext(anchorsMm, savedRooms = []) {
+function createContext(anchorsMm, latestRoom?) {
   const anchorPositions = new Map();
   anchorsMm.forEach(([x, y], index) =>
     anchorPositions.set(`anchor-${index}`, createFloorPoint(x, y)),
   );
-  return { savedRooms, anchorPositions, openingDefaults: DEFAULT_OPENING_SIZES.metric };
+  return { latestRoom, anchorPositions, openingDefaults: DEFAULT_OPENING_SIZES.metric };
 }
 
 it('moves the hit point and the camera position with the anchor', () => {
@@ -23,13 +24,14 @@ it('moves the hit point and the camera position with the anchor', () => {
 
 it('reverts a rotation and shift of the world since the previous room was saved', () => {
   const firstState = closeRectangle();
-  const savedCorners = getSavedCorners(firstState, resolveRoom(firstState, createContext([])));
+  const firstRoom = resolveRoom(firstState, createContext([]));
+  const savedRoom = createSavedRoom(firstRoom, 'ground', firstState.corners);
   // The world turns by 90° and shifts by 500 mm: (x, y) becomes (500 - y, x).
   const movedAnchorsMm = RECTANGLE_MM.map(([x, y]) => [500 - y, x]);
   const secondState = placeCorners([[300, 4100]]);
   secondState.corners[0].anchorId = 'anchor-4';
 
-  const room = resolveRoom(secondState, createContext(movedAnchorsMm, [savedCorners]));
+  const room = resolveRoom(secondState, createContext(movedAnchorsMm, savedRoom));
 
   expect(room.observations[0].hitPoint).toEqual(matchCloseTo({ x: 4.1, z: 0.2 }));
 });

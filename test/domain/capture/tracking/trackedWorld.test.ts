@@ -38,6 +38,12 @@ it.each([
   );
 });
 
+it('reports a camera 0.5 m above the only plane as too low', () => {
+  const frame = createFrameAt(2000, { cameraPosition: { x: 2, y: -0.9, z: 1 } });
+
+  expect(trackFrames([frame])).toMatchObject({ status: 'cameraTooLow', aimPoint: null });
+});
+
 it('rejects an outlier in the frame of the tap', () => {
   const frames = [1002, 998, 1000, 999, 1150].map((xMm) => createFrameAt(xMm));
 
