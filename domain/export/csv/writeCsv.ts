@@ -1,15 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { unparse } from 'papaparse';
 import { roundToIncrement } from '@/domain/geometry/scalar';
+import { escapeCellText } from './escapeCellText';
 
 export type CsvCell = string | number | Date;
 export type DecimalSeparator = '.' | ',';
 
 /** Without it, Excel decodes the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\ufeff';
-const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
-/** Text that Excel would convert to a date or another number: `1.01`, `3/4` or `007`, not `101`. */
-const COERCED_PATTERN = /^(?![1-9]\d{0,10}$)\d[\d.,:/eE+-]*[\d%]$/;
 
 function formatCell(cell: CsvCell, decimalSeparator: DecimalSeparator): string {
   if (cell instanceof Date) return lightFormat(cell, 'yyyy-MM-dd');
@@ -17,7 +15,7 @@ function formatCell(cell: CsvCell, decimalSeparator: DecimalSeparator): string {
     const roundedValue = Number(roundToIncrement(cell, 0.01).toFixed(2));
     return String(roundedValue).replace('.', decimalSeparator);
   }
-  return FORMULA_PATTERN.test(cell) || COERCED_PATTERN.test(cell) ? `'${cell}` : cell;
+  return escapeCellText(cell);
 }
 
 /** In a region with a decimal comma, Excel expects semicolons between fields. */

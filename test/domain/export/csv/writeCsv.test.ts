@@ -35,13 +35,40 @@ it('escapes a formula that spans lines', () => {
   expect(writeRow(['=A1\nB'])).toBe(`"'=A1\nB"`);
 });
 
-it.each(['1.01', '3/4', '2-1', '007', '1e3', '50%'])(
-  'escapes %j, which Excel would convert',
-  (text) => {
-    expect(writeRow([text])).toBe(`'${text}`);
-  },
-);
+it.each([
+  '1.01',
+  '3/4',
+  '2-1',
+  '007',
+  '1e3',
+  '50%',
+  '1 1/2',
+  '.5',
+  '$5',
+  '5 €',
+  '(3)',
+  'Jan 5',
+  '5. Mai',
+  '3 PM',
+  'Tue Jan 5 2027',
+  'TRUE',
+  '#N/A',
+])('escapes %j, which a spreadsheet would convert', (text) => {
+  expect(writeRow([text])).toBe(`'${text}`);
+});
 
-it.each(['101', '4B', '2 cracks', 'a=b'])('leaves %j unchanged', (text) => {
+it.each([
+  '101',
+  '4B',
+  '2 cracks',
+  'a=b',
+  'E1',
+  '2E',
+  'Deck 2',
+  'May',
+  '#12',
+  'Fix by Jan 5',
+  'False ceiling',
+])('leaves %j unchanged', (text) => {
   expect(writeRow([text])).toBe(text);
 });
