@@ -8,6 +8,7 @@ from pathlib import Path
 from xml.etree import ElementTree
 
 import ezdxf
+import ezdxf.math
 
 from rendering import measure_floor, run_program
 
@@ -97,6 +98,21 @@ class DxfTest(unittest.TestCase):
                     for x, y in room.vertices()
                 ]
                 self.assertEqual((room.closed, corners), (True, expected_corners))
+
+    def test_each_side_has_a_dimension_entity_that_measures_it(self):
+        dimensions = read_dxf("scale-50").modelspace().query("DIMENSION")
+        lengths = [entity.dxf.defpoint2.distance(entity.dxf.defpoint3) for entity in dimensions]
+        self.assertEqual(lengths, [4000, 1800, 1500, 1200, 2500, 3000])
+
+    def test_dimension_block_holds_the_label(self):
+        block = read_dxf("scale-48").modelspace().query("DIMENSION").first.get_geometry_block()
+        self.assertEqual(block.query("TEXT").first.plain_text(), "13' 1 1/2\"")
+
+    def test_hatches_cover_the_walls_without_their_openings(self):
+        hatches = read_dxf("scale-50").modelspace().query("HATCH[layer=='WALLS']")
+        area_mm2 = sum(ezdxf.math.area(hatch.paths[0].vertices) for hatch in hatches)
+        # 200 mm walls along 14,800 mm of centre line, less a 900 mm door and a 1200 mm window.
+        self.assertAlmostEqual(area_mm2, 2_540_000, delta=5000)
 
     def test_door_swings_into_the_room(self):
         [arc] = read_dxf("scale-50").modelspace().query("ARC[layer=='DOORS']")

@@ -3,12 +3,12 @@
 import { mkdirSync } from 'node:fs';
 import { readFontFile } from '@/dev/fakes/readFontFile';
 import { buildPlan, type RoomDescription } from '@/dev/samples/buildPlan';
+import { appendNotes } from '@/dev/samples/createSampleFlat';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { writeExportFile } from '@/dev/scripts/writeExportFile';
 import { createPlanFile } from '@/domain/export/createPlanFile';
 import { EXPORT_FORMATS, getDefaultExportOptions } from '@/domain/export/exportOptions';
 import { layoutPaperDocument } from '@/domain/export/planDocument';
-import { createNote } from '@/domain/plan/records';
 import type { Plan } from '@/domain/plan/schema';
 import { DRAWING_SCALES } from '@/domain/units/scales';
 import { UNIT_SYSTEMS } from '@/domain/units/units';
@@ -46,18 +46,8 @@ function buildScalePlans(): Plan[] {
 
 function buildNotesPlan(): Plan {
   const plan = buildPlan([L_SHAPED_ROOM], { name: 'notes', paperSize: 'A3' });
-  const { project } = plan;
-  const notes = NOTE_TEXTS.map((text, index) =>
-    createNote(project, {
-      id: `note-${index + 1}`,
-      noteNumber: index + 1,
-      levelId: project.levels[0].id,
-      position: { x: 6500, y: index * 500 },
-      createdAt: project.createdAt,
-      text,
-    }),
-  );
-  return { ...plan, notes };
+  const notes = NOTE_TEXTS.map((text, index) => ({ text, position: { x: 6500, y: index * 500 } }));
+  return appendNotes(plan, notes);
 }
 
 async function writeSamples(outputDirectory: string): Promise<void> {

@@ -8,19 +8,24 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatNoteCounts } from '@/domain/plan/notes/noteEntries';
 import { EMPTY_NOTE_FILTER } from '@/domain/plan/notes/noteFilter';
-import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroups';
+import { listNoteGroups } from '@/domain/plan/notes/noteGroups';
+import { useNoteActions } from '@/hooks/notes/useNoteActions';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { updateNoteFilter } from '@/store/noteListSlice';
 
 export function NotesScreen(): ReactElement {
   const plan = useOpenPlan();
-  const [filter, setFilter] = useState(EMPTY_NOTE_FILTER);
-  const [grouping, setGrouping] = useState<NoteGrouping>('room');
+  const dispatch = useAppDispatch();
+  const { filter, grouping } = useAppSelector((state) => state.noteList);
   const [isExportOpen, setIsExportOpen] = useState(false);
+  const { startNote } = useNoteActions();
+  const isEmpty = plan.notes.length === 0;
   const groups = listNoteGroups(plan, filter, grouping);
 
   return (
     <Screen>
-      <ScreenHeader title="Notes" subtitle={formatNoteCounts(plan.notes)}>
+      <ScreenHeader title="Notes" subtitle={isEmpty ? undefined : formatNoteCounts(plan.notes)}>
         <Button
           label="Export"
           accessibilityLabel="Export notes"
@@ -30,24 +35,19 @@ export function NotesScreen(): ReactElement {
           onPress={() => setIsExportOpen(true)}
         />
       </ScreenHeader>
-      {plan.notes.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           icon="chatbox-outline"
           title="No notes yet"
-          message="Choose Note in the plan's toolbar, then tap where you found something."
-        />
+          message="Pin defects, punch items and progress to the plan, with photos."
+        >
+          <Button label="Add a note" icon="add" onPress={startNote} />
+        </EmptyState>
       ) : (
         <NoteList
           groups={groups}
           grouping={grouping}
-          header={
-            <NoteListControls
-              filter={filter}
-              grouping={grouping}
-              onFilterChange={setFilter}
-              onGroupingChange={setGrouping}
-            />
-          }
+          header={<NoteListControls />}
           emptyState={
             <EmptyState
               icon="filter-outline"
@@ -57,19 +57,13 @@ export function NotesScreen(): ReactElement {
               <Button
                 label="Clear filters"
                 variant="tinted"
-                onPress={() => setFilter(EMPTY_NOTE_FILTER)}
+                onPress={() => dispatch(updateNoteFilter(EMPTY_NOTE_FILTER))}
               />
             </EmptyState>
           }
         />
       )}
-      {isExportOpen && (
-        <NotesExportSheet
-          filter={filter}
-          grouping={grouping}
-          onClose={() => setIsExportOpen(false)}
-        />
-      )}
+      {isExportOpen && <NotesExportSheet onClose={() => setIsExportOpen(false)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { TakeoffExportSheet } from '@/components/takeoff/TakeoffExportSheet';
 import { TakeoffList } from '@/components/takeoff/TakeoffList';
@@ -9,6 +10,7 @@ import { computeTakeoff } from '@/domain/takeoff/computeTakeoff';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 
 export function TakeoffScreen(): ReactElement {
+  const navigation = useNavigation();
   const plan = useOpenPlan();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const takeoff = computeTakeoff(plan);
@@ -31,7 +33,9 @@ export function TakeoffScreen(): ReactElement {
           icon="calculator-outline"
           title="Nothing to count yet"
           message="Add a room to see its floor, walls, skirting and paint."
-        />
+        >
+          <Button label="Back to the plan" variant="tinted" onPress={() => navigation.goBack()} />
+        </EmptyState>
       ) : (
         <TakeoffList takeoff={takeoff} />
       )}

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -40,7 +41,7 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
   const format = settings.lastExportFormat;
   const hasPaper = format !== 'dxf';
   const { status, value: document } = usePlanDocument(plan, options, hasPaper);
-  const fitAlternatives = isTilingAccepted ? null : document?.fitAlternatives;
+  const fitAlternatives = isTilingAccepted || status !== 'ready' ? null : document?.fitAlternatives;
 
   function changeOptions(changes: Partial<ExportOptions>): void {
     setOptions({ ...options, ...changes });
@@ -49,12 +50,27 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
     }
   }
 
+  const { rooms, dimensions, notes, quickMeasurements } = plan;
+  if ([rooms, dimensions, notes, quickMeasurements].every((records) => records.length === 0)) {
+    return (
+      <Sheet title="Export" onClose={onClose}>
+        <EmptyState
+          icon="document-outline"
+          title="Nothing to export yet"
+          message="Add a room first."
+        />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet title="Export" onClose={onClose}>
-      <View>
-        <PageRasterizer ref={rasterizer} />
-        <PagePreview document={document} isLoading={status === 'loading'} />
-      </View>
+      {status !== 'failed' && !fitAlternatives && (
+        <View>
+          <PageRasterizer ref={rasterizer} />
+          <PagePreview document={document} isLoading={status === 'loading'} />
+        </View>
+      )}
       {status === 'failed' && (
         <Notice severity="error" title="Couldn't prepare the drawing">
           <Button label="Try again" isCompact onPress={() => changeOptions({})} />

@@ -6,6 +6,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { PlanDocument } from '@/domain/export/planDocument';
 import { clampValue } from '@/domain/geometry/scalar';
+import { PageImages } from './PageImages';
 import { PageSvg } from './PageSvg';
 
 /** The rest of the Export sheet, with the safe areas. */
@@ -27,6 +28,7 @@ export function PagePreview({ document, isLoading }: PagePreviewProps): ReactEle
   const pageCount = document?.pages.length ?? 1;
   const pageIndex = Math.min(requestedIndex, pageCount - 1);
   const page = document?.pages[pageIndex];
+  const zoom = page ? Math.min(pageArea.width / page.widthPt, pageArea.height / page.heightPt) : 0;
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
   const height = clampValue(window.height - CONTROLS_HEIGHT_PT, MIN_HEIGHT_PT, MAX_HEIGHT_PT);
 
@@ -50,13 +52,10 @@ export function PagePreview({ document, isLoading }: PagePreviewProps): ReactEle
           onLayout={({ nativeEvent }) => setPageArea(nativeEvent.layout)}
           style={styles.pageArea}
         >
-          {page && pageArea.width > 0 && (
+          {page && zoom > 0 && (
             <View style={[styles.paper, isLoading && styles.stale]}>
-              <PageSvg
-                page={page}
-                typesetter={document.typesetter}
-                zoom={Math.min(pageArea.width / page.widthPt, pageArea.height / page.heightPt)}
-              />
+              <PageSvg page={page} typesetter={document.typesetter} zoom={zoom} />
+              <PageImages page={page} zoom={zoom} />
             </View>
           )}
           {isLoading && (

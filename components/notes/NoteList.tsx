@@ -29,7 +29,7 @@ export function NoteList({ groups, grouping, header, emptyState }: NoteListProps
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('title' in item) {
       return (
-        <Typography role="heading" variant="headline" style={styles.title}>
+        <Typography role="heading" variant="headline" numberOfLines={2} style={styles.title}>
           {item.title}
         </Typography>
       );

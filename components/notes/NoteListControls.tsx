@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import type { Choice } from '@/components/ui/Choice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/config/theme';
-import { listAssignees, type NoteFilter } from '@/domain/plan/notes/noteFilter';
+import { listAssignees } from '@/domain/plan/notes/noteFilter';
 import type { NoteGrouping } from '@/domain/plan/notes/noteGroups';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { setNoteGrouping, updateNoteFilter } from '@/store/noteListSlice';
 import { FilterChip } from './FilterChip';
 import { CATEGORY_CHOICES, STATUS_CHOICES } from './noteChoices';
 
@@ -15,21 +17,14 @@ const GROUPING_CHOICES: Choice<NoteGrouping>[] = [
   { value: 'day', label: 'By day' },
 ];
 
-interface NoteListControlsProps {
-  filter: NoteFilter;
-  grouping: NoteGrouping;
-  onFilterChange: (filter: NoteFilter) => void;
-  onGroupingChange: (grouping: NoteGrouping) => void;
-}
-
-export function NoteListControls({
-  filter,
-  grouping,
-  onFilterChange,
-  onGroupingChange,
-}: NoteListControlsProps): ReactElement {
+export function NoteListControls(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { filter, grouping } = useAppSelector((state) => state.noteList);
+  // The selected assignee remains a choice after its last note has been reassigned or deleted.
+  const assignees = new Set(listAssignees(useOpenPlan().notes));
+  if (filter.assignee) assignees.add(filter.assignee);
   const assigneeChoices = [
-    ...listAssignees(useOpenPlan().notes).map((assignee) => ({ value: assignee, label: assignee })),
+    ...[...assignees].map((assignee) => ({ value: assignee, label: assignee })),
     { value: '', label: 'Unassigned' },
   ];
   return (
@@ -38,33 +33,37 @@ export function NoteListControls({
         label="Grouping"
         choices={GROUPING_CHOICES}
         value={grouping}
-        onChange={onGroupingChange}
+        onChange={(value) => dispatch(setNoteGrouping(value))}
       />
-      <View style={styles.filters}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.filters}
+      >
         <FilterChip
           title="Status"
           choices={STATUS_CHOICES}
           value={filter.status}
-          onChange={(status) => onFilterChange({ ...filter, status })}
+          onChange={(status) => dispatch(updateNoteFilter({ status }))}
         />
         <FilterChip
           title="Category"
           choices={CATEGORY_CHOICES}
           value={filter.category}
-          onChange={(category) => onFilterChange({ ...filter, category })}
+          onChange={(category) => dispatch(updateNoteFilter({ category }))}
         />
         <FilterChip
           title="Assignee"
           choices={assigneeChoices}
           value={filter.assignee}
-          onChange={(assignee) => onFilterChange({ ...filter, assignee })}
+          onChange={(assignee) => dispatch(updateNoteFilter({ assignee }))}
         />
-      </View>
+      </ScrollView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm, gap: SPACING.sm },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  filters: { gap: SPACING.sm },
 });

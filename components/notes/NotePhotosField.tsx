@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/config/theme';
@@ -68,11 +69,11 @@ export function NotePhotosField({ note, sources, onRemove }: NotePhotosFieldProp
         <PhotoOverlay
           label="Photo"
           onClose={() => setViewedFileName(null)}
-          action={
-            <Button
+          headerAction={
+            <IconButton
               label="Remove photo"
               icon="trash-outline"
-              variant="destructive"
+              variant="floating"
               onPress={() => removePhoto(viewedFileName)}
             />
           }

@@ -28,7 +28,7 @@ export function NoteSheet({ target, onClose }: NoteSheetProps): ReactElement {
       title={isNew ? 'New note' : `Note ${note.noteNumber}`}
       subtitle={`${formatNoteLocation(plan, getNoteLocation(plan, note))} · ${formatDate(note.createdAt)}`}
       hasUnsavedChanges={form.hasUnsavedChanges || photoSources.isBusy}
-      onClose={onClose}
+      onClose={form.discardChanges}
     >
       <NoteTextField
         text={note.text}

@@ -12,10 +12,11 @@ import { createCsvFile } from '@/domain/export/csv/createCsvFile';
 import { writeNotesCsv } from '@/domain/export/csv/writeNotesCsv';
 import type { ExportFile } from '@/domain/export/exportFile';
 import { createPdfFile } from '@/domain/export/writers/pdf/createPdfFile';
-import { formatNoteFilter, type NoteFilter } from '@/domain/plan/notes/noteFilter';
-import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroups';
+import { formatNoteFilter } from '@/domain/plan/notes/noteFilter';
+import { listNoteGroups } from '@/domain/plan/notes/noteGroups';
 import { useReport } from '@/hooks/notes/useReport';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { useAppSelector } from '@/store/hooks';
 
 type NotesFormat = 'pdf' | 'csv';
 
@@ -24,14 +25,9 @@ const FORMAT_CHOICES: Choice<NotesFormat>[] = [
   { value: 'csv', label: 'CSV table' },
 ];
 
-interface NoteQueryProps {
-  filter: NoteFilter;
-  grouping: NoteGrouping;
-}
-
-function ReportExport({ filter, grouping }: NoteQueryProps): ReactElement {
+function ReportExport(): ReactElement {
   const { name, paperSize, orientation } = useOpenPlan().project;
-  const { status, value: report } = useReport(filter, grouping);
+  const { status, value: report } = useReport();
   if (status === 'failed') {
     return (
       <Notice
@@ -47,6 +43,13 @@ function ReportExport({ filter, grouping }: NoteQueryProps): ReactElement {
     <>
       <PagePreview document={report} isLoading={status === 'loading'} />
       {report && <MissingCharactersNotice characters={report.typesetter.missingCharacters} />}
+      {report && report.incompleteNoteNumbers.length > 0 && (
+        <Notice
+          severity="warning"
+          title="Some photos aren't on this device"
+          message={`The report leaves them out of these notes: ${report.incompleteNoteNumbers.join(', ')}`}
+        />
+      )}
       <ExportDestinations
         mailSubject={`Site report: ${name}`}
         isDisabled={status !== 'ready'}
@@ -57,7 +60,8 @@ function ReportExport({ filter, grouping }: NoteQueryProps): ReactElement {
   );
 }
 
-function CsvExport({ filter, grouping }: NoteQueryProps): ReactElement {
+function CsvExport(): ReactElement {
+  const { filter, grouping } = useAppSelector((state) => state.noteList);
   const plan = useOpenPlan();
   const { system } = useServices();
 
@@ -79,20 +83,18 @@ function CsvExport({ filter, grouping }: NoteQueryProps): ReactElement {
   );
 }
 
-export function NotesExportSheet({
-  onClose,
-  ...query
-}: NoteQueryProps & { onClose: () => void }): ReactElement {
+export function NotesExportSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const filter = useAppSelector((state) => state.noteList.filter);
   const [format, setFormat] = useState<NotesFormat>('pdf');
   return (
-    <Sheet title="Export notes" subtitle={formatNoteFilter(query.filter)} onClose={onClose}>
+    <Sheet title="Export notes" subtitle={formatNoteFilter(filter)} onClose={onClose}>
       <SegmentedControl
         label="Format"
         choices={FORMAT_CHOICES}
         value={format}
         onChange={setFormat}
       />
-      {format === 'pdf' ? <ReportExport {...query} /> : <CsvExport {...query} />}
+      {format === 'pdf' ? <ReportExport /> : <CsvExport />}
     </Sheet>
   );
 }

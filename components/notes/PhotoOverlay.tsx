@@ -9,8 +9,10 @@ import { DARK_COLORS, SPACING } from '@/config/theme';
 interface PhotoOverlayProps {
   label: string;
   onClose: () => void;
+  /** The button opposite Close. */
+  headerAction?: ReactNode;
   /** The button below the picture. */
-  action: ReactNode;
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -18,6 +20,7 @@ interface PhotoOverlayProps {
 export function PhotoOverlay({
   label,
   onClose,
+  headerAction,
   action,
   children,
 }: PhotoOverlayProps): ReactElement {
@@ -28,6 +31,7 @@ export function PhotoOverlay({
       <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <IconButton icon="close" label="Close" variant="floating" onPress={onClose} />
+          {headerAction}
         </View>
         <View style={styles.picture}>{children}</View>
         <View style={styles.action}>{action}</View>
@@ -38,7 +42,12 @@ export function PhotoOverlay({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: DARK_COLORS.screenBackground },
-  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   picture: { flex: 1 },
   action: { alignSelf: 'center', width: '100%', maxWidth: 420, padding: SPACING.lg },
 });

@@ -1,9 +1,10 @@
-import { buildPaperDrawing, getMmPerPt } from './buildPaperDrawing';
+import { buildModelDrawing } from './buildModelDrawing';
+import { getMmPerPt } from './buildPaperDrawing';
 import type { ExportFile } from './exportFile';
 import { getExportedLevels, type ExportFormat } from './exportOptions';
 import type { PlanDocument } from './planDocument';
 import { bundleTextFiles } from './writers/bundleTextFiles';
-import { formatDxf } from './writers/formatDxf';
+import { formatDxf } from './writers/dxf/formatDxf';
 import { formatEps } from './writers/formatEps';
 import { formatSvg } from './writers/formatSvg';
 import { createPdfFile } from './writers/pdf/createPdfFile';
@@ -11,8 +12,8 @@ import { createPdfFile } from './writers/pdf/createPdfFile';
 const PAGE_FORMATTERS = { eps: formatEps, svg: formatSvg };
 
 function formatLevelDxf({ plan, options, typesetter }: PlanDocument, levelId: string): string {
-  const { primitives } = buildPaperDrawing(plan, levelId, options, typesetter.measureText);
-  return formatDxf(primitives, plan.project.units, getMmPerPt(options.scaleDenominator));
+  const drawing = buildModelDrawing(plan, levelId, options, typesetter.measureText);
+  return formatDxf(plan, drawing, getMmPerPt(options.scaleDenominator));
 }
 
 /** An EPS or SVG file holds one page and a DXF file one level, so several are zipped together. */

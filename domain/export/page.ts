@@ -3,11 +3,15 @@ import type { Bounds } from '@/domain/geometry/bounds';
 
 // Page coordinates are points from the top left corner of the paper, with y down.
 
-/** The image is scaled to fit bounds and centred. Only the PDF writer draws images. */
-export interface PageImage {
+export interface ImageSource {
+  /** For the preview on screen. */
+  getUri: () => string;
+  loadJpeg: () => Promise<Uint8Array>;
+}
+
+/** The image is scaled to fit bounds and centred. Of the writers, only the PDF one draws images. */
+export interface PageImage extends ImageSource {
   bounds: Bounds;
-  /** Resolves with null to leave bounds blank. */
-  loadJpeg: () => Promise<Uint8Array | null>;
 }
 
 /** primitives are clipped to bounds. */

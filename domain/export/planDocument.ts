@@ -1,7 +1,7 @@
 import type { Plan } from '@/domain/plan/schema';
 import type { FontLoader } from '@/domain/text/fontIds';
 import { loadTypesetter, type Typesetter } from '@/domain/text/typesetter';
-import { buildPaperDrawing } from './buildPaperDrawing';
+import { buildModelDrawing } from './buildModelDrawing';
 import { yieldToEventLoop } from './exportFile';
 import { getExportedLevels, type ExportOptions } from './exportOptions';
 import { centerDrawing } from './layout/centerDrawing';
@@ -57,7 +57,7 @@ export async function layoutModelDocument(
   const pages: Page[] = [];
   for (const level of getExportedLevels(plan, options)) {
     await yieldToEventLoop();
-    const drawing = buildPaperDrawing(plan, level.id, options, typesetter.measureText);
+    const drawing = buildModelDrawing(plan, level.id, options, typesetter.measureText);
     const planSize = getPrintedSize(drawing.bounds, options.scaleDenominator);
     const widthPt = planSize.widthPt + 2 * MODEL_PREVIEW_MARGIN_PT;
     const heightPt = planSize.heightPt + 2 * MODEL_PREVIEW_MARGIN_PT;

@@ -1,6 +1,9 @@
 import createBidi, { type Bidi } from 'bidi-js';
 
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const LEFT_TO_RIGHT_MARK = '\u200E';
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const STRONG_CHARACTER_PATTERN = /[\p{L}\u200E\u200F]/u;
 
 /** text is in logical order. */
 export interface BidiRun {
@@ -21,6 +24,11 @@ function getBidi(): Bidi {
   return (bidi ??= createBidi());
 }
 
+/** Returns the base direction without the cost of reordering. */
+export function isTextRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT_PATTERN.test(text.match(STRONG_CHARACTER_PATTERN)?.[0] ?? '');
+}
+
 /** Applies the Unicode Bidirectional Algorithm to one line. */
 export function splitBidiRuns(text: string): BidiLine {
   if (!RIGHT_TO_LEFT_PATTERN.test(text)) {
@@ -37,6 +45,14 @@ export function splitBidiRuns(text: string): BidiLine {
     previousLevel = level;
   }
   return { runs, isRightToLeft: embedding.paragraphs[0].level === 1 };
+}
+
+/** Prefixes a direction mark to each line whose first letter opposes the direction of paragraph. */
+export function inheritDirection(lines: string[], paragraph: string): string[] {
+  if (!RIGHT_TO_LEFT_PATTERN.test(paragraph)) return lines;
+  const isRightToLeft = isTextRightToLeft(paragraph);
+  const mark = isRightToLeft ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
+  return lines.map((line) => (isTextRightToLeft(line) === isRightToLeft ? line : mark + line));
 }
 
 /** Returns the form that character takes in a right-to-left run, such as `)` for `(`. */

@@ -3,6 +3,23 @@ import type { FontId } from './fontIds';
 
 const IGNORABLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
+/** Symbols that are common in site notes and in no bundled font, each with its nearest glyph. */
+const SYMBOL_SUBSTITUTES = new Map([
+  ['⌀', 'Ø'],
+  ['✔', '✓'],
+  ['✅', '✓'],
+  ['☑', '✓'],
+  ['☐', '□'],
+  ['☒', '×'],
+  ['✕', '×'],
+  ['✖', '×'],
+  ['✗', '×'],
+  ['✘', '×'],
+  ['❌', '×'],
+  ['❗', '!'],
+  ['❓', '?'],
+]);
+
 /** Unicode blocks for which only the listed fonts are worth loading. */
 const FONT_IDS_BY_BLOCK: [RegExp, FontId[]][] = [
   [/^[\u0590-\u05FF\uFB1D-\uFB4F]/, ['hebrew']],
@@ -19,13 +36,14 @@ export function getCandidateFontIds(grapheme: string, isBold: boolean): FontId[]
   return block?.[1] ?? [isBold ? 'sansBold' : 'sans', 'simplifiedChinese', 'korean'];
 }
 
-/** Removes joiners, direction marks, variation selectors and other characters with no glyph. */
-export function removeIgnorableCharacters(text: string): string {
-  return text.replace(IGNORABLE_PATTERN, '');
+/** Substitutes symbols, and removes joiners, direction marks and other characters with no glyph. */
+export function getDisplayedText(grapheme: string): string {
+  const visibleText = grapheme.replace(IGNORABLE_PATTERN, '');
+  return SYMBOL_SUBSTITUTES.get(visibleText) ?? visibleText;
 }
 
 export function doesFaceCover({ font }: FontFace, grapheme: string): boolean {
-  return [...removeIgnorableCharacters(grapheme)].every((character) =>
+  return [...getDisplayedText(grapheme)].every((character) =>
     font.hasGlyphForCodePoint(character.codePointAt(0)!),
   );
 }

@@ -1,5 +1,5 @@
 import { splitBidiRuns, type BidiRun } from './bidiRuns';
-import { doesFaceCover, getCandidateFontIds, removeIgnorableCharacters } from './fontCoverage';
+import { doesFaceCover, getCandidateFontIds, getDisplayedText } from './fontCoverage';
 import type { FontFace, ShapedGlyph } from './fontFace';
 import type { FontId } from './fontIds';
 import { replaceControlCharacters } from './replaceControlCharacters';
@@ -39,7 +39,7 @@ function splitSegments(text: string, findFace: (grapheme: string) => FontFace | 
   const segments: Segment[] = [];
   let isInArabicWord = false;
   for (const grapheme of splitGraphemes(text)) {
-    if (removeIgnorableCharacters(grapheme) === '') continue;
+    if (getDisplayedText(grapheme) === '') continue;
     const previous = segments.at(-1);
     const face = findFace(grapheme);
     if (previous && isInArabicWord && face?.id === 'arabic') {

@@ -1,13 +1,11 @@
 import { mirrorCharacter } from './bidiRuns';
+import { getDisplayedText } from './fontCoverage';
 import type { FontFace, ShapedGlyph } from './fontFace';
 
-const ZERO_WIDTH_SPACE = 0x200b;
-
 /** Skips OpenType layout, and so kerning, which makes a numeric label about 60 times cheaper. */
-function mapCharacter(face: FontFace, character: string, isRightToLeft: boolean): ShapedGlyph {
-  const displayedCharacter = isRightToLeft ? mirrorCharacter(character) : character;
+function mapCharacter(face: FontFace, text: string, displayedCharacter: string): ShapedGlyph {
   const { id, advanceWidth } = face.font.glyphForCodePoint(displayedCharacter.codePointAt(0)!);
-  return { face, glyphId: id, text: character, advance: advanceWidth, offsetX: 0, offsetY: 0 };
+  return { face, glyphId: id, text, advance: advanceWidth, offsetX: 0, offsetY: 0 };
 }
 
 /**
@@ -23,21 +21,6 @@ function distributeCharacters(glyphs: ShapedGlyph[], characters: string[]): void
   });
 }
 
-/**
- * pdf.js inserts a space into a word whose first glyph extracts with a combining mark. Moving all
- * but the first character of that glyph to an invisible glyph prevents it.
- */
-function separateFirstCharacter([first, ...others]: ShapedGlyph[]): ShapedGlyph[] {
-  const { font } = first.face;
-  const [text, ...movedCharacters] = first.text;
-  if (movedCharacters.length === 0 || !font.hasGlyphForCodePoint(ZERO_WIDTH_SPACE)) {
-    return [first, ...others];
-  }
-  const glyphId = font.glyphForCodePoint(ZERO_WIDTH_SPACE).id;
-  const invisibleGlyph = { ...first, glyphId, text: movedCharacters.join(''), advance: 0 };
-  return [{ ...first, text }, invisibleGlyph, ...others];
-}
-
 function runOpenTypeLayout(face: FontFace, text: string, isRightToLeft: boolean): ShapedGlyph[] {
   const run = face.font.layout(text, [], null, null, isRightToLeft ? 'rtl' : 'ltr');
   const glyphs = run.positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
@@ -49,7 +32,7 @@ function runOpenTypeLayout(face: FontFace, text: string, isRightToLeft: boolean)
     offsetY: yOffset,
   }));
   distributeCharacters(glyphs, isRightToLeft ? [...text].reverse() : [...text]);
-  return isRightToLeft ? glyphs : separateFirstCharacter(glyphs);
+  return glyphs;
 }
 
 /** Returns the glyphs of a grapheme or a word in visual order. Results are cached by text. */
@@ -57,9 +40,10 @@ export function shapeSegment(face: FontFace, text: string, isRightToLeft: boolea
   const cacheKey = (isRightToLeft ? 'R' : 'L') + text;
   let glyphs = face.shapingCache.get(cacheKey);
   if (!glyphs) {
+    const displayedText = getDisplayedText(text);
     glyphs =
-      [...text].length === 1
-        ? [mapCharacter(face, text, isRightToLeft)]
+      [...displayedText].length === 1
+        ? [mapCharacter(face, text, isRightToLeft ? mirrorCharacter(displayedText) : displayedText)]
         : runOpenTypeLayout(face, text, isRightToLeft);
     face.shapingCache.set(cacheKey, glyphs);
   }

@@ -1,3 +1,4 @@
+import { inheritDirection } from './bidiRuns';
 import { splitGraphemes } from './splitGraphemes';
 import type { FontStyle, TextMeasurer } from './textMeasurer';
 
@@ -30,7 +31,7 @@ function wrapParagraph(
     line += segment;
     lineWidthPt += widthPt + (segment.length - visibleText.length) * spaceWidthPt;
   }
-  return [...lines, line.trimEnd()];
+  return inheritDirection([...lines, line.trimEnd()], paragraph);
 }
 
 /**

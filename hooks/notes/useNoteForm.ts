@@ -9,11 +9,12 @@ import {
   type NoteContent,
 } from '@/domain/plan/notes/noteEdits';
 import { createNote } from '@/domain/plan/records';
-import type { Note } from '@/domain/plan/schema';
+import type { Note, Plan } from '@/domain/plan/schema';
 import { useServices } from '@/contexts/ServicesContext';
 import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
+import { useSaveOnBackground } from './useSaveOnBackground';
 
 /** An existing note, or the position of a new one on the active level. */
 export type NoteTarget = { noteId: string } | { position: Point };
@@ -29,6 +30,12 @@ interface NoteForm {
   removePhoto: (photoFileName: string) => void;
   saveNote: () => void;
   deleteNote: () => void;
+  /** Also reverts what was saved when the app left the foreground. */
+  discardChanges: () => void;
+}
+
+function hasNote(plan: Plan, noteId: string): boolean {
+  return plan.notes.some((note) => note.id === noteId);
 }
 
 export function useNoteForm(target: NoteTarget, onClose: () => void): NoteForm {
@@ -57,21 +64,36 @@ export function useNoteForm(target: NoteTarget, onClose: () => void): NoteForm {
     setNote((current) => ({ ...current, photoFileNames: getFileNames(current.photoFileNames) }));
   }
 
+  function commitNote(): boolean {
+    const trimmedNote = { ...note, text: note.text.trim(), assignee: note.assignee.trim() };
+    return editPlan((current) =>
+      hasNote(current, note.id)
+        ? updateNote(current, note.id, trimmedNote)
+        : addNote(current, trimmedNote),
+    );
+  }
+
+  useSaveOnBackground(() => {
+    if (!isEmpty) commitNote();
+  });
+
   function saveNote(): void {
     setWasSubmitted(true);
-    if (isEmpty) return;
-    const trimmedNote = { ...note, text: note.text.trim(), assignee: note.assignee.trim() };
-    const isSaved = editPlan((current) =>
-      isNew ? addNote(current, trimmedNote) : updateNote(current, note.id, trimmedNote),
-    );
-    if (!isSaved) return;
+    if (isEmpty || !commitNote()) return;
     dispatch(setSelection({ kind: 'note', id: note.id }));
     onClose();
   }
 
   function deleteNote(): void {
     onClose();
-    editPlan((current) => deleteElement(current, { kind: 'note', id: note.id }));
+    editPlan((current) =>
+      hasNote(current, note.id) ? deleteElement(current, { kind: 'note', id: note.id }) : current,
+    );
+  }
+
+  function restoreNote(): void {
+    onClose();
+    editPlan((current) => updateNote(current, note.id, initialNote));
   }
 
   return {
@@ -85,5 +107,6 @@ export function useNoteForm(target: NoteTarget, onClose: () => void): NoteForm {
       updatePhotos((fileNames) => fileNames.filter((fileName) => fileName !== photoFileName)),
     saveNote,
     deleteNote,
+    discardChanges: isNew ? deleteNote : restoreNote,
   };
 }

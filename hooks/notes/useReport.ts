@@ -1,27 +1,49 @@
 import { useCallback } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import type { ImageSource } from '@/domain/export/page';
 import { layoutReport, type Report } from '@/domain/export/report/layoutReport';
-import type { NoteFilter } from '@/domain/plan/notes/noteFilter';
-import type { NoteGrouping } from '@/domain/plan/notes/noteGroups';
 import { useAsyncResult, type AsyncResult } from '@/hooks/useAsyncResult';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
-import { getPhotoPath } from '@/services/projects/projectPaths';
+import {
+  getPhotoDirectory,
+  getPhotoPath,
+  getProjectDirectory,
+} from '@/services/projects/projectPaths';
+import { useAppSelector } from '@/store/hooks';
 
-export function useReport(filter: NoteFilter, grouping: NoteGrouping): AsyncResult<Report> {
+interface CheckedReport extends Report {
+  /** The numbers of the listed notes that refer to a photo with no file. */
+  incompleteNoteNumbers: number[];
+}
+
+/** Lays out the report of the notes that the list shows. */
+export function useReport(): AsyncResult<CheckedReport> {
   const plan = useOpenPlan();
+  const query = useAppSelector((state) => state.noteList);
   const { loadFont, documentStore } = useServices();
-  const loadReport = useCallback(
-    () =>
-      layoutReport({
-        plan,
-        filter,
-        grouping,
-        date: new Date(),
-        loadFont,
-        loadPhoto: (photoFileName) =>
-          documentStore.readBytes(getPhotoPath(plan.project.id, photoFileName)).catch(() => null),
-      }),
-    [plan, filter, grouping, loadFont, documentStore],
-  );
+
+  const loadReport = useCallback(async (): Promise<CheckedReport> => {
+    const projectId = plan.project.id;
+    function getPhotoSource(photoFileName: string): ImageSource {
+      const path = getPhotoPath(projectId, photoFileName);
+      return {
+        getUri: () => documentStore.getUri(path),
+        loadJpeg: () => documentStore.readBytes(path),
+      };
+    }
+    const report = await layoutReport({
+      ...query,
+      plan,
+      date: new Date(),
+      loadFont,
+      getPhotoSource,
+    });
+    const photoDirectory = getPhotoDirectory(getProjectDirectory(projectId));
+    const storedFileNames = new Set(await documentStore.listDirectory(photoDirectory));
+    const incompleteNoteNumbers = report.notes
+      .filter((note) => note.photoFileNames.some((fileName) => !storedFileNames.has(fileName)))
+      .map((note) => note.noteNumber);
+    return { ...report, incompleteNoteNumbers };
+  }, [plan, query, loadFont, documentStore]);
   return useAsyncResult(loadReport);
 }

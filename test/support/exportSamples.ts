@@ -1,8 +1,8 @@
 import { readFontFile } from '@/dev/fakes/readFontFile';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { appendNotes } from '@/dev/samples/createSampleFlat';
 import { getDefaultExportOptions } from '@/domain/export/exportOptions';
 import { layoutPaperDocument } from '@/domain/export/planDocument';
-import { createNote } from '@/domain/plan/records';
 
 export function buildRoomPlan(projectFields = {}, widthMm = 4000, heightMm = 3000) {
   return buildPlan([{ cornersMm: getRectangleCorners(0, 0, widthMm, heightMm) }], projectFields);
@@ -22,18 +22,10 @@ export function buildTwoLevelPlan() {
 
 /** Adds a marker inside the first room for each element of noteFields. */
 export function addNotes(plan, noteFields) {
-  const notes = noteFields.map((fields, index) =>
-    createNote(plan.project, {
-      id: `note-${index + 1}`,
-      noteNumber: index + 1,
-      levelId: 'level-1',
-      position: { x: 1000, y: 800 },
-      displayMode: 'marker',
-      createdAt: plan.project.createdAt,
-      ...fields,
-    }),
+  return appendNotes(
+    plan,
+    noteFields.map((fields) => ({ displayMode: 'marker', ...fields })),
   );
-  return { ...plan, notes, project: { ...plan.project, nextNoteNumber: notes.length + 1 } };
 }
 
 export function layoutSample(plan, optionChanges = {}, contentChanges = {}) {

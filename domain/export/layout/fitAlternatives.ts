@@ -30,19 +30,23 @@ function doesPlanFit(options: ExportOptions, frame: PageFrame): boolean {
   return options.levelIds.every((levelId) => doesLevelFit(levelId, options, frame));
 }
 
-export function findFitAlternatives(options: ExportOptions, frame: PageFrame): FitAlternatives {
-  const largerDenominators = DRAWING_SCALES[frame.plan.project.units]
+/** Returns the denominator of options, or of the next scale that fits, or else of the smallest. */
+export function findFittingScale(options: ExportOptions, frame: PageFrame): number {
+  const denominators = DRAWING_SCALES[frame.plan.project.units]
     .map((scale) => scale.denominator)
-    .filter((denominator) => denominator > options.scaleDenominator);
-  const scaleDenominator = largerDenominators.find(
-    (denominator, index) =>
-      index === largerDenominators.length - 1 ||
-      doesPlanFit({ ...options, scaleDenominator: denominator }, frame),
-  );
+    .filter((denominator) => denominator >= options.scaleDenominator);
+  const fittingDenominator = denominators
+    .slice(0, -1)
+    .find((scaleDenominator) => doesPlanFit({ ...options, scaleDenominator }, frame));
+  return fittingDenominator ?? denominators[denominators.length - 1];
+}
+
+export function findFitAlternatives(options: ExportOptions, frame: PageFrame): FitAlternatives {
+  const scaleDenominator = findFittingScale(options, frame);
   const orientation = options.orientation === 'portrait' ? 'landscape' : 'portrait';
   const rotatedFrame = createPageFrame(frame.plan, { ...frame, orientation });
   return {
-    scaleDenominator: scaleDenominator ?? null,
+    scaleDenominator: scaleDenominator === options.scaleDenominator ? null : scaleDenominator,
     orientation: doesPlanFit(options, rotatedFrame) ? orientation : null,
   };
 }

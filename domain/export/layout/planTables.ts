@@ -5,7 +5,7 @@ import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import { getNoteLocation } from '@/domain/plan/notes/noteEntries';
 import type { Note, Plan, Room } from '@/domain/plan/schema';
-import { splitBidiRuns } from '@/domain/text/bidiRuns';
+import { isTextRightToLeft } from '@/domain/text/bidiRuns';
 import { formatLength } from '@/domain/units/formatLength';
 import { formatArea } from '@/domain/units/formatQuantity';
 import type { Table, TableRow } from './table';
@@ -24,7 +24,7 @@ function formatKeyNote(plan: Plan, note: Note): string {
     note.assignee && `Assigned to ${note.assignee}`,
   ];
   // Right-to-left text starts its own line, so that it keeps its base direction.
-  const separator = splitBidiRuns(note.text).isRightToLeft ? '\n' : ' · ';
+  const separator = isTextRightToLeft(note.text) ? '\n' : ' · ';
   return [details.filter(Boolean).join(' · '), note.text.trim()].filter(Boolean).join(separator);
 }
 

@@ -1,16 +1,16 @@
 import { formatNoteFilter, type NoteFilter } from '@/domain/plan/notes/noteFilter';
 import { formatNoteCounts } from '@/domain/plan/notes/noteEntries';
 import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroups';
-import type { Note, Plan } from '@/domain/plan/schema';
+import type { Level, Note, Plan } from '@/domain/plan/schema';
 import type { FontLoader } from '@/domain/text/fontIds';
 import { loadTypesetter, type Typesetter } from '@/domain/text/typesetter';
+import { yieldToEventLoop } from '../exportFile';
 import { getDefaultExportOptions, getExportedLevels, type ExportOptions } from '../exportOptions';
-import { findFitAlternatives } from '../layout/fitAlternatives';
+import { findFittingScale } from '../layout/fitAlternatives';
 import { layoutLevelSheets } from '../layout/levelSheets';
 import { createPageFrame, frameSheets, type PageFrame, type Sheet } from '../layout/pageFrame';
 import { listUserTexts } from '../listUserTexts';
-import type { Page } from '../page';
-import type { PhotoLoader } from './noteBlocks';
+import type { ImageSource, Page } from '../page';
 import { layoutNoteSheets } from './noteSheets';
 
 interface ReportRequest {
@@ -19,24 +19,20 @@ interface ReportRequest {
   grouping: NoteGrouping;
   date: Date;
   loadFont: FontLoader;
-  loadPhoto: PhotoLoader;
+  getPhotoSource: (photoFileName: string) => ImageSource;
 }
 
 export interface Report {
   title: string;
+  notes: Note[];
   pages: Page[];
   typesetter: Typesetter;
 }
 
 /** A level that exceeds the page takes the next scale that fits, or is tiled at the smallest. */
-function layoutPlanSheets(options: ExportOptions, frame: PageFrame): Sheet[] {
-  return getExportedLevels(frame.plan, options).flatMap((level) => {
-    const sheets = layoutLevelSheets(level, options, frame);
-    if (!sheets.some((sheet) => sheet.viewport)) return sheets;
-    const alternatives = findFitAlternatives({ ...options, levelIds: [level.id] }, frame);
-    const scaleDenominator = alternatives.scaleDenominator ?? options.scaleDenominator;
-    return layoutLevelSheets(level, { ...options, scaleDenominator }, frame);
-  });
+function layoutPlanSheets(level: Level, options: ExportOptions, frame: PageFrame): Sheet[] {
+  const scaleDenominator = findFittingScale({ ...options, levelIds: [level.id] }, frame);
+  return layoutLevelSheets(level, { ...options, scaleDenominator }, frame);
 }
 
 /** Lays out each level that has a listed note, with markers and key notes, and then the notes. */
@@ -46,7 +42,7 @@ export async function layoutReport({
   grouping,
   date,
   loadFont,
-  loadPhoto,
+  getPhotoSource,
 }: ReportRequest): Promise<Report> {
   const groups = listNoteGroups(plan, filter, grouping);
   const notes = groups.flatMap(({ entries }) =>
@@ -74,7 +70,12 @@ export async function layoutReport({
     date,
     measureText: typesetter.measureText,
   });
-  const noteSheets = await layoutNoteSheets(groups, summary, frame, loadPhoto);
-  const pages = frameSheets([...layoutPlanSheets(options, frame), ...noteSheets], frame);
-  return { title: `${plan.project.name} report`, pages, typesetter };
+  const planSheets: Sheet[] = [];
+  for (const level of getExportedLevels(plan, options)) {
+    await yieldToEventLoop();
+    planSheets.push(...layoutPlanSheets(level, options, frame));
+  }
+  const noteSheets = await layoutNoteSheets(groups, summary, frame, getPhotoSource);
+  const pages = frameSheets([...planSheets, ...noteSheets], frame);
+  return { title: `${plan.project.name} report`, notes, pages, typesetter };
 }

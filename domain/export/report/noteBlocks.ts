@@ -1,11 +1,13 @@
 import { drawNoteMarker } from '@/domain/drawing/notes/drawNoteMarker';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
+import { sumValues } from '@/domain/geometry/scalar';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import {
   formatNoteLocation,
   NOTE_STATUS_LABELS,
   type NoteEntry,
 } from '@/domain/plan/notes/noteEntries';
+import { isTextRightToLeft } from '@/domain/text/bidiRuns';
 import { wrapText } from '@/domain/text/wrapText';
 import { formatDate } from '@/domain/units/formatDate';
 import type { PageFrame } from '../layout/pageFrame';
@@ -20,7 +22,7 @@ import {
 import { getSize } from '../layout/planSize';
 import { layoutParagraphs, type Block } from '../layout/textBlock';
 import { transformPrimitives } from '../layout/transformPrimitives';
-import type { PageImage } from '../page';
+import type { ImageSource, PageImage } from '../page';
 
 const INDENT_PT = 24;
 const GAP_PT = 8;
@@ -28,21 +30,19 @@ const MIN_PHOTO_SIZE_PT = 145;
 const NOTE_TEXT_STYLE = { ...TEXT_STYLES.body, fontSizePt: 9.5 };
 const DETAIL_STYLE = { ...TEXT_STYLES.caption, fontSizePt: 8 };
 
-/** Resolves with null when the photo's file is missing. */
-export type PhotoLoader = (photoFileName: string) => Promise<Uint8Array | null>;
-
 /** A part of the report that a page break never divides. */
 export interface ReportBlock extends Block {
   images?: PageImage[];
 }
 
+/** The rule above the header always spans the page. */
 export function layoutNoteHeader(
   entry: NoteEntry,
+  widthPt: number,
   frame: PageFrame,
   isContinued = false,
 ): ReportBlock {
   const { note } = entry;
-  const { widthPt } = getSize(frame.contentBounds);
   const title = `${NOTE_CATEGORY_STYLES[note.category].label} · ${NOTE_STATUS_LABELS[note.status]}`;
   const details = [
     formatNoteLocation(frame.plan, entry),
@@ -60,7 +60,7 @@ export function layoutNoteHeader(
   const markerCenter = { x: GAP_PT, y: GAP_PT + getLineHeightPt(TEXT_STYLES.heading) / 2 };
   return {
     primitives: [
-      drawLine({ x: 0, y: 0 }, { x: widthPt, y: 0 }, RULE_STROKE),
+      drawLine({ x: 0, y: 0 }, { x: getSize(frame.contentBounds).widthPt, y: 0 }, RULE_STROKE),
       ...drawNoteMarker(note, markerCenter, { style: PAPER_STYLE, mmPerPt: 1 }),
       ...transformPrimitives(text.primitives, { x: INDENT_PT, y: GAP_PT }),
     ],
@@ -68,38 +68,65 @@ export function layoutNoteHeader(
   };
 }
 
-/** Returns one block for each line. */
-export function layoutNoteText(text: string, frame: PageFrame): ReportBlock[] {
-  if (text === '') return [];
-  const widthPt = getSize(frame.contentBounds).widthPt - INDENT_PT;
-  return wrapText(text, widthPt, NOTE_TEXT_STYLE, frame.measureText).map((line) => ({
-    primitives: drawTextLines([line], { x: INDENT_PT, y: 0 }, NOTE_TEXT_STYLE),
+/** Returns the header, and then one block for each line. */
+function layoutNoteText(entry: NoteEntry, widthPt: number, frame: PageFrame): ReportBlock[] {
+  const { text } = entry.note;
+  const lines = text ? wrapText(text, widthPt - INDENT_PT, NOTE_TEXT_STYLE, frame.measureText) : [];
+  const lineBlocks = lines.map((line) => ({
+    primitives: isTextRightToLeft(line)
+      ? drawTextLines([line], { x: widthPt, y: 0 }, NOTE_TEXT_STYLE, 'end')
+      : drawTextLines([line], { x: INDENT_PT, y: 0 }, NOTE_TEXT_STYLE),
     heightPt: getLineHeightPt(NOTE_TEXT_STYLE),
   }));
+  return [layoutNoteHeader(entry, widthPt, frame), ...lineBlocks];
 }
 
-/** Returns one block for each row of square cells. */
-export function layoutNotePhotos(
-  photoFileNames: string[],
+/** pitchPt is the side of a square cell, including the gap above it and to its right. */
+function layoutPhotoRow(photos: ImageSource[], leftPt: number, pitchPt: number): ReportBlock {
+  const images = photos.map((photo, columnIndex) => {
+    const minX = leftPt + columnIndex * pitchPt;
+    return {
+      ...photo,
+      bounds: { minX, minY: GAP_PT, maxX: minX + pitchPt - GAP_PT, maxY: pitchPt },
+    };
+  });
+  const primitives = images.map(({ bounds }) => drawRectangle(bounds, { stroke: RULE_STROKE }));
+  return { primitives, images, heightPt: pitchPt };
+}
+
+/** Returns null when the text would be taller than the photos. */
+function layoutTextBesidePhotos(
+  entry: NoteEntry,
+  photos: ImageSource[],
+  pitchPt: number,
   frame: PageFrame,
-  loadPhoto: PhotoLoader,
+): ReportBlock[] | null {
+  const textWidthPt = getSize(frame.contentBounds).widthPt - photos.length * pitchPt;
+  const textBlocks = layoutNoteText(entry, textWidthPt, frame);
+  const freeHeightPt = pitchPt - sumValues(textBlocks.map((block) => block.heightPt));
+  if (freeHeightPt < 0) return null;
+  // With no height of its own, the row starts level with the text; a spacer then clears it.
+  const photoRow = { ...layoutPhotoRow(photos, textWidthPt + GAP_PT, pitchPt), heightPt: 0 };
+  return [photoRow, ...textBlocks, { primitives: [], heightPt: freeHeightPt }];
+}
+
+/** Places photos beside the text where both fit, and otherwise in rows below it. */
+export function layoutNote(
+  entry: NoteEntry,
+  photos: ImageSource[],
+  frame: PageFrame,
 ): ReportBlock[] {
-  const rowWidthPt = getSize(frame.contentBounds).widthPt - INDENT_PT + GAP_PT;
+  const { widthPt } = getSize(frame.contentBounds);
+  const rowWidthPt = widthPt - INDENT_PT + GAP_PT;
   const columnCount = Math.floor(rowWidthPt / (MIN_PHOTO_SIZE_PT + GAP_PT));
   const pitchPt = rowWidthPt / columnCount;
-  const blocks: ReportBlock[] = [];
-  for (let startIndex = 0; startIndex < photoFileNames.length; startIndex += columnCount) {
-    const images = photoFileNames
-      .slice(startIndex, startIndex + columnCount)
-      .map((photoFileName, columnIndex) => {
-        const minX = INDENT_PT + columnIndex * pitchPt;
-        return {
-          bounds: { minX, minY: GAP_PT, maxX: minX + pitchPt - GAP_PT, maxY: pitchPt },
-          loadJpeg: () => loadPhoto(photoFileName),
-        };
-      });
-    const primitives = images.map(({ bounds }) => drawRectangle(bounds, { stroke: RULE_STROKE }));
-    blocks.push({ primitives, images, heightPt: pitchPt });
+  const hasFreeColumn = photos.length > 0 && photos.length < columnCount;
+  const compactBlocks = hasFreeColumn && layoutTextBesidePhotos(entry, photos, pitchPt, frame);
+  if (compactBlocks) return compactBlocks;
+
+  const blocks = layoutNoteText(entry, widthPt, frame);
+  for (let index = 0; index < photos.length; index += columnCount) {
+    blocks.push(layoutPhotoRow(photos.slice(index, index + columnCount), INDENT_PT, pitchPt));
   }
   return blocks;
 }

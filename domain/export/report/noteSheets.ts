@@ -7,17 +7,12 @@ import { TEXT_STYLES } from '../layout/pagePrimitives';
 import { getSize } from '../layout/planSize';
 import { layoutParagraphs, type Paragraph } from '../layout/textBlock';
 import { transformPrimitives } from '../layout/transformPrimitives';
-import {
-  layoutNoteHeader,
-  layoutNotePhotos,
-  layoutNoteText,
-  type PhotoLoader,
-  type ReportBlock,
-} from './noteBlocks';
+import type { ImageSource } from '../page';
+import { layoutNote, layoutNoteHeader, type ReportBlock } from './noteBlocks';
 
 const REPORT_TITLE = 'Site report';
 const HEADING_GAP_PT = 6;
-const NOTE_GAP_PT = 10;
+const NOTE_GAP_PT = 8;
 const GROUP_TITLE_STYLE = { ...TEXT_STYLES.heading, fontSizePt: 12 };
 
 /**
@@ -28,7 +23,7 @@ export async function layoutNoteSheets(
   groups: NoteGroup[],
   summary: string,
   frame: PageFrame,
-  loadPhoto: PhotoLoader,
+  getPhotoSource: (photoFileName: string) => ImageSource,
 ): Promise<Sheet[]> {
   const { minX, minY, maxY } = frame.contentBounds;
   const contentSize = getSize(frame.contentBounds);
@@ -67,25 +62,19 @@ export async function layoutNoteSheets(
 
   for (const { title, entries } of groups) {
     for (const entry of entries) {
-      const leadingBlocks = [
-        ...(entry === entries[0]
-          ? [layoutHeading([{ text: title, style: GROUP_TITLE_STYLE }])]
-          : []),
-        layoutNoteHeader(entry, frame),
-      ];
-      const bodyBlocks = [
-        ...layoutNoteText(entry.note.text, frame),
-        ...layoutNotePhotos(entry.note.photoFileNames, frame, loadPhoto),
-      ];
-      const heightPt = sumValues([...leadingBlocks, ...bodyBlocks].map((block) => block.heightPt));
+      const photos = entry.note.photoFileNames.map(getPhotoSource);
+      const blocks = layoutNote(entry, photos, frame);
+      if (entry === entries[0]) {
+        blocks.unshift(layoutHeading([{ text: title, style: GROUP_TITLE_STYLE }]));
+      }
+      const heightPt = sumValues(blocks.map((block) => block.heightPt));
       const isFirstEntry = entry === groups[0].entries[0];
       if (cursorY + heightPt > maxY && !isFirstEntry) await startSheet();
 
-      leadingBlocks.forEach(appendBlock);
-      for (const block of bodyBlocks) {
+      for (const block of blocks) {
         if (cursorY + block.heightPt > maxY) {
           await startSheet();
-          appendBlock(layoutNoteHeader(entry, frame, true));
+          appendBlock(layoutNoteHeader(entry, contentSize.widthPt, frame, true));
         }
         appendBlock(block);
       }

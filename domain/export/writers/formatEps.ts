@@ -24,7 +24,7 @@ export function formatEps(page: Page, typesetter: Typesetter): string {
 
   function formatText(text: TextPrimitive): string {
     const line = typesetter.shapeLine(text.text, text.isBold);
-    const glyphCalls = positionGlyphs(line).map(({ glyph, origin }) => {
+    const glyphCalls = positionGlyphs(line.glyphs).map(({ glyph, origin }) => {
       const procedureName = `${glyph.face.id}${glyph.glyphId}`;
       glyphsByProcedureName.set(procedureName, glyph);
       return `${formatNumbers(origin.x, origin.y)} ${procedureName}`;

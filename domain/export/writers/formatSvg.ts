@@ -16,6 +16,8 @@ import { formatNumber, formatNumbers } from './formatNumber';
 
 /** SVG anchors follow the text's direction; a primitive's `start` is always its left end. */
 const RIGHT_TO_LEFT_ANCHORS = { start: 'end', middle: 'middle', end: 'start' };
+/** Arial is narrower than Noto Sans, so a viewer that lacks the latter overflows no label. */
+const FALLBACK_FONT_FAMILIES = 'Arial, Helvetica, sans-serif';
 
 function escapeText(text: string): string {
   return replaceControlCharacters(text)
@@ -58,7 +60,7 @@ function formatText(primitive: TextPrimitive, typesetter: Typesetter): string {
     fill: primitive.color,
     direction: isRightToLeft ? 'rtl' : undefined,
     'text-anchor': isRightToLeft ? RIGHT_TO_LEFT_ANCHORS[anchor] : anchor,
-    'font-family': [...faces.map(({ font }) => font.familyName), 'sans-serif'].join(', '),
+    'font-family': [...faces.map(({ font }) => font.familyName), FALLBACK_FONT_FAMILIES].join(', '),
     'font-size': formatNumber(primitive.fontSizePt),
     'font-weight': isBold ? 'bold' : undefined,
   });

@@ -26,7 +26,7 @@ export function getTextOutline(
   typesetter: Typesetter,
 ): { d: string; transform: string } {
   const line = typesetter.shapeLine(text.text, text.isBold);
-  const glyphOutlines = positionGlyphs(line).map(
+  const glyphOutlines = positionGlyphs(line.glyphs).map(
     ({ glyph, origin }) => `M${origin.x} ${origin.y}${formatRelativeOutline(glyph)}`,
   );
   return {

@@ -17,10 +17,10 @@ export function formatLineMatrix(text: TextPrimitive, line: ShapedLine): string 
   return formatNumbers(xAxis.x, xAxis.y, xAxis.y, -xAxis.x, origin.x, origin.y);
 }
 
-/** Returns each glyph with its origin in font units, relative to the left end of line. */
-export function positionGlyphs(line: ShapedLine): { glyph: ShapedGlyph; origin: Point }[] {
+/** Returns each glyph with its origin in font units, relative to the left end of the line. */
+export function positionGlyphs(glyphs: ShapedGlyph[]): { glyph: ShapedGlyph; origin: Point }[] {
   let penX = 0;
-  return line.glyphs.map((glyph) => {
+  return glyphs.map((glyph) => {
     const origin = { x: penX + glyph.offsetX, y: glyph.offsetY };
     penX += glyph.advance;
     return { glyph, origin };

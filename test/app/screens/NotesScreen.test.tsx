@@ -29,10 +29,12 @@ async function selectFilter(title, label) {
   await pressControl('radio', label);
 }
 
-it('says how to add the first note', async () => {
+it('selects the Note tool from the empty state', async () => {
   await renderNotes([]);
 
-  expect(screen.getByText('No notes yet')).toBeOnTheScreen();
+  await pressButton('Add a note');
+
+  expect(await screen.findByRole('tab', { name: 'Note' })).toBeSelected();
 });
 
 it('lists only the notes that match the filter', async () => {
@@ -78,6 +80,36 @@ it('selects a tapped note on the plan', async () => {
   await pressButton('Edit note');
 
   expect(await screen.findByRole('heading', { name: 'Note 2' })).toBeOnTheScreen();
+});
+
+it('keeps the filter after a note is viewed on the plan', async () => {
+  await renderNotes();
+  await selectFilter('Category', 'Safety');
+  await pressButton(/^Note 2,/);
+
+  await openMenuItem('Notes');
+
+  expect(screen.getAllByRole('checkbox', { name: /^Note/ })).toHaveLength(1);
+});
+
+it('still names a filtered assignee who no longer has a note', async () => {
+  await renderNotes();
+  await selectFilter('Assignee', 'Zoë');
+  await pressButton(/^Note 1,/);
+  await pressButton('Edit note');
+  await pressButton('Delete note');
+
+  await openMenuItem('Notes');
+
+  expect(screen.getByRole('button', { name: 'Assignee, Zoë' })).toBeOnTheScreen();
+});
+
+it('names the notes whose photos are missing before the report is exported', async () => {
+  await renderNotes([NOTES[0], { photoFileNames: ['lost.jpg'] }]);
+
+  await pressButton('Export notes');
+
+  expect(await screen.findByText('The report leaves them out of these notes: 2')).toBeOnTheScreen();
 });
 
 it('exports the filtered list as CSV', async () => {

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { buildPlan } from '@/dev/samples/buildPlan';
 import { addNotes, buildRoomPlan, buildTwoLevelPlan } from '@/test/support/exportSamples';
 import { exportTo, renderExportSheet } from '@/test/support/exportActions';
 import { getProjectButtonName } from '@/test/support/getProjectButtonName';
 import { readPdf } from '@/test/support/readPdf';
-import { createAppServices, pressButton, pressControl, restartApp } from '@/test/support/renderApp';
+import {
+  createAppServices,
+  pressButton,
+  pressControl,
+  renderEditor,
+  restartApp,
+} from '@/test/support/renderApp';
 
 async function savePageTexts(services) {
   return readPdf((await exportTo('Save to Files', services)).bytes).pages.map((page) => page.texts);
@@ -113,4 +120,12 @@ it('offers a retry when a font fails to load', async () => {
   await pressButton('Try again');
 
   expect((await exportTo('Share', services)).fileName).toBe('Unit 4B.pdf');
+});
+
+it('offers no blank page for an empty project', async () => {
+  await renderEditor(buildPlan([]));
+
+  await pressButton('Export');
+
+  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
 });

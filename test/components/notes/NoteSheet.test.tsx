@@ -10,6 +10,7 @@ import {
   readSavedPlan,
   renderEditor,
   restartApp,
+  setAppState,
   typeText,
 } from '@/test/support/renderApp';
 
@@ -133,4 +134,54 @@ it('restores the photos when a deletion is undone', async () => {
   await restartApp(services);
 
   expect(await readSavedPhoto(services)).toEqual(PHOTO_BYTES);
+});
+
+describe('when the app leaves the foreground with the form open', () => {
+  async function switchApps() {
+    await setAppState('background');
+    await setAppState('active');
+  }
+
+  it('keeps the typed text if the app is killed', async () => {
+    const services = await renderNewNote();
+    await typeText('Note text', 'Cracked tile');
+
+    await restartApp(services);
+
+    expect((await readSavedPlan(services)).notes).toMatchObject([{ text: 'Cracked tile' }]);
+  });
+
+  it('saves one note when the user returns and finishes it', async () => {
+    const services = await renderNewNote();
+    await typeText('Note text', 'Cracked');
+    await switchApps();
+
+    await saveNoteText('Cracked tile');
+
+    expect((await readSavedPlan(services)).notes).toMatchObject([
+      { noteNumber: 1, text: 'Cracked tile' },
+    ]);
+  });
+
+  it('removes a new note that the user then discards', async () => {
+    const services = await renderNewNote();
+    await typeText('Note text', 'Cracked tile');
+    await switchApps();
+
+    await pressAndroidBack();
+
+    expect((await readSavedPlan(services)).notes).toEqual([]);
+  });
+
+  it('restores an existing note whose changes the user then discards', async () => {
+    const services = await renderNewNote();
+    await saveNoteText('Cracked tile');
+    await pressButton('Edit note');
+    await typeText('Note text', 'Loose tile');
+    await switchApps();
+
+    await pressAndroidBack();
+
+    expect((await readSavedPlan(services)).notes).toMatchObject([{ text: 'Cracked tile' }]);
+  });
 });

@@ -2,7 +2,12 @@ import { strFromU8, unzipSync } from 'fflate';
 import { createPlanFile } from '@/domain/export/createPlanFile';
 import { readExportFile } from '@/test/support/readExportFile';
 import { findContourSizesMm, readPdf } from '@/test/support/readPdf';
-import { buildRoomPlan, buildTwoLevelPlan, layoutSample } from '@/test/support/exportSamples';
+import {
+  addNotes,
+  buildRoomPlan,
+  buildTwoLevelPlan,
+  layoutSample,
+} from '@/test/support/exportSamples';
 
 async function exportBytes(plan, format) {
   return readExportFile(createPlanFile(await layoutSample(plan), format));
@@ -67,6 +72,12 @@ describe('DXF', () => {
     ['5% (a\\b) 客厅', '5% (a\\b) 客厅'],
   ])('writes the name %s as %s', async (name, expectedValue) => {
     expect(await exportNamedRoom(name, 'dxf')).toContain(`\n1\n${expectedValue}\n`);
+  });
+
+  it('lists the text of a numbered marker in the key notes', async () => {
+    const plan = addNotes(buildRoomPlan(), [{ text: 'Loose tile' }]);
+
+    expect(strFromU8(await exportBytes(plan, 'dxf'))).toContain('General · Room 1 · Loose tile');
   });
 
   it('draws no frame for the text background of a dimension', async () => {

@@ -59,6 +59,16 @@ describe('missingCharacters', () => {
 });
 
 describe('shapeLine', () => {
+  it.each([
+    ['⌀', 'Ø'],
+    ['✔️', '✓'],
+    ['❌', '×'],
+  ])('draws %s, which no font has, as %s', async (symbol, substitute) => {
+    const [glyph, expectedGlyph] = await shapeGlyphs(symbol + substitute);
+
+    expect(glyph.glyphId).toBe(expectedGlyph.glyphId);
+  });
+
   it('keeps digits left to right inside right-to-left text', async () => {
     const glyphs = await shapeGlyphs('אב 12');
 

@@ -9,6 +9,8 @@ describe('wrapText', () => {
     ['breaks between words', 'Crack in plaster above', 10, ['Crack in', 'plaster', 'above']],
     ['keeps line breaks and blank lines', 'a\r\nb\n\nc', 10, ['a', 'b', '', 'c']],
     ['breaks a word that is wider than the line', 'abcdefgh ij', 4, ['abcd', 'efgh', 'ij']],
+    ['keeps a right-to-left paragraph direction', 'סדק PVC א', 5, ['סדק', '\u200FPVC א']],
+    ['keeps a left-to-right paragraph direction', 'Crack סדק a', 5, ['Crack', '\u200Eסדק a']],
     ['breaks Chinese between characters', '客厅墙面裂缝', 4, ['客厅墙面', '裂缝']],
     ['never starts a line with closing punctuation', '客厅墙面。裂', 4, ['客厅墙', '面。裂']],
     ['keeps Thai vowels and tone marks with their consonant', 'ห้องน้ำเก่า', 5, ['ห้อง', 'น้ำ', 'เก่า']],

@@ -1,4 +1,6 @@
 import { strToU8 } from 'fflate';
+import type { TextPrimitive } from '@/domain/drawing/primitives';
+import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import { sumValues } from '@/domain/geometry/scalar';
 import type { Typesetter } from '@/domain/text/typesetter';
 import { createFileName } from '../../createFileName';
@@ -8,12 +10,13 @@ import {
   type ExportFile,
   type ProgressListener,
 } from '../../exportFile';
+import { drawTextLines, TEXT_STYLES } from '../../layout/pagePrimitives';
 import type { Page } from '../../page';
 import { formatNumbers } from '../formatNumber';
 import { formatPageOperators, type TextFormatter } from '../graphicsOperators';
 import { createPdfFileWriter, formatHexUtf16, type PdfFileWriter } from './pdfFileWriter';
 import { writeFont } from './pdfFont';
-import { writeImage } from './pdfImage';
+import { parseJpeg, writeImage } from './pdfImage';
 import { formatPdfText, type PdfFonts } from './pdfText';
 
 interface PdfDocument {
@@ -30,16 +33,25 @@ interface PageWriterContext {
   completeStep: () => Promise<void>;
 }
 
+/** One missing or damaged photo must not prevent a whole report. */
+function drawImagePlaceholder(bounds: Bounds): TextPrimitive[] {
+  return drawTextLines(['Photo unavailable'], getBoundsCenter(bounds), TEXT_STYLES.body, 'middle');
+}
+
 async function writePage(page: Page, context: PageWriterContext): Promise<number> {
   const { writer, pageTree, fontResources, formatText, completeStep } = context;
   const imageResources: string[] = [];
   const imageOperators: string[] = [];
   for (const { bounds, loadJpeg } of page.images ?? []) {
-    const bytes = await loadJpeg();
-    if (bytes) {
-      const { objectNumber, matrix } = await writeImage(writer, bytes, bounds);
+    const jpeg = await loadJpeg()
+      .then(parseJpeg)
+      .catch(() => null);
+    if (jpeg) {
+      const { objectNumber, matrix } = await writeImage(writer, jpeg, bounds);
       imageResources.push(`/Image${objectNumber} ${objectNumber} 0 R`);
       imageOperators.push(`q ${matrix} cm /Image${objectNumber} Do Q`);
+    } else {
+      imageOperators.push(...drawImagePlaceholder(bounds).map(formatText));
     }
     await completeStep();
   }

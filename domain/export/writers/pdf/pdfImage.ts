@@ -8,19 +8,22 @@ const START_OF_FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
 const FRAME_HEADER_BYTE_COUNT = 10;
 const COLOR_SPACES: Record<number, string | undefined> = { 1: 'DeviceGray', 3: 'DeviceRGB' };
 
-interface JpegHeader {
+interface Jpeg {
+  bytes: Uint8Array;
   widthPx: number;
   heightPx: number;
   colorSpace: string;
 }
 
-function readJpegHeader(bytes: Uint8Array): JpegHeader {
+/** Reads only the frame header. */
+export function parseJpeg(bytes: Uint8Array): Jpeg {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   let offset = 2;
   while (offset + FRAME_HEADER_BYTE_COUNT <= bytes.length && view.getUint16(0) === START_OF_IMAGE) {
     const colorSpace = COLOR_SPACES[view.getUint8(offset + 9)];
     if (START_OF_FRAME_MARKERS.includes(view.getUint16(offset)) && colorSpace) {
       return {
+        bytes,
         heightPx: view.getUint16(offset + 5),
         widthPx: view.getUint16(offset + 7),
         colorSpace,
@@ -34,10 +37,9 @@ function readJpegHeader(bytes: Uint8Array): JpegHeader {
 /** Embeds the JPEG unchanged. matrix maps the image's unit square to page coordinates. */
 export async function writeImage(
   writer: PdfFileWriter,
-  bytes: Uint8Array,
+  { bytes, widthPx, heightPx, colorSpace }: Jpeg,
   bounds: Bounds,
 ): Promise<{ objectNumber: number; matrix: string }> {
-  const { widthPx, heightPx, colorSpace } = readJpegHeader(bytes);
   const objectNumber = await writer.writeStream(
     `/Type /XObject /Subtype /Image /Width ${widthPx} /Height ${heightPx} ` +
       `/ColorSpace /${colorSpace} /BitsPerComponent 8 /Filter /DCTDecode`,

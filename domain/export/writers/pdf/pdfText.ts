@@ -5,6 +5,7 @@ import { formatNumber, formatNumbers } from '../formatNumber';
 import { formatColor, formatGlyphOutline } from '../graphicsOperators';
 import { formatLineMatrix, positionGlyphs } from '../textPlacement';
 import { encodeGlyph, getNominalAdvance, type PdfFont } from './pdfFont';
+import { separateLeadingMarks } from './separateLeadingMarks';
 
 export type PdfFonts = Map<FontFace, PdfFont>;
 
@@ -23,7 +24,7 @@ export function formatPdfText(text: TextPrimitive, line: ShapedLine, fonts: PdfF
   const markOutlines: string[] = [];
   let penX = 0;
 
-  for (const { glyph, origin } of positionGlyphs(line)) {
+  for (const { glyph, origin } of positionGlyphs(separateLeadingMarks(line.glyphs))) {
     if (glyph.text === '') {
       const translation = formatNumbers(origin.x, origin.y);
       markOutlines.push(`q 1 0 0 1 ${translation} cm\n${formatGlyphOutline(glyph)} Q`);

@@ -10,7 +10,7 @@ async function layoutPages(notes, { filter, projectFields, loadPhoto } = {}) {
     grouping: 'room',
     date: new Date(2027, 0, 7),
     loadFont: readFontFile,
-    loadPhoto,
+    getPhotoSource: () => ({ loadJpeg: loadPhoto }),
   });
   return report.pages;
 }
@@ -58,6 +58,26 @@ it('keeps each note on one page with its photo', async () => {
   );
   expect(notePages.length).toBeGreaterThan(1);
   expect(notePages.map((page) => page.images.length)).toEqual(noteCounts);
+});
+
+it('fits four short notes on a page, with their photos beside the text', async () => {
+  const pages = await layoutPages(Array(12).fill(createPhotoNote(2)));
+
+  expect(pages[2].images).toHaveLength(8);
+});
+
+it('places the photo below a text of 1000 characters', async () => {
+  const note = { ...createPhotoNote(1), text: 'Damp wall '.repeat(100) };
+  const [, { primitives, images }] = await layoutPages([note]);
+
+  const lastLine = primitives.findLast((primitive) => primitive.text?.includes('wall'));
+  expect(images[0].bounds.minY).toBeGreaterThan(lastLine.position.y);
+});
+
+it('aligns right-to-left text to the right', async () => {
+  const [, { primitives }] = await layoutPages([{ text: 'סדק בקיר' }]);
+
+  expect(primitives).toContainEqual(expect.objectContaining({ text: 'סדק בקיר', anchor: 'end' }));
 });
 
 it('continues a note that is taller than a page', async () => {

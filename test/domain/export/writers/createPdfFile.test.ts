@@ -31,12 +31,15 @@ describe('text extraction', () => {
   const TEXTS = {
     Latin: 'Küche, façade, Łódź, Phòng ngủ',
     'PDF delimiters': 'a (b) \\ c) <d> 100%',
+    'decomposed accents': 'Phòng ngủ ở tầng trệt'.normalize('NFD'),
+    'a substituted symbol': 'Pipe ⌀50',
     Greek: 'Υπνοδωμάτιο',
     Cyrillic: 'Гостиная комната',
     Arabic: 'غرفة الاستقبال',
     'Arabic with vowel marks': 'مَطْبخ عبد الله',
+    'Arabic words that end in a vowel mark': 'غرفةٌ كبيرةٌ جداً هنا',
     Hebrew: 'חדר שינה',
-    'Hebrew with vowel points': 'שָׁלוֹם רַב',
+    'Hebrew with vowel points': 'שָׁלוֹם בְּתוֹךְ הבית',
     Devanagari: 'शर्मा जी की खिड़की कुछ क्षतिग्रस्त है',
     Thai: 'ห้องน้ำ ชั้นล่าง',
     Chinese: '客厅墙面裂缝，臺灣',
@@ -86,23 +89,13 @@ describe('images', () => {
     expect(events).toEqual(['load', 'write', 'load', 'write']);
   });
 
-  it('omits an image whose loader resolves with null', async () => {
-    const images = [null, JPEG_HEADER].map((bytes) => ({
-      bounds: IMAGE_BOUNDS,
-      loadJpeg: async () => bytes,
-    }));
+  it.each([
+    ['cannot be read', () => Promise.reject(new Error('ENOENT'))],
+    ['is not a JPEG', async () => new Uint8Array(64)],
+  ])('writes a placeholder for an image that %s', async (_, loadJpeg) => {
+    const file = await createFile([{ images: [{ bounds: IMAGE_BOUNDS, loadJpeg }] }]);
 
-    const pdf = readPdf(await readExportFile(await createFile([{ images }])));
-
-    expect(pdf.pages[0].imageCount).toBe(1);
-  });
-
-  it('rejects bytes that are not a JPEG', async () => {
-    const image = { bounds: IMAGE_BOUNDS, loadJpeg: async () => new Uint8Array(64) };
-
-    await expect(readExportFile(await createFile([{ images: [image] }]))).rejects.toThrow(
-      'not a greyscale or RGB JPEG',
-    );
+    expect(readPdf(await readExportFile(file)).pages[0].texts).toEqual(['Photo unavailable']);
   });
 });
 
