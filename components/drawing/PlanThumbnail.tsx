@@ -33,7 +33,7 @@ export function PlanThumbnail({ thumbnail, size }: PlanThumbnailProps): ReactEle
       ]}
     >
       {roomCount === 0 ? (
-        <Icon name="grid-outline" color="disabledForeground" sizePt={size * 0.4} />
+        <Icon name="square-outline" color="disabledForeground" sizePt={size * 0.4} />
       ) : (
         <Svg
           width={size}

@@ -41,7 +41,7 @@ export function AngleLockButton(): ReactElement {
         color={isLocked ? 'onFill' : 'secondaryForeground'}
         maxFontSizeMultiplier={1.3}
       >
-        {`${angleLockDeg}°`}
+        {isLocked ? `${angleLockDeg}°` : 'Free'}
       </Typography>
     </Touchable>
   );

@@ -15,7 +15,7 @@ import { useViewport } from '@/hooks/canvas/useViewport';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useAppSelector } from '@/store/hooks';
 import { CanvasButtons } from './CanvasButtons';
-import { fitBetweenControls } from './canvasLayout';
+import { fitBetweenControls, hasSpaceForZoomButtons } from './canvasLayout';
 import { DARK_CANVAS_STYLE, LIGHT_CANVAS_STYLE } from './canvasStyles';
 import { DraftView } from './DraftView';
 import { ScaleBar } from './ScaleBar';
@@ -80,6 +80,11 @@ export function CanvasLayers({
           {!session && <DraftView scene={scene} />}
         </ViewportTransform>
       </View>
+      <ScaleBar
+        units={plan.project.units}
+        renderedViewport={viewport}
+        liveViewport={controls.liveViewport}
+      />
       <TouchLayer
         scene={touchScene}
         regions={regions}
@@ -89,13 +94,9 @@ export function CanvasLayers({
         onSessionChange={setSession}
         onRequest={onRequest}
       />
-      <ScaleBar
-        units={plan.project.units}
-        renderedViewport={viewport}
-        liveViewport={controls.liveViewport}
-        bottomInset={coveredHeightPt}
-      />
-      <ZoomButtons bottomInset={coveredHeightPt} onZoom={zoomAboutCenter} />
+      {hasSpaceForZoomButtons(uncoveredBounds) && (
+        <ZoomButtons bottomInset={coveredHeightPt} onZoom={zoomAboutCenter} />
+      )}
       <CanvasButtons
         isHidden={session !== null}
         onFit={() => fitBounds(getLevelBounds(plan, levelId))}
@@ -106,5 +107,5 @@ export function CanvasLayers({
 
 const styles = StyleSheet.create({
   plan: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  faded: { opacity: 0.35 },
+  faded: { opacity: 0.45 },
 });

@@ -5,11 +5,12 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { MAGNIFIER_SIZE_PT } from '@/domain/editor/layers/buildDragLayer';
 import type { SceneContent } from '@/domain/editor/layers/scene';
 import type { Point } from '@/domain/geometry/point';
+import { SCALE_BAR_HEIGHT_PT } from './canvasLayout';
 import { SceneView } from './SceneView';
 
 const CROSSHAIR_SIZE_PT = 18;
 /** The magnifier leaves the top left while the finger is this near to both sides of the canvas. */
-const CLEARANCE_PT = MAGNIFIER_SIZE_PT + 48;
+const CLEARANCE_PT = MAGNIFIER_SIZE_PT + 64;
 
 interface MagnifierProps {
   view: SceneContent;
@@ -39,7 +40,7 @@ export function Magnifier({ view, fingerPosition }: MagnifierProps): ReactElemen
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: SPACING.md,
+    top: SCALE_BAR_HEIGHT_PT + SPACING.xs,
     borderRadius: RADIUS.full,
     boxShadow: SHADOWS.high,
     pointerEvents: 'none',

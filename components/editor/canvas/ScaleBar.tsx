@@ -12,16 +12,10 @@ interface ScaleBarProps {
   units: Units;
   renderedViewport: Viewport;
   liveViewport: SharedValue<Viewport>;
-  bottomInset: number;
 }
 
 /** During a pinch the bar's width follows the zoom, so that its label stays true. */
-export function ScaleBar({
-  units,
-  renderedViewport,
-  liveViewport,
-  bottomInset,
-}: ScaleBarProps): ReactElement {
+export function ScaleBar({ units, renderedViewport, liveViewport }: ScaleBarProps): ReactElement {
   const { colors } = useAppTheme();
   const { lengthMm, label } = getScaleBarStep(renderedViewport.ptPerMm, units);
   const zoomPercent = getZoomPercent(renderedViewport);
@@ -31,10 +25,7 @@ export function ScaleBar({
       accessible
       role="img"
       aria-label={`Scale bar ${label}, zoom ${zoomPercent}%`}
-      style={[
-        styles.frame,
-        { bottom: bottomInset + SPACING.sm, backgroundColor: colors.canvasBackground },
-      ]}
+      style={[styles.frame, { backgroundColor: colors.canvasBackground }]}
     >
       <Animated.View style={[styles.bar, { borderColor: colors.foreground }, widthStyle]} />
       <Typography
@@ -52,6 +43,7 @@ export function ScaleBar({
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
+    top: SPACING.xs,
     left: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',

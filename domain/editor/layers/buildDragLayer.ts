@@ -51,7 +51,11 @@ function drawLabelMasks({ style }: Scene, regions: Region[]): Primitive {
   return { kind: 'path', layer: 'page', contours, fillColor: style.backgroundColor };
 }
 
-/** Shows the geometry around center without text, so that the point under the finger is visible. */
+function isGeometry({ kind, layer }: Primitive): boolean {
+  return kind !== 'text' && layer !== 'dimensions' && layer !== 'notes';
+}
+
+/** Shows the geometry around center without labels, so that the point under the finger is visible. */
 function buildMagnifiedView(
   canvasScene: Scene,
   center: Point,
@@ -70,7 +74,7 @@ function buildMagnifiedView(
     ...surroundings.primitives,
     ...draggedPrimitives,
   ];
-  return { scene, primitives: primitives.filter(({ kind }) => kind !== 'text') };
+  return { scene, primitives: primitives.filter(isGeometry) };
 }
 
 /** Builds the preview of releasing the drag at point. Its cost is independent of the plan's size. */
@@ -82,19 +86,20 @@ export function buildDragLayer(scene: Scene, session: DragSession, point: Point)
   const plan = isRejected(result) ? dragged : result;
   const selection = step.state?.selection ?? drag.element;
 
-  const drawing = buildDrawing(plan, { ...scene, selection: getSelectedElement(selection) });
-  const geometry = [
+  // The labels of a room would collide with the measurements of its sliding opening.
+  const hasLabels = measurements.length === 0;
+  const drawing = buildDrawing(plan, {
+    ...scene,
+    content: { dimensions: hasLabels, roomLabels: hasLabels },
+    selection: getSelectedElement(selection),
+  });
+  const magnifiedPrimitives = [drawDraftEdges(scene, draftPoints), ...drawing.primitives];
+  const primitives = [
+    drawLabelMasks(scene, drawing.regions),
     ...drawing.primitives,
     ...(isRejected(result)
       ? [drawPolylines([attemptedPath], { color: scene.style.errorColor, widthPt: 3 })]
       : drawGuides(scene, guides)),
-  ];
-  // A magnified marker would hide the position that it marks.
-  const magnifiedGeometry =
-    drag.element?.kind === 'note' ? [] : [drawDraftEdges(scene, draftPoints), ...geometry];
-  const primitives = [
-    drawLabelMasks(scene, drawing.regions),
-    ...geometry,
     ...drawDraft(scene, draftPoints, plan.project),
     ...drawHandles(scene, plan, selection),
     ...drawMeasurements(scene, measurements, plan.project),
@@ -103,7 +108,7 @@ export function buildDragLayer(scene: Scene, session: DragSession, point: Point)
     scene: cropScene(scene, primitives),
     primitives,
     magnifiedView: focusPoint
-      ? buildMagnifiedView(scene, focusPoint, rest, magnifiedGeometry)
+      ? buildMagnifiedView(scene, focusPoint, rest, magnifiedPrimitives)
       : null,
     snapCount: guides.length,
   };

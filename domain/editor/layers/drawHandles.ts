@@ -1,5 +1,5 @@
 import type { Primitive } from '@/domain/drawing/primitives';
-import { getDistance, offsetPoint, type Point } from '@/domain/geometry/point';
+import { getDistance, getMidpoint, offsetPoint, type Point } from '@/domain/geometry/point';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { getRotationHandlePosition } from '../hitTest';
 import { findSelectedDimension, findSelectedRoom, type Selection } from '../selection';
@@ -57,15 +57,19 @@ function drawRoomHandles(scene: Scene, room: Room, selection: Selection | null):
     .filter(({ edgeIndex }) => selection?.kind === 'edge' && selection.edgeIndex === edgeIndex)
     .map(({ start, end }) => [start, end]);
   const isSmall = room.perimeterMm / room.corners.length < MIN_MEAN_EDGE_LENGTH_PT * scene.mmPerPt;
+  const radiusPt = isSmall ? SMALL_HANDLE_RADIUS_PT : HANDLE_RADIUS_PT;
   const cornerHandles = room.corners.map((corner, cornerIndex) =>
     drawHandle(scene, corner, {
       isActive: selection?.kind === 'corner' && selection.cornerIndex === cornerIndex,
-      radiusPt: isSmall ? SMALL_HANDLE_RADIUS_PT : HANDLE_RADIUS_PT,
+      radiusPt,
     }),
   );
   return [
     drawPolylines(selectedEdges, { color: scene.style.selectionColor, widthPt: 6 }),
     ...cornerHandles,
+    ...selectedEdges.map(([start, end]) =>
+      drawHandle(scene, getMidpoint(start, end), { isActive: true, radiusPt }),
+    ),
   ];
 }
 

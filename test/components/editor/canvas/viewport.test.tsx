@@ -96,3 +96,20 @@ it('zooms to a room that is chosen in the room list', async () => {
 
   expect([isOnCanvas([4000, 0]), isOnCanvas([30_000, 0])]).toEqual([false, true]);
 });
+
+it('hides the zoom buttons where the button column would cover them', async () => {
+  await renderCanvas();
+
+  await layoutCanvas({ height: 250 });
+
+  expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
+});
+
+it('fits the plan at a legible size on a short canvas', async () => {
+  await renderCanvas();
+  await layoutCanvas({ height: 170 });
+
+  await pressButton('Fit to screen');
+
+  expect(getCanvasPosition([0, 3000]).y - getCanvasPosition([0, 0]).y).toBeGreaterThan(50);
+});
