@@ -1,4 +1,5 @@
-import { getDirection, getMidpoint, offsetPoint, type Point } from '@/domain/geometry/point';
+import { createSegmentBox, getBoxPoint } from '@/domain/geometry/orientedBox';
+import type { Point } from '@/domain/geometry/point';
 import { findRoomAtPoint } from '@/domain/plan/adjacency/roomIndex';
 import { addDimension } from '@/domain/plan/edits/dimensions';
 import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
@@ -7,16 +8,30 @@ import type { Drag, DragStep, Tool, ToolContext, ToolResult } from '../tool';
 import { EMPTY_DRAFT } from '../toolState';
 
 const INITIAL_OFFSET_PT = 28;
+/** From the outer face of a wall to beyond its auto dimensions. */
+const OVERALL_OFFSET_PT = 44;
+/** Positions along a dimension, from -1 at its start to 1 at its end. */
+const SAMPLE_RATIOS = [-0.8, 0, 0.8];
 
-/** Prefers the side that is inside a room, because auto dimensions occupy the outside. */
+/**
+ * Prefers the side that is inside a room, because auto dimensions occupy the outside. An overall
+ * dimension, along the exterior walls of several rooms, goes beyond those.
+ */
 function getInitialOffsetMm(context: ToolContext, start: Point, end: Point): number {
-  const offsetMm = Math.round(INITIAL_OFFSET_PT * context.mmPerPt);
-  const { x, y } = getDirection(start, end);
-  const isInRoom = (signedOffsetMm: number): boolean => {
-    const point = offsetPoint(getMidpoint(start, end), { x: y, y: -x }, signedOffsetMm);
-    return findRoomAtPoint(context.plan, context.levelId, point) !== null;
+  const { plan, levelId, mmPerPt } = context;
+  const offsetMm = Math.round(INITIAL_OFFSET_PT * mmPerPt);
+  const box = createSegmentBox({ start, end });
+  const countRooms = (side: number): number => {
+    const rooms = SAMPLE_RATIOS.map((ratio) =>
+      findRoomAtPoint(plan, levelId, getBoxPoint(box, ratio * box.halfWidth, -side * offsetMm)),
+    );
+    return new Set(rooms.filter((room) => room !== null)).size;
   };
-  return !isInRoom(offsetMm) && isInRoom(-offsetMm) ? -offsetMm : offsetMm;
+
+  const innerSide = countRooms(1) === 0 && countRooms(-1) > 0 ? -1 : 1;
+  const isOverall = countRooms(innerSide) > 1 && countRooms(-innerSide) === 0;
+  const overallMm = Math.round(plan.project.exteriorWallThicknessMm + OVERALL_OFFSET_PT * mmPerPt);
+  return innerSide * (isOverall ? -overallMm : offsetMm);
 }
 
 function placeEnd(context: ToolContext, start: Point, point: Point): DragStep {

@@ -1,3 +1,4 @@
+import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createContext, dragPointer, getCoordinates, RECTANGLE, tapPoints } from '../toolHarness';
 
 function startDimension(fields = {}) {
@@ -55,4 +56,12 @@ it('offsets a dimension along a wall into the room', () => {
   const { plan } = tapPoints(startDimension(), [0, 0], [2000, 0]);
 
   expect(plan.dimensions.at(-1).offsetMm).toBe(-280);
+});
+
+it('offsets a dimension along two rooms to beyond their auto dimensions', () => {
+  const rooms = [RECTANGLE, { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) }];
+
+  const { plan } = tapPoints(createContext(rooms, { activeTool: 'dimension' }), [0, 0], [7100, 0]);
+
+  expect(plan.dimensions.at(-1).offsetMm).toBe(640);
 });
