@@ -45,6 +45,20 @@ function createNameVariant(texts: string[], measureText: TextMeasurer): LabelVar
   };
 }
 
+function appendArea(
+  { lines, widthEm, heightEm }: LabelVariant,
+  room: Room,
+  units: Units,
+  measureText: TextMeasurer,
+): LabelVariant {
+  const text = formatArea(room.areaMm2, units);
+  return {
+    lines: [...lines, { text, isName: false, sizeEm: AREA_SIZE_EM }],
+    widthEm: Math.max(widthEm, measureText(text, AREA_SIZE_EM, false) + 2 * PADDING_EM),
+    heightEm: heightEm + AREA_SIZE_EM * LINE_HEIGHT_EM,
+  };
+}
+
 function wrapName(name: string, measureText: TextMeasurer): string[][] {
   const words = name.trim().split(/\s+/);
   const singleLine = words.join(' ');
@@ -67,25 +81,31 @@ export const getLabelVariants = memoizeByIdentity(
     const nameOnly = wrapName(room.name, measureText).map((texts) =>
       createNameVariant(texts, measureText),
     );
-    const areaLine = { text: formatArea(room.areaMm2, units), isName: false, sizeEm: AREA_SIZE_EM };
-    const areaWidthEm = measureText(areaLine.text, AREA_SIZE_EM, false) + 2 * PADDING_EM;
-    const withArea = nameOnly.map(({ lines, widthEm, heightEm }) => ({
-      lines: [...lines, areaLine],
-      widthEm: Math.max(widthEm, areaWidthEm),
-      heightEm: heightEm + AREA_SIZE_EM * LINE_HEIGHT_EM,
-    }));
+    const withArea = nameOnly.map((variant) => appendArea(variant, room, units, measureText));
     return { withArea, nameOnly };
   },
 );
 
-/** Returns the name of room shortened to maxWidthEm, or nothing when too little would remain. */
+/**
+ * Returns labels whose name is shortened to two lines or one line of maxWidthEm, in order of
+ * preference, or none when too little of the name would remain.
+ */
 export function getTruncatedVariants(
   room: Room,
   maxWidthEm: number,
+  units: Units,
   measureText: TextMeasurer,
 ): LabelVariant[] {
   const textWidthEm = maxWidthEm - 2 * PADDING_EM;
   if (textWidthEm < MIN_TRUNCATED_WIDTH_EM) return [];
-  const text = truncateText(room.name, textWidthEm, UNIT_BOLD_FONT, measureText);
-  return [createNameVariant([text], measureText)];
+  const truncateLine = (text: string): string =>
+    truncateText(text, textWidthEm, UNIT_BOLD_FONT, measureText);
+
+  const [firstLine] = wrapText(room.name, textWidthEm, UNIT_BOLD_FONT, measureText);
+  const remainder = room.name.slice(firstLine.length);
+  const oneLine = createNameVariant([truncateLine(room.name)], measureText);
+  const names = remainder.startsWith(' ')
+    ? [createNameVariant([firstLine, truncateLine(remainder.trim())], measureText), oneLine]
+    : [oneLine];
+  return [...names.map((name) => appendArea(name, room, units, measureText)), oneLine];
 }

@@ -105,7 +105,7 @@ export function placeRoomLabel(
   const truncateName = (): LabelVariant[] => {
     const spansMm = getLabelAnchor(room).orientations.map(({ maxWidthMm }) => maxWidthMm);
     const maxWidthEm = (TRUNCATED_SPAN_RATIO * Math.max(...spansMm)) / (minSizePt * mmPerPt);
-    return getTruncatedVariants(room, maxWidthEm, measureText);
+    return getTruncatedVariants(room, maxWidthEm, plan.project.units, measureText);
   };
 
   const { swingLines } = obstacles;

@@ -65,6 +65,16 @@ describe('room labels', () => {
     expect(getTexts(drawRectangle('Hauswirtschaftsraum', 700, 250), 'rooms')).toEqual(['Hauswi…']);
   });
 
+  it('keeps two lines of a very long name, and the area', () => {
+    const name = 'Bedroom at the back of the house, with the balcony and the walk-in wardrobe';
+
+    expect(getTexts(drawRectangle(name, 800, 600), 'rooms')).toEqual([
+      'Bedroom',
+      expect.stringMatching(/^at the.*…$/),
+      '0.48 m²',
+    ]);
+  });
+
   it('is omitted from a room that is too small for any text', () => {
     expect(getTexts(drawRectangle('Shaft', 200, 200), 'rooms')).toEqual([]);
   });
