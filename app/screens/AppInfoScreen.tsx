@@ -18,7 +18,9 @@ function AppInfoHeader(): ReactElement {
       <Card style={styles.identity}>
         <Logo sizePt={80} />
         <Typography variant="title">{APP_NAME}</Typography>
-        <Typography color="secondaryForeground">{APP_TAGLINE}</Typography>
+        <Typography color="secondaryForeground" isCentered>
+          {APP_TAGLINE}
+        </Typography>
         <Typography variant="caption" color="secondaryForeground">
           Version {APP_VERSION}
         </Typography>

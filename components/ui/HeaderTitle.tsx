@@ -1,20 +1,26 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
 import { Typography } from './Typography';
 
 interface HeaderTitleProps {
   title: string;
   subtitle?: string;
+  titleRef?: Ref<Text>;
 }
 
-export function HeaderTitle({ title, subtitle }: HeaderTitleProps): ReactElement {
+export function HeaderTitle({ title, subtitle, titleRef }: HeaderTitleProps): ReactElement {
   return (
     <View style={styles.titles}>
-      <Typography role="heading" variant="title" numberOfLines={2}>
+      <Typography ref={titleRef} role="heading" variant="title" numberOfLines={2}>
         {title}
       </Typography>
       {subtitle !== undefined && (
-        <Typography variant="caption" color="secondaryForeground" numberOfLines={1}>
+        <Typography
+          variant="caption"
+          color="secondaryForeground"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
           {subtitle}
         </Typography>
       )}

@@ -37,7 +37,9 @@ export function ListRow({
       {icon && <IconTile icon={icon} color={isDestructive ? 'statusError' : iconColor} />}
       <View style={styles.texts}>
         <View style={styles.labels}>
-          <Typography color={isDestructive ? 'statusError' : 'foreground'}>{title}</Typography>
+          <Typography color={isDestructive ? 'statusError' : 'foreground'} numberOfLines={3}>
+            {title}
+          </Typography>
           {subtitle !== undefined && (
             <Typography variant="caption" color="secondaryForeground">
               {subtitle}

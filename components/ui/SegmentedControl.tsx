@@ -6,7 +6,7 @@ import type { ChoiceProps } from './Choice';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-const MAX_SEGMENTS_PER_ROW = 4;
+const MAX_SINGLE_ROW_COUNT = 4;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** The accessibility label of the group. */
@@ -20,10 +20,6 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
-  const rowCount = Math.ceil(choices.length / MAX_SEGMENTS_PER_ROW);
-  const columnCount = Math.ceil(choices.length / rowCount);
-  // Equal widths, less the gaps. A label that needs more widens its segment or wraps the row.
-  const minWidth = `${100 / columnCount - 4}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => {
@@ -37,7 +33,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(choice.value)}
             style={[
               styles.segment,
-              { minWidth },
+              choices.length > MAX_SINGLE_ROW_COUNT && styles.threePerRow,
               { backgroundColor: isSelected ? colors.brandFill : colors.controlBackground },
             ]}
           >
@@ -60,9 +56,11 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 60,
     minHeight: MIN_TOUCH_SIZE_PT,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
   },
+  threePerRow: { minWidth: '28%' },
 });

@@ -17,7 +17,6 @@ import { Overlay } from './Overlay';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent } from './SheetContent';
 import { SheetContext } from './SheetContext';
-import { SheetFooter } from './SheetFooter';
 import { SheetHeader } from './SheetHeader';
 
 const MAX_WIDTH_PT = 560;
@@ -79,7 +78,7 @@ export function Sheet({
   return (
     <Overlay label={title} onRequestClose={requestClose}>
       <SheetBackdrop onPress={requestClose} />
-      <SheetContext value={{ title, subtitle, footer, isOpen: phase === 'open', requestClose }}>
+      <SheetContext value={{ title, subtitle, isOpen: phase === 'open', requestClose }}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -88,7 +87,6 @@ export function Sheet({
           animationConfigs={ANIMATION_CONFIG}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHeader}
-          footerComponent={footer ? SheetFooter : undefined}
           enablePanDownToClose={!hasUnsavedChanges}
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING.md}
@@ -96,7 +94,7 @@ export function Sheet({
           onClose={() => setPhase('closed')}
           style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PT) / 2) }}
         >
-          <SheetContent hasFooter={Boolean(footer)}>{children}</SheetContent>
+          <SheetContent footer={footer}>{children}</SheetContent>
         </BottomSheet>
       </SheetContext>
     </Overlay>

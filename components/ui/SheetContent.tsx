@@ -1,22 +1,33 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/config/theme';
+import { SheetFooter } from './SheetFooter';
 
 /** The distance above a focused input that stays visible, for its label. */
 const LABEL_CLEARANCE_PT = 44;
 
 interface SheetContentProps {
-  hasFooter: boolean;
+  footer: ReactNode;
   children: ReactNode;
 }
 
 /** BottomSheet shrinks this view to clear the keyboard, but does not scroll to the focused input. */
-export function SheetContent({ hasFooter, children }: SheetContentProps): ReactElement {
+export function SheetContent({ footer, children }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const [footerHeightPt, setFooterHeightPt] = useState(0);
+  // BottomSheet takes its height from the scrolling content, so that includes the footer's height.
+  const paddingBottom = (footer ? footerHeightPt : insets.bottom) + SPACING.lg;
 
   function scrollToFocusedInput(): void {
     if (!Keyboard.isVisible() || !contentRef.current) return;
@@ -33,25 +44,32 @@ export function SheetContent({ hasFooter, children }: SheetContentProps): ReactE
   }, []);
 
   return (
-    <BottomSheetScrollView
-      ref={scrollViewRef}
-      enableFooterMarginAdjustment={hasFooter}
-      // BottomSheet does not restore its position when the keyboard hides during a drag.
-      keyboardDismissMode="none"
-      keyboardShouldPersistTaps="handled"
-      onLayout={scrollToFocusedInput}
-    >
-      <View
-        ref={contentRef}
-        onFocus={scrollToFocusedInput}
-        style={[styles.content, !hasFooter && { paddingBottom: insets.bottom + SPACING.lg }]}
+    <View style={styles.container}>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        // BottomSheet does not restore its position when the keyboard hides during a drag.
+        keyboardDismissMode="none"
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedInput}
       >
-        {children}
-      </View>
-    </BottomSheetScrollView>
+        <View
+          ref={contentRef}
+          onFocus={scrollToFocusedInput}
+          style={[styles.content, { paddingBottom }]}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer && (
+        <SheetFooter onLayout={({ nativeEvent }) => setFooterHeightPt(nativeEvent.layout.height)}>
+          {footer}
+        </SheetFooter>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.md },
+  container: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

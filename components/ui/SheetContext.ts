@@ -1,15 +1,14 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use } from 'react';
 
 interface SheetState {
   title: string;
   subtitle?: string;
-  footer?: ReactNode;
   /** False until the opening animation has finished. */
   isOpen: boolean;
   requestClose: () => void;
 }
 
-/** BottomSheet takes its header and footer as component types, so they cannot receive props. */
+/** BottomSheet takes its header as a component type, so the header cannot receive props. */
 export const SheetContext = createContext<SheetState | null>(null);
 
 export function useSheet(): SheetState {

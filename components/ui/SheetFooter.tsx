@@ -1,35 +1,34 @@
-import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useSheet } from './SheetContext';
 
-export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+/** Covers the bottom of its parent. */
+export function SheetFooter(props: Pick<ViewProps, 'onLayout' | 'children'>): ReactElement {
   const { colors } = useAppTheme();
-  const { footer } = useSheet();
   const insets = useSafeAreaInsets();
   return (
-    <BottomSheetFooter {...props}>
-      <View
-        style={[
-          styles.footer,
-          {
-            paddingBottom: insets.bottom + SPACING.sm,
-            borderColor: colors.separator,
-            backgroundColor: colors.cardBackground,
-          },
-        ]}
-      >
-        {footer}
-      </View>
-    </BottomSheetFooter>
+    <View
+      {...props}
+      style={[
+        styles.footer,
+        {
+          paddingBottom: insets.bottom + SPACING.sm,
+          borderColor: colors.separator,
+          backgroundColor: colors.cardBackground,
+        },
+      ]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,

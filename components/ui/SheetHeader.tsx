@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type Text } from 'react-native';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { HeaderTitle } from './HeaderTitle';
@@ -8,12 +8,20 @@ import { useSheet } from './SheetContext';
 
 export function SheetHeader(): ReactElement {
   const { colors } = useAppTheme();
-  const { title, subtitle, requestClose } = useSheet();
+  const { title, subtitle, isOpen, requestClose } = useSheet();
+  const titleRef = useRef<Text>(null);
+
+  // Screen reader focus would otherwise stay on the covered control that opened the sheet.
+  useEffect(() => {
+    if (!isOpen || !titleRef.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }, [isOpen]);
+
   return (
     <View style={[styles.header, { borderColor: colors.separator }]}>
       <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
       <View style={styles.titleRow}>
-        <HeaderTitle title={title} subtitle={subtitle} />
+        <HeaderTitle title={title} subtitle={subtitle} titleRef={titleRef} />
         <IconButton icon="close" label="Close" onPress={requestClose} />
       </View>
     </View>

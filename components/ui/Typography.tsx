@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, type ColorName } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -6,6 +6,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 const LARGE_FONT_SIZE_PT = 22;
 
 interface TypographyProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
   /** Uses tabular figures. */

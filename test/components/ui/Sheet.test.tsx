@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
@@ -37,6 +37,15 @@ async function renderSheet(props = {}) {
   );
   return onClose;
 }
+
+it('moves screen reader focus to its title when it has opened', async () => {
+  await renderSheet();
+
+  await act(() => mockBottomSheetProps.onChange(0));
+
+  const [[element, eventType]] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls;
+  expect([element['props'].children, eventType]).toEqual(['Room', 'focus']);
+});
 
 describe('when BottomSheet reports that it has closed', () => {
   it('calls onClose once', async () => {
