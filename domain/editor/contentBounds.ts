@@ -1,8 +1,8 @@
 import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
-import { splitPlan } from '@/domain/drawing/splitPlan';
 import type { ElementRef } from '@/domain/plan/elementRef';
 import type { Plan } from '@/domain/plan/schema';
+import { splitPlan } from './splitPlan';
 
 /** Enough space to draw a first room. */
 const EMPTY_PLAN_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 5000, maxY: 4000 };

@@ -1,5 +1,5 @@
-import { splitPlan } from '@/domain/drawing/splitPlan';
 import type { Plan } from '@/domain/plan/schema';
+import { splitPlan } from './splitPlan';
 import type { Drag } from './tool';
 
 /** A drag in progress. Each step edits and draws `dragged`; the magnifier also shows `rest`. */

@@ -1,6 +1,6 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
-import { splitPlan } from '@/domain/drawing/splitPlan';
-import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from './drawingQueries';
+import { splitPlan } from '@/domain/editor/splitPlan';
+import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from '../drawing/drawingQueries';
 
 const PLAN = buildPlan([
   { ...ROOM, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 500 }] },
