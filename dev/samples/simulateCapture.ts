@@ -44,7 +44,13 @@ function sampleCameraPositions(room: TrueRoom, getRandom: RandomSource): Vector3
     const bisector = normalizeVector(addPoints(previousNormal, normals[index]));
     const outward = rotatePoint(bisector, (getRandom() - 0.5) * BEARING_RANGE_RAD);
     let standoffMm = MIN_STANDOFF_MM + getRandom() * STANDOFF_RANGE_MM;
-    while (!isPointInPolygon(offsetPoint(corner, outward, -standoffMm), corners)) standoffMm /= 2;
+    // At an acute corner the bearing can lead out of the room at every distance.
+    while (
+      standoffMm > 1 &&
+      !isPointInPolygon(offsetPoint(corner, outward, -standoffMm), corners)
+    ) {
+      standoffMm /= 2;
+    }
     return convertToWorldPoint(offsetPoint(corner, outward, -standoffMm), heightM);
   });
 }

@@ -79,6 +79,10 @@ function getAimSources(sighting: Sighting, index: number): ErrorSource[] {
   ].map((getDisplacement) => ({ firstIndex: index, lastIndex: index, getDisplacement }));
 }
 
+export function getScaleDeviation(isScaleCorrected: boolean): number {
+  return isScaleCorrected ? CORRECTED_SCALE_DEVIATION : SCALE_DEVIATION;
+}
+
 /**
  * Returns the covariance of the edge vectors, in mm², ordered x0, y0, x1, y1 and so on. Edge i
  * runs from sighting i to the next sighting, or to sighting 0 when there is no next one.
@@ -86,10 +90,10 @@ function getAimSources(sighting: Sighting, index: number): ErrorSource[] {
 export function getEdgeCovariance(
   sightings: readonly Sighting[],
   edgeCount: number,
-  isScaleCorrected: boolean,
+  scaleDeviation: number,
 ): Matrix {
   const sources = [
-    ...getCommonSources(isScaleCorrected ? CORRECTED_SCALE_DEVIATION : SCALE_DEVIATION),
+    ...getCommonSources(scaleDeviation),
     ...sightings.flatMap((_, index) => getDriftSources(sightings, index)),
     ...sightings.flatMap(getAimSources),
   ];
@@ -106,4 +110,9 @@ export function getEdgeCovariance(
     }
   });
   return edgeErrors.gram();
+}
+
+/** Returns the variance per axis of the vector from start to end, without the scale error. */
+export function getEdgeVariance(start: Sighting, end: Sighting): number {
+  return getEdgeCovariance([start, end], 1, 0).trace() / 2;
 }

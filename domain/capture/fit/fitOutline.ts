@@ -16,6 +16,11 @@ const STANDARD_SCORE_95_PERCENT = 2.1;
 /** Bounds the time spent on hypotheses whose solutions self-intersect. */
 const MAX_HYPOTHESIS_COUNT = 4;
 
+export interface FitOptions {
+  isClosed: boolean;
+  isSquaringEnabled: boolean;
+}
+
 export interface RoomFit {
   corners: Point[];
   /** The 95% half-width of each edge's length; 0 for a measured edge. */
@@ -60,7 +65,7 @@ function getHalfWidths(problem: Problem, hypothesis: Hypothesis, edges: Point[])
 /** Returns the most probable simple outline that solves problem, with corner 0 at the origin. */
 export function fitOutline(
   problem: Problem,
-  { isClosed, isSquaringEnabled }: { isClosed: boolean; isSquaringEnabled: boolean },
+  { isClosed, isSquaringEnabled }: FitOptions,
 ): RoomFit | null {
   const solution = solveConstraints(problem);
   if (!solution) return null;

@@ -4,14 +4,17 @@ import { getEdgeVectors, sumPoints } from '@/domain/geometry/edgeVectors';
 import { addPoints, scalePoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { sumValues } from '@/domain/geometry/scalar';
 import { getClosureConstraints, getLengthConstraints, type EdgeLength } from './constraints';
-import { getEdgeCovariance } from './errorModel';
+import { getEdgeCovariance, getScaleDeviation } from './errorModel';
+import { fitLargeOutline } from './fitLargeOutline';
 import { fitOutline, type RoomFit } from './fitOutline';
 import { createSightings, type Sighting } from './sightings';
-import type { Problem } from './solver';
-import { listSwappedPoints } from './swappedPoints';
+import type { Constraint } from './solver';
+import { uncrossOutline } from './uncrossOutline';
 
 /** In the room's position, relative to a visible corner: about the ratio of their variances. */
 const OCCLUDED_CORNER_WEIGHT = 0.1;
+/** The time to fit all edges jointly is cubic in their count. */
+const MAX_JOINT_EDGE_COUNT = 60;
 
 export interface FitInput extends Pick<
   RoomCapture,
@@ -32,44 +35,54 @@ function translateOntoSightings(corners: Point[], sightings: Sighting[]): Point[
   return corners.map((corner) => addPoints(corner, translation));
 }
 
+/** points holds one position for each sighting, or for each corner. */
+function fitPoints(points: Point[], sightings: Sighting[], input: FitInput): RoomFit | null {
+  const { observations, isClosed, measuredLengths, scaleFactor } = input;
+  const edgeCount = isClosed ? observations.length : observations.length - 1;
+  const observedEdges = getEdgeVectors(points, true)
+    .slice(0, edgeCount)
+    .map((edge) => scalePoint(edge, scaleFactor ?? 1));
+  const hasClosingSighting = sightings.length > observations.length;
+  const isLarge = edgeCount > MAX_JOINT_EDGE_COUNT;
+  // Without a closing sighting, the full covariance already implies closure.
+  const needsClosure = isLarge ? isClosed : hasClosingSighting;
+  const getConstraints = (edges: readonly Point[]): Constraint[] => [
+    ...(needsClosure ? getClosureConstraints(edges) : []),
+    ...getLengthConstraints(edges, measuredLengths),
+  ];
+
+  const scaleDeviation = getScaleDeviation(scaleFactor !== null);
+  if (isLarge) {
+    return fitLargeOutline({ observedEdges, getConstraints, sightings, scaleDeviation }, input);
+  }
+  const covariance = getEdgeCovariance(sightings, edgeCount, scaleDeviation);
+  return fitOutline({ observedEdges, covariance, getConstraints }, input);
+}
+
 /**
  * Fits an outline to the observations by generalized least squares; docs/accuracy.md describes the
  * method. The corners are in observation order, at the room's position in the AR world. Returns
  * null when the observations and measuredLengths give no simple outline.
  */
 export function fitRoom(input: FitInput): RoomFit | null {
-  const { observations, isClosed, measuredLengths, scaleFactor } = input;
+  const { observations, isClosed, measuredLengths } = input;
   if (observations.length < (isClosed ? 3 : 2)) return null;
   const closingObservation = isClosed ? input.closingObservation : null;
   const sightings = createSightings(
     closingObservation ? [...observations, closingObservation] : observations,
   );
-  const edgeCount = isClosed ? observations.length : observations.length - 1;
-  const covariance = getEdgeCovariance(sightings, edgeCount, scaleFactor !== null);
 
-  // The later entries are fallbacks for when every fit of the first one crosses itself.
+  const fitUncrossed = (points: Point[]): RoomFit | null => {
+    const corners = uncrossOutline(points, sightings, isClosed);
+    return corners && fitPoints(corners, sightings, input);
+  };
   const sightedPoints = sightings.map(({ corner }) => corner);
-  const candidates = [
-    sightedPoints,
-    observations.map(({ hitPoint }) => convertToPlanPoint(hitPoint)),
-    ...listSwappedPoints(sightedPoints, covariance),
-  ];
+  const fit =
+    fitPoints(sightedPoints, sightings, input) ??
+    fitUncrossed(sightedPoints.slice(0, observations.length)) ??
+    fitUncrossed(observations.map(({ hitPoint }) => convertToPlanPoint(hitPoint)));
+  if (!fit) return null;
 
-  for (const points of candidates) {
-    const scaledPoints = points.map((point) => scalePoint(point, scaleFactor ?? 1));
-    const problem: Problem = {
-      observedEdges: getEdgeVectors(scaledPoints, true).slice(0, edgeCount),
-      covariance,
-      // Without a closing observation the last edge ends at point 0, so there is no gap to close.
-      getConstraints: (edges) => [
-        ...(closingObservation ? getClosureConstraints(edges) : []),
-        ...getLengthConstraints(edges, measuredLengths),
-      ],
-    };
-    const fit = fitOutline(problem, input);
-    if (!fit) continue;
-    for (const { edgeIndex } of measuredLengths) fit.edgeUncertaintyMm[edgeIndex] = 0;
-    return { ...fit, corners: translateOntoSightings(fit.corners, sightings) };
-  }
-  return null;
+  for (const { edgeIndex } of measuredLengths) fit.edgeUncertaintyMm[edgeIndex] = 0;
+  return { ...fit, corners: translateOntoSightings(fit.corners, sightings) };
 }

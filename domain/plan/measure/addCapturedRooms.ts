@@ -10,12 +10,12 @@ import { addRoom } from '../edits/addRoom';
 import { combineEdits } from '../edits/combineEdits';
 import { getFreeTranslation } from '../edits/freePosition';
 import { addOpening } from '../edits/openings';
-import { transformRoom } from '../edits/transformRoom';
 import { MAX_CORNER_COUNT } from '../limits';
 import type { Plan, Room } from '../schema';
 import { placeAfterRooms, rotateOntoGrid } from './placeCapturedOutline';
 import { getCaptureRooms, getScaleFactor } from './roomCapture';
 import { separateRooms, separateRoomsAround } from './separateRooms';
+import { translateRooms } from './translateRooms';
 
 interface CaptureFields extends Pick<Room, 'levelId' | 'kind'> {
   /** All observations with the same captureId are in one world frame. */
@@ -93,12 +93,7 @@ function moveBesideOtherRooms(plan: Plan, { levelId, captureId }: CaptureFields)
   const otherRooms = plan.rooms.filter(({ capture }) => capture?.captureId !== captureId);
   const corners = captureRooms.flatMap((room) => room.corners);
   const translation = getFreeTranslation({ ...plan, rooms: otherRooms }, levelId, corners);
-  const edits = captureRooms.map(
-    ({ id }): PlanEdit =>
-      (current) =>
-        transformRoom(current, { roomId: id, translation }),
-  );
-  return combineEdits(edits)(plan);
+  return translateRooms(plan, captureRooms, translation);
 }
 
 /**

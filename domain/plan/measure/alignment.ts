@@ -8,7 +8,7 @@ import {
 } from '@/domain/geometry/point';
 import { getEdge } from '@/domain/geometry/polygon';
 import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
-import { areSquare, findDominantIndex, getRotationBetween, X_AXIS } from '@/domain/geometry/skew';
+import { areSquare, getRotationBetween, X_AXIS } from '@/domain/geometry/skew';
 import { getRoomGeometry } from '../adjacency/roomGeometry';
 import { getSharedWalls } from '../adjacency/sharedWalls';
 import type { Plan, Room } from '../schema';
@@ -16,11 +16,21 @@ import type { Plan, Room } from '../schema';
 /** Lines that cross at less than 30° have an ill-defined intersection. */
 const MIN_CROSSING_SINE = 0.5;
 
-/** Returns up to two shared walls that cross, which is as many as a translation can hold fixed. */
+/** A refit can turn or reverse a short edge, so a long one is the safer reference. */
+function sortLongestFirst(room: Room, edgeIndexes: readonly number[]): number[] {
+  const { edges } = getRoomGeometry(room);
+  return [...edgeIndexes].sort((a, b) => edges[b].lengthMm - edges[a].lengthMm);
+}
+
+/**
+ * Returns the longest shared wall and the longest that crosses it, if there are any. Two is as many
+ * as a translation can hold fixed.
+ */
 export function selectFixedEdges(plan: Plan, room: Room): number[] {
   const { edges } = getRoomGeometry(room);
-  const [firstIndex, ...otherIndexes] = getSharedWalls(plan, room).map(
-    ({ edgeIndex }) => edgeIndex,
+  const [firstIndex, ...otherIndexes] = sortLongestFirst(
+    room,
+    getSharedWalls(plan, room).map(({ edgeIndex }) => edgeIndex),
   );
   const secondIndex = otherIndexes.find(
     (index) =>
@@ -55,11 +65,9 @@ export function alignOntoRoom(
   fixedIndexes: readonly number[],
 ): Point[] {
   const currentVectors = getEdgeVectors(room.corners, room.closed);
-  const dominantIndex = findDominantIndex(currentVectors);
-  const gridIndex = [dominantIndex, ...currentVectors.keys()].find((index) =>
-    areSquare(currentVectors[index], X_AXIS),
-  );
-  const edgeIndex = fixedIndexes.at(0) ?? gridIndex ?? dominantIndex;
+  const edgeIndexes = sortLongestFirst(room, [...currentVectors.keys()]);
+  const gridIndex = edgeIndexes.find((index) => areSquare(currentVectors[index], X_AXIS));
+  const edgeIndex = fixedIndexes.at(0) ?? gridIndex ?? edgeIndexes[0];
 
   const rotationRad = getRotationBetween(
     getEdgeVectors(corners, room.closed)[edgeIndex],

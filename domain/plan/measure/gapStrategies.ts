@@ -21,16 +21,10 @@ const MIN_CROSSING_SINE = Math.sin(convertToRadians(20));
  */
 type GapStrategy = (edges: Point[], freeIndexes: number[]) => Point[][];
 
-/** One edge takes up the whole gap, and turns by at most maxTurnDeg to do so. */
-function createOneEdgeStrategy(maxTurnDeg: number): GapStrategy {
-  return (edges, freeIndexes) => {
-    const gap = sumPoints(edges);
-    return freeIndexes.flatMap((index) => {
-      const edge = subtractPoints(edges[index], gap);
-      const turnRad = Math.abs(getRotationBetween(edges[index], edge));
-      return turnRad <= convertToRadians(maxTurnDeg) ? [edges.with(index, edge)] : [];
-    });
-  };
+/** One edge takes up the whole gap. */
+function adjustOneEdge(edges: Point[], freeIndexes: number[]): Point[][] {
+  const gap = sumPoints(edges);
+  return freeIndexes.map((index) => edges.with(index, subtractPoints(edges[index], gap)));
 }
 
 /** An edge and the next free edge that crosses it change length; no edge turns. */
@@ -58,14 +52,15 @@ function stretchTwoEdges(edges: Point[], freeIndexes: number[]): Point[][] {
   });
 }
 
-/** Every edge may turn, and the sum of the squared changes to the edge vectors is least. */
+/** Distributes the gap over all edges in proportion to their lengths, like the compass rule. */
 function adjustAllEdges(edges: Point[], freeIndexes: number[]): Point[][] {
   const fixedLengths = edges
     .map((edge, edgeIndex) => ({ edgeIndex, lengthMm: getMagnitude(edge) }))
     .filter(({ edgeIndex }) => !freeIndexes.includes(edgeIndex));
+  const variances = edges.flatMap((edge) => Array(2).fill(getMagnitude(edge)));
   const solution = solveConstraints({
     observedEdges: edges,
-    covariance: Matrix.eye(2 * edges.length),
+    covariance: Matrix.diag(variances),
     getConstraints: (currentEdges) => [
       ...getClosureConstraints(currentEdges),
       ...getLengthConstraints(currentEdges, fixedLengths),
@@ -74,10 +69,25 @@ function adjustAllEdges(edges: Point[], freeIndexes: number[]): Point[][] {
   return solution ? [solution.edges] : [];
 }
 
-/** From the least to the most disruptive. A turn of up to 0.1° does not show on a plan. */
+function limitTurns(closeGap: GapStrategy, maxTurnDeg: number): GapStrategy {
+  const maxTurnRad = convertToRadians(maxTurnDeg);
+  return (edges, freeIndexes) =>
+    closeGap(edges, freeIndexes).filter((candidate) =>
+      candidate.every(
+        (edge, index) => Math.abs(getRotationBetween(edges[index], edge)) <= maxTurnRad,
+      ),
+    );
+}
+
+/** From the least to the most disruptive. */
 export const GAP_STRATEGIES: GapStrategy[] = [
-  createOneEdgeStrategy(0.1),
+  // Every angle is retained.
+  limitTurns(adjustOneEdge, 0.001),
   stretchTwoEdges,
-  createOneEdgeStrategy(45),
+  // Readings that disagree by a few millimetres.
+  limitTurns(adjustOneEdge, 1),
+  limitTurns(adjustAllEdges, 1),
+  // Lengths that describe a different shape.
+  limitTurns(adjustOneEdge, 45),
   adjustAllEdges,
 ];

@@ -7,8 +7,9 @@ import { combineEdits } from '../edits/combineEdits';
 import { transformRoom } from '../edits/transformRoom';
 import type { Plan, Room } from '../schema';
 
-/** The thinnest plausible partition, then bare contact for a room between two close neighbours. */
-const CLEARANCES_MM = [50, 0.5];
+export const MIN_WALL_THICKNESS_MM = 50;
+/** The second is bare contact, for a room between two close neighbors. */
+const CLEARANCES_MM = [MIN_WALL_THICKNESS_MM, 0.5];
 const SEARCH_STEP_MM = 20;
 /** A larger overlap is not drift: the user has captured the same floor area twice. */
 const MAX_SHIFT_MM = 400;

@@ -1,26 +1,44 @@
 import { getEdges } from '@/domain/geometry/polygon';
-import type { EditResult } from '../edit';
+import { isRejected, type EditResult } from '../edit';
 import { getRecord, removeRecords, updateRecord } from '../edits/recordLists';
 import { replaceCorners } from '../edits/replaceCorners';
 import type { MeasuredLength, Plan, Room } from '../schema';
+import { adjustSurroundings } from './adjustSurroundings';
+import { contradictsCapture } from './needsLengthConfirmation';
 import { refitRoom } from './refitRoom';
 import { resizeDrawnRoom } from './resizeDrawnRoom';
 import { hasCapture } from './roomCapture';
+import { applyScaleCorrection } from './scaleCorrection';
 
 interface EdgeRef {
   roomId: string;
   edgeIndex: number;
 }
 
+interface LengthFields extends EdgeRef {
+  lengthMm: number;
+  /** Also rescales the rooms of getScaleCorrectionTargets. */
+  shouldCorrectOthers?: boolean;
+}
+
 function getOtherLengths(room: Room, edgeIndex: number): MeasuredLength[] {
   return removeRecords(room.measuredLengths, (length) => length.edgeIndex === edgeIndex);
 }
 
+/** A room that length contradicts is resized like a hand-drawn one, and loses its observations. */
+function resizeRoom(plan: Plan, room: Room, length: MeasuredLength): EditResult {
+  const measuredLengths = [...getOtherLengths(room, length.edgeIndex), length];
+  if (hasCapture(room) && !contradictsCapture(room, length)) {
+    return refitRoom(plan, room, { measuredLengths });
+  }
+  const corners = resizeDrawnRoom(plan, room, length);
+  if (!corners) return { rejection: 'unsatisfiableLengths' };
+  return replaceCorners(plan, room.id, corners, { measuredLengths });
+}
+
 /** Makes an edge exactly lengthMm long. The room's other measured lengths stay exact. */
-export function setMeasuredLength(
-  plan: Plan,
-  { roomId, edgeIndex, lengthMm }: EdgeRef & { lengthMm: number },
-): EditResult {
+export function setMeasuredLength(plan: Plan, fields: LengthFields): EditResult {
+  const { roomId, edgeIndex, lengthMm, shouldCorrectOthers } = fields;
   const room = getRecord(plan.rooms, roomId);
   const edgeCount = getEdges(room.corners, room.closed).length;
   if (edgeIndex < 0 || edgeIndex >= edgeCount) {
@@ -28,12 +46,10 @@ export function setMeasuredLength(
   }
   if (!(lengthMm > 0)) return { rejection: 'unsatisfiableLengths' };
 
-  const measuredLengths = [...getOtherLengths(room, edgeIndex), { edgeIndex, lengthMm }];
-  if (hasCapture(room)) return refitRoom(plan, room, { measuredLengths });
-
-  const corners = resizeDrawnRoom(plan, room, { edgeIndex, lengthMm });
-  if (!corners) return { rejection: 'unsatisfiableLengths' };
-  return replaceCorners(plan, roomId, corners, { measuredLengths });
+  const resizedPlan = resizeRoom(plan, room, { edgeIndex, lengthMm });
+  if (isRejected(resizedPlan)) return resizedPlan;
+  const result = shouldCorrectOthers ? applyScaleCorrection(resizedPlan, roomId) : resizedPlan;
+  return adjustSurroundings(plan, result, roomId);
 }
 
 /** A captured room is refitted without the length; a hand-drawn room keeps its shape. */
@@ -41,6 +57,8 @@ export function removeMeasuredLength(plan: Plan, { roomId, edgeIndex }: EdgeRef)
   const room = getRecord(plan.rooms, roomId);
   const measuredLengths = getOtherLengths(room, edgeIndex);
   if (measuredLengths === room.measuredLengths) return plan;
-  if (hasCapture(room)) return refitRoom(plan, room, { measuredLengths });
+  if (hasCapture(room)) {
+    return adjustSurroundings(plan, refitRoom(plan, room, { measuredLengths }), roomId);
+  }
   return { ...plan, rooms: updateRecord(plan.rooms, roomId, { measuredLengths }) };
 }
