@@ -14,6 +14,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDefaultText } from '@/hooks/useDefaultText';
 import { SheetContext } from './SheetContext';
 import { Typography } from './Typography';
 
@@ -41,12 +42,13 @@ export function TextField({
   error,
   accessory,
   autoFocus = false,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useAppTheme();
-  const [defaultValue] = useState(initialText);
+  const [defaultValue, recordText] = useDefaultText(initialText);
   const [isFocused, setIsFocused] = useState(false);
   const sheet = use(SheetContext);
   const inputRef = useRef<TextFieldHandle>(null);
@@ -86,6 +88,10 @@ export function TextField({
           placeholderTextColor={colors.placeholderForeground}
           maxFontSizeMultiplier={2}
           {...inputProps}
+          onChangeText={(text) => {
+            recordText(text);
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
