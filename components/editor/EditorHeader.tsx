@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +16,8 @@ import type { OpenSheet } from './sheets/SheetRequest';
 
 /** Beyond this multiplier the header would take the canvas's space. */
 const MAX_FONT_MULTIPLIER = 1.3;
+/** In a narrower window the area would truncate the level's name. */
+const MIN_WIDTH_WITH_AREA_PT = 360;
 
 export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
   const plan = useOpenPlan();
@@ -23,7 +25,10 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { colors } = useAppTheme();
-  const area = formatArea(getLevelTotals(plan, level.id).interiorAreaMm2, plan.project.units);
+  const { width } = useWindowDimensions();
+  const { interiorAreaMm2 } = getLevelTotals(plan, level.id);
+  const area = formatArea(interiorAreaMm2, plan.project.units);
+  const isAreaVisible = interiorAreaMm2 > 0 && width >= MIN_WIDTH_WITH_AREA_PT;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_MULTIPLIER };
 
   return (
@@ -58,15 +63,17 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
             {level.name}
           </Typography>
           <Icon name="caret-down" sizePt={12} />
-          <Typography
-            {...textProps}
-            variant="caption"
-            color="secondaryForeground"
-            isMeasurement
-            style={styles.area}
-          >
-            {SEPARATOR.trimStart() + area}
-          </Typography>
+          {isAreaVisible && (
+            <Typography
+              {...textProps}
+              variant="caption"
+              color="secondaryForeground"
+              isMeasurement
+              style={styles.area}
+            >
+              {SEPARATOR.trimStart() + area}
+            </Typography>
+          )}
         </View>
       </Touchable>
       <IconButton

@@ -83,6 +83,11 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0 },
   // Fits two rows of chips, so that selecting a room in the list below does not move the list.
-  sideScrollView: { minHeight: 184 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  sideScrollView: { minHeight: 188 },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { getFloorColor } from '@/domain/drawing/colors';
+import { DARK_SCREEN_STYLE, LIGHT_SCREEN_STYLE } from '@/domain/drawing/styles';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
-import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomGeometry, hasFloor } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 
 const PADDING_PT = 4;
@@ -23,7 +25,8 @@ export function RoomDiagram({
   highlightedCorner,
   sizePt = 40,
 }: RoomDiagramProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
+  const style = isDark ? DARK_SCREEN_STYLE : LIGHT_SCREEN_STYLE;
   const { bounds, edges } = getRoomGeometry(room);
   const center = getBoundsCenter(bounds);
   const extentMm = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
@@ -40,7 +43,7 @@ export function RoomDiagram({
       <Svg width={sizePt} height={sizePt}>
         <Outline
           points={room.corners.map(formatPoint).join(' ')}
-          fill={room.closed ? colors.controlBackground : 'none'}
+          fill={hasFloor(room) ? getFloorColor(room.fillColor, style) : 'none'}
           stroke={colors.disabledForeground}
           strokeWidth={1.5}
           strokeLinejoin="round"

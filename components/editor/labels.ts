@@ -20,6 +20,11 @@ const AREA_PREFIXES: Record<Room['kind'], string> = {
   buildingOutline: 'Outline ',
 };
 
+/** No-break spaces let the result wrap only between its parts. */
+function joinParts(parts: string[]): string {
+  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(SEPARATOR);
+}
+
 export function formatCornerName(cornerIndex: number): string {
   return `Corner ${cornerIndex + 1}`;
 }
@@ -30,8 +35,9 @@ export function formatWallName(edgeIndex: number): string {
 
 export function formatRoomSize(room: Room, { units, roundingIncrementMm }: Project): string {
   const length = formatLength(room.perimeterMm, units, roundingIncrementMm);
-  if (!room.closed) return `Area —${SEPARATOR}Length ${length}`;
-  return `${AREA_PREFIXES[room.kind]}${formatArea(room.areaMm2, units)}${SEPARATOR}Perimeter ${length}`;
+  if (!room.closed) return joinParts(['Area —', `Length ${length}`]);
+  const area = AREA_PREFIXES[room.kind] + formatArea(room.areaMm2, units);
+  return joinParts([area, `Perimeter ${length}`]);
 }
 
 export function formatOpeningSize(opening: Opening, room: Room, project: Project): string {
@@ -40,7 +46,7 @@ export function formatOpeningSize(opening: Opening, room: Room, project: Project
     opening.heightMm,
     getDistanceFromLeftMm(opening, room),
   ].map((lengthMm) => formatLength(lengthMm, project.units, project.roundingIncrementMm));
-  return `${width} × ${height}${SEPARATOR}${distance} from left`;
+  return joinParts([`${width} × ${height}`, `${distance} from left`]);
 }
 
 export function formatProjectTotal(plan: Plan): string {
@@ -49,17 +55,20 @@ export function formatProjectTotal(plan: Plan): string {
 
 /** Outdoor areas and building outlines follow the interior total when there are any. */
 export function formatTotals(totals: AreaTotals, units: Units): string {
-  const parts = [
-    formatArea(totals.interiorAreaMm2, units),
-    formatCount(totals.interiorRoomCount, 'room'),
-  ];
+  const parts: string[] = [];
+  if (totals.interiorRoomCount > 0) {
+    parts.push(
+      formatArea(totals.interiorAreaMm2, units),
+      formatCount(totals.interiorRoomCount, 'room'),
+    );
+  }
   if (totals.outdoorAreaMm2 > 0) {
     parts.push(AREA_PREFIXES.outdoor + formatArea(totals.outdoorAreaMm2, units));
   }
   if (totals.buildingOutlineAreaMm2 > 0) {
     parts.push(AREA_PREFIXES.buildingOutline + formatArea(totals.buildingOutlineAreaMm2, units));
   }
-  return parts.join(SEPARATOR);
+  return parts.length > 0 ? joinParts(parts) : 'No rooms';
 }
 
 interface WallAccuracy {

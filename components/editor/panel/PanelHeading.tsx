@@ -27,6 +27,7 @@ export function PanelHeading({ title, details, children }: PanelHeadingProps): R
             variant="caption"
             color="secondaryForeground"
             isMeasurement
+            numberOfLines={2}
             style={styles.detail}
           >
             {detail}
@@ -38,12 +39,11 @@ export function PanelHeading({ title, details, children }: PanelHeadingProps): R
 }
 
 const styles = StyleSheet.create({
-  // The margins cancel the transparent padding of the buttons.
+  // The margin cancels the transparent padding of the buttons.
   titleRow: {
     minHeight: MIN_TOUCH_SIZE_PT,
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: -SPACING.xs,
     marginRight: -SPACING.md,
   },
   title: { flex: 1 },

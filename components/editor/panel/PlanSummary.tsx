@@ -12,7 +12,7 @@ import { PanelHeading } from './PanelHeading';
 export function PlanSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
   const plan = useOpenPlan();
   const level = useActiveLevel();
-  const { units, levels } = plan.project;
+  const { units } = plan.project;
 
   if (getLevelRooms(plan, level.id).length === 0) {
     return (
@@ -32,11 +32,12 @@ export function PlanSummary({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactE
   }
 
   const levelTotals = getLevelTotals(plan, level.id);
-  const projectTotals = getProjectTotals(plan);
-  const details =
-    levels.length === 1
-      ? [formatTotals(levelTotals, units), 'Tap a room to edit it']
-      : [formatTotals(projectTotals, units), `This level ${formatTotals(levelTotals, units)}`];
+  const levelSummary = formatTotals(levelTotals, units);
+  const projectSummary = formatTotals(getProjectTotals(plan), units);
+  const details = [
+    projectSummary,
+    levelSummary === projectSummary ? 'Tap a room to edit it' : `This level ${levelSummary}`,
+  ];
   return (
     <>
       <PanelHeading title="Project total" details={details} />

@@ -3,9 +3,15 @@ import { Button } from '@/components/ui/Button';
 import type { Selection } from '@/domain/editor/selection';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
-import { useOpenPlan } from '@/hooks/useOpenPlan';
+import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useContinueChain } from '@/hooks/useSelectTool';
-import { formatProjectTotal, formatRoomSize, formatWallName, SEPARATOR } from '../labels';
+import {
+  formatCornerName,
+  formatProjectTotal,
+  formatRoomSize,
+  formatWallName,
+  SEPARATOR,
+} from '../labels';
 import { RoomActions } from '../RoomActions';
 import type { OpenSheet } from '../sheets/SheetRequest';
 import { CornerActions, WallActions } from './OutlineActions';
@@ -21,19 +27,26 @@ interface RoomInfoProps {
 
 function RoomHeading({ room, selection, onOpenSheet }: RoomInfoProps): ReactElement {
   const plan = useOpenPlan();
-  const details = [formatRoomSize(room, plan.project), formatProjectTotal(plan)];
+  const formatLength = useLengthFormatter();
+  const { edges } = getRoomGeometry(room);
+  const roomSize = formatRoomSize(room, plan.project);
+  const details = [roomSize, formatProjectTotal(plan)];
 
   // Undo can remove the selected corner or edge.
   if (selection.kind === 'corner' && selection.cornerIndex < room.corners.length) {
     return (
-      <PanelHeading title={`Corner${SEPARATOR}${room.name}`} details={details}>
+      <PanelHeading
+        title={formatCornerName(selection.cornerIndex) + SEPARATOR + room.name}
+        details={details}
+      >
         <CornerActions room={room} cornerIndex={selection.cornerIndex} onOpenSheet={onOpenSheet} />
       </PanelHeading>
     );
   }
-  if (selection.kind === 'edge' && selection.edgeIndex < getRoomGeometry(room).edges.length) {
+  if (selection.kind === 'edge' && selection.edgeIndex < edges.length) {
+    const length = `${formatLength(edges[selection.edgeIndex].lengthMm)} long`;
     return (
-      <PanelHeading title={formatWallName(selection.edgeIndex)} details={details}>
+      <PanelHeading title={formatWallName(selection.edgeIndex)} details={[length, roomSize]}>
         <WallActions room={room} edgeIndex={selection.edgeIndex} onOpenSheet={onOpenSheet} />
       </PanelHeading>
     );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/config/theme';
 import type { Room } from '@/domain/plan/schema';
 import { useShowRoom } from '@/hooks/editor/useShowRoom';
 import { RoomActions } from '../RoomActions';
@@ -16,20 +16,25 @@ export function ActionsRow({ room, onOpenSheet }: ActionsRowProps): ReactElement
   const showRoom = useShowRoom();
   return (
     <View style={styles.row}>
-      <Button
-        label="Show"
-        accessibilityLabel="Show on plan"
-        variant="tinted"
-        isCompact
-        onPress={() => showRoom(room)}
-      />
-      <View style={styles.row}>
-        <IconButton
-          icon="move"
-          label="Move room"
-          variant="plain"
-          onPress={() => onOpenSheet({ kind: 'moveRoom', roomId: room.id })}
+      <View style={[styles.group, styles.buttons]}>
+        <Button
+          label="Show"
+          accessibilityLabel="Show on plan"
+          variant="tinted"
+          isCompact
+          onPress={() => showRoom(room)}
+          style={styles.button}
         />
+        <Button
+          label="Move"
+          accessibilityLabel="Move room"
+          variant="tinted"
+          isCompact
+          onPress={() => onOpenSheet({ kind: 'moveRoom', roomId: room.id })}
+          style={styles.button}
+        />
+      </View>
+      <View style={styles.group}>
         <RoomActions roomId={room.id} onOpenSheet={onOpenSheet} />
       </View>
     </View>
@@ -37,11 +42,13 @@ export function ActionsRow({ room, onOpenSheet }: ActionsRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexShrink: 1,
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  group: {
+    flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  buttons: { gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });

@@ -34,5 +34,5 @@ export function describeCorner(room: Room, cornerIndex: number): string {
     getDotProduct(nextDirection, direction),
   );
   const angleDeg = Math.round(180 + convertToDegrees(outwardTurnRad));
-  return `Walls ${previousIndex + 1} and ${cornerIndex + 1}${SEPARATOR}${angleDeg}°`;
+  return `Walls ${previousIndex + 1}, ${cornerIndex + 1}${SEPARATOR}${angleDeg}°`;
 }

@@ -17,8 +17,8 @@ import { INPUT_RANGES } from './inputRanges';
 import { TranslationFields } from './TranslationFields';
 
 const SIDE_CHOICES: Choice<Side>[] = [
-  { value: 'left', label: 'Left of it' },
-  { value: 'right', label: 'Right of it' },
+  { value: 'left', label: 'Left' },
+  { value: 'right', label: 'Right' },
   { value: 'top', label: 'Above' },
   { value: 'bottom', label: 'Below' },
 ];

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { addOpening, clampOpening, updateOpening } from '@/domain/plan/edits/openings';
@@ -8,6 +8,8 @@ import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { OPENING_KIND_LABELS } from '../labels';
 import { OpeningForm } from './OpeningForm';
 import type { WallRef } from './SheetRequest';
+
+const UNSAVED_ID = 'unsaved';
 
 interface EditOpeningSheetProps {
   openingId: string;
@@ -37,15 +39,14 @@ export function NewOpeningSheet({ wall, onClose }: NewOpeningSheetProps): ReactE
   const { project, rooms } = useOpenPlan();
   const editPlan = useEditPlan();
   const { createId } = useServices();
-  const [id] = useState(createId);
   const { lengthMm } = getRoomGeometry(getRecord(rooms, wall.roomId)).edges[wall.edgeIndex];
   const positionMm = (lengthMm - DEFAULT_OPENING_SIZES[project.units].door.widthMm) / 2;
-  const door = createOpening(project, { ...wall, id, kind: 'door', positionMm });
+  const door = createOpening(project, { ...wall, id: UNSAVED_ID, kind: 'door', positionMm });
   return (
     <OpeningForm
       title="Add door or window"
       initialOpening={clampOpening(door, lengthMm)}
-      onSave={(opening) => editPlan((plan) => addOpening(plan, opening))}
+      onSave={(opening) => editPlan((plan) => addOpening(plan, { ...opening, id: createId() }))}
       onClose={onClose}
     />
   );

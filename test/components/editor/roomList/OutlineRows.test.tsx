@@ -12,7 +12,7 @@ async function listCorners(roomFields = {}) {
 it('names the walls and the interior angle of a corner in a counterclockwise room', async () => {
   await listCorners({ cornersMm: getRectangleCorners(0, 0, 4000, 3000).reverse() });
 
-  expect(screen.getByRole('button', { name: 'Corner 1, Walls 4 and 1 · 90°' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Corner 1, Walls 4, 1 · 90°' })).toBeOnTheScreen();
 });
 
 it('marks both ends of an open chain', async () => {

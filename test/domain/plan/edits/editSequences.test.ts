@@ -2,8 +2,10 @@ import * as fc from 'fast-check';
 import { createIdSequence } from '@/dev/samples/createIdSequence';
 import { getEdges, hasSelfIntersection } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
+import { isRejected } from '@/domain/plan/edit';
 import { getRecord } from '@/domain/plan/edits/recordLists';
-import { planSchema, type Plan } from '@/domain/plan/schema';
+import { isPlanValid } from '@/domain/plan/projectFile';
+import type { Plan } from '@/domain/plan/schema';
 import { createAppStore } from '@/store/createAppStore';
 import { editPlan, undoEdit } from '@/store/editThunks';
 import { projectOpened, selectCanUndo, selectOpenPlan } from '@/store/openProjectSlice';
@@ -15,25 +17,22 @@ const OPTIONS = { seed: 20270107, numRuns: 150 };
 const sequenceArbitrary = fc.array(editArbitrary, { maxLength: 40, size: 'max' });
 const initialPlan = appendNote(appendCapturedRooms(buildSharedDoorPlan()), 1000, 1000);
 
-/** Returns the store, and the name and resulting plan of each edit that changed the plan. */
-function dispatchSequence(sequence) {
-  const store = createAppStore(createTestServices());
+/** Returns the name and the resulting plan of each edit that changed the plan. */
+function applySequence(sequence) {
   const createId = createIdSequence('new');
   const steps: { name: string; plan: Plan }[] = [];
-  store.dispatch(projectOpened(initialPlan));
   for (const [name, parameters] of sequence) {
-    const previousPlan = selectOpenPlan(store.getState());
-    store.dispatch(editPlan((plan) => applyNamedEdit(plan, name, parameters, createId)));
-    const plan = selectOpenPlan(store.getState());
-    if (plan !== previousPlan) steps.push({ name, plan });
+    const plan = steps.at(-1)?.plan ?? initialPlan;
+    const result = applyNamedEdit(plan, name, parameters, createId);
+    if (!isRejected(result) && result !== plan) steps.push({ name, plan: result });
   }
-  return { store, steps };
+  return steps;
 }
 
 function assertInvariant(checkPlan: (plan: Plan) => void) {
   fc.assert(
     fc.property(sequenceArbitrary, (sequence) =>
-      dispatchSequence(sequence).steps.forEach(({ plan }) => checkPlan(plan)),
+      applySequence(sequence).forEach(({ plan }) => checkPlan(plan)),
     ),
     OPTIONS,
   );
@@ -47,7 +46,7 @@ function getRoomEdge(plan: Plan, roomId, edgeIndex) {
 it('generates an effective instance of every edit', () => {
   const steps = fc
     .sample(sequenceArbitrary, OPTIONS)
-    .flatMap((sequence) => dispatchSequence(sequence).steps);
+    .flatMap((sequence) => applySequence(sequence));
 
   expect(new Set(steps.map(({ name }) => name))).toEqual(new Set(EDIT_NAMES));
 });
@@ -97,13 +96,18 @@ it('keeps every measured edge at its measured length', () => {
   });
 });
 
-it('always satisfies planSchema', () => {
-  assertInvariant((plan) => expect(planSchema.safeParse(plan).error).toBeUndefined());
+it('always produces a plan that can be saved and loaded', () => {
+  assertInvariant((plan) => expect(isPlanValid(plan)).toBe(true));
 });
 
 it('restores the initial plan when every edit is undone', () => {
   const property = fc.property(sequenceArbitrary, (sequence) => {
-    const { store } = dispatchSequence(sequence);
+    const store = createAppStore(createTestServices());
+    const createId = createIdSequence('new');
+    store.dispatch(projectOpened(initialPlan));
+    for (const [name, parameters] of sequence) {
+      store.dispatch(editPlan((plan) => applyNamedEdit(plan, name, parameters, createId)));
+    }
 
     while (selectCanUndo(store.getState())) store.dispatch(undoEdit());
 
