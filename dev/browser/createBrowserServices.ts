@@ -1,5 +1,5 @@
 import './reactNativeWebShims';
-import './wheelZoom';
+import './canvasInput';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';

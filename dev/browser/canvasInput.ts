@@ -14,3 +14,12 @@ function zoomByWheel(event: WheelEvent): void {
 }
 
 document.addEventListener('wheel', zoomByWheel, { passive: false });
+
+/** A browser sends a click after each tap, which would hit the sheet that the tap has opened. */
+function preventEmulatedClick(event: TouchEvent): void {
+  const target = event.target as Element;
+  const isOnPlan = target.closest('[data-testid=plan-canvas]') && !target.closest('button');
+  if (isOnPlan && event.cancelable) event.preventDefault();
+}
+
+document.addEventListener('touchend', preventEmulatedClick);
