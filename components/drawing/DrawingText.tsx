@@ -35,7 +35,15 @@ export function DrawingText({ primitive, unitsPerPt }: DrawingTextProps): ReactE
       style={[
         styles.text,
         isBold && styles.bold,
-        { width, height, lineHeight: height, fontSize: fontSizePt, color, transform },
+        {
+          width,
+          maxWidth: width,
+          height,
+          lineHeight: height,
+          fontSize: fontSizePt,
+          color,
+          transform,
+        },
         { textAlign: TEXT_ALIGNMENTS[anchor] },
       ]}
     >

@@ -66,6 +66,11 @@ function findCenter(room: Room, edges: RoomEdge[], axis: Point): Point {
   return center;
 }
 
+/** Steep text is harder to read, so it is used only along the longer side of a room. */
+function isReadable({ direction, maxWidthMm, maxHeightMm }: LabelOrientation): boolean {
+  return Math.abs(direction.y) < Math.abs(direction.x) || maxWidthMm > maxHeightMm;
+}
+
 /** Returns a point well inside the closed room, also when it is concave. */
 export const getLabelAnchor = memoizeByIdentity((room: Room): LabelAnchor => {
   const { edges } = getRoomGeometry(room);
@@ -76,12 +81,10 @@ export const getLabelAnchor = memoizeByIdentity((room: Room): LabelAnchor => {
     2 * Math.min(...measureChord(edges, center, direction));
   const roomAxes = [axis, getTextDirection(getPerpendicular(axis))];
   const directions = [RIGHTWARD, ...roomAxes.filter(({ y }) => Math.abs(y) > MIN_ROTATION_SINE)];
-  return {
-    center,
-    orientations: directions.map((direction) => ({
-      direction,
-      maxWidthMm: getSpanMm(direction),
-      maxHeightMm: getSpanMm(getPerpendicular(direction)),
-    })),
-  };
+  const orientations = directions.map((direction) => ({
+    direction,
+    maxWidthMm: getSpanMm(direction),
+    maxHeightMm: getSpanMm(getPerpendicular(direction)),
+  }));
+  return { center, orientations: orientations.filter(isReadable) };
 });

@@ -57,6 +57,17 @@ describe('room labels', () => {
     expect(name).toMatchObject({ text: 'Corridor', angleRad: -Math.PI / 2 });
   });
 
+  it('stays horizontal in a room that is wider than it is long', () => {
+    const name = 'Bedroom at the back of the house, with the balcony and the walk-in wardrobe';
+
+    const anglesRad = [1400, 1500, 1600, 1700, 1800, 2000, 2200].map(
+      (widthMm) =>
+        getPrimitives(drawRectangle(name, widthMm, widthMm - 50), 'rooms', 'text')[0].angleRad,
+    );
+
+    expect(new Set(anglesRad)).toEqual(new Set([0]));
+  });
+
   it('drops the area before the name', () => {
     expect(getTexts(drawRectangle('Shaft', 600, 250), 'rooms')).toEqual(['Shaft']);
   });
