@@ -6,12 +6,14 @@ import { getRayPoint } from '../worldSpace';
 const MIN_FLOOR_AREA_M2 = 0.3;
 /** A smaller plane, such as a hearth, is selected only when there is no larger one. */
 const MIN_ROOM_AREA_M2 = 1;
-const MAX_BED_AREA_M2 = 5;
+/** The bounding rectangle of a corner sofa that has merged with its coffee table. */
+const MAX_FURNITURE_AREA_M2 = 10;
 
 /** Excludes ceilings, and most tables and worktops. */
 const MIN_CAMERA_HEIGHT_M = 0.7;
-/** The phone of a standing user is at least this far above the floor. */
-const MIN_STANDING_HEIGHT_M = 1.1;
+/** The usual range of a standing user's phone above the floor. */
+const MIN_STANDING_HEIGHT_M = 1;
+const MAX_STANDING_HEIGHT_M = 1.7;
 /** Excludes the storey below. */
 const MAX_CAMERA_HEIGHT_M = 2.2;
 const MAX_STEP_HEIGHT_M = 0.24;
@@ -39,12 +41,15 @@ function listPlanesBelow(frame: ArFrame, currentPlaneId: string | null): ArPlane
   });
 }
 
-/** A plane more than a step above the lowest is furniture, unless the user is standing on it. */
+/** A plane more than a step above the lowest is furniture, unless it is large or the user is on it. */
 function isFurniture(plane: ArPlane, lowestHeightM: number, cameraPosition: Vector3): boolean {
   const { center, areaM2, isClassifiedAsFloor } = plane;
   if (isClassifiedAsFloor || center.y - lowestHeightM <= MAX_STEP_HEIGHT_M) return false;
   if (cameraPosition.y - center.y < MIN_STANDING_HEIGHT_M) return true;
-  return areaM2 <= MAX_BED_AREA_M2 && getGapM(plane, cameraPosition) > -ARM_REACH_M;
+  const isUserOnPlane =
+    getGapM(plane, cameraPosition) < -ARM_REACH_M &&
+    cameraPosition.y - lowestHeightM > MAX_STANDING_HEIGHT_M;
+  return areaM2 <= MAX_FURNITURE_AREA_M2 && !isUserOnPlane;
 }
 
 /**

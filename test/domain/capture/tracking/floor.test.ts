@@ -90,6 +90,10 @@ describe('in a second room', () => {
     );
   });
 
+  it('selects a large floor two steps up with the phone 1.05 m above it', () => {
+    expect(selectRoomFloor([firstFloor, createRoomPlane(-1.05, 14, 5)]).planeId).toBe('room');
+  });
+
   it('selects a raised floor inside the extent of a merged plane', () => {
     const planes = [{ ...firstFloor, areaM2: 90 }, createRoomPlane(-1.22, 3)];
 
@@ -99,6 +103,7 @@ describe('in a second room', () => {
   it.each([
     ['a bed', createRoomPlane(-0.9, 4, 4.5), 0],
     ['a bed under a raised phone', createRoomPlane(-0.9, 4, 4.5), 0.4],
+    ['a corner sofa around a tall user', createRoomPlane(-0.98, 6.5), 0.2],
     ['a row of desks', createRoomPlane(-0.68, 12), 0.1],
     ['a hearth', createRoomPlane(-1.25, 0.6), 0],
   ])('keeps the first floor rather than %s', (_, plane, cameraHeightM) => {
