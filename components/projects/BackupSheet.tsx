@@ -22,7 +22,8 @@ function describeBackup({ photoCount, byteCount }: PreparedBackup, projectCount:
     byteCount < BYTES_PER_MB
       ? `${Math.ceil(byteCount / 1000)} kB`
       : `${(byteCount / BYTES_PER_MB).toFixed(1)} MB`;
-  return [formatCount(projectCount, 'project'), formatCount(photoCount, 'photo'), size].join(' · ');
+  const photoParts = photoCount > 0 ? [formatCount(photoCount, 'photo')] : [];
+  return [formatCount(projectCount, 'project'), ...photoParts, size].join(' · ');
 }
 
 export function BackupSheet({ entries, onClose }: BackupSheetProps): ReactElement {

@@ -25,7 +25,7 @@ export function BrandHeader({ canSearch, onSearch, onOpenMenu }: BrandHeaderProp
       <View style={styles.titles}>
         <Typography
           role="heading"
-          variant={isCompact ? 'heading' : 'title'}
+          variant="title"
           numberOfLines={1}
           allowFontScaling={false}
           adjustsFontSizeToFit

@@ -20,7 +20,7 @@ export function NewProjectCard({ isDisabled, onPress }: NewProjectCardProps): Re
         <View style={styles.texts}>
           <Typography variant="headline">New Project</Typography>
           <Typography variant="caption" color="secondaryForeground">
-            Capture a room or draw one
+            Capture or draw a room
           </Typography>
         </View>
         <Icon name="chevron-forward" color="disabledForeground" sizePt={20} />

@@ -1,17 +1,19 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { MIN_TOUCH_SIZE_PT, RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useShowToast } from '@/hooks/useShowToast';
 import { flushSaves } from '@/store/autosave';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHasSaveFailure } from '@/store/saveFailuresSlice';
 
 const TITLE = "Couldn't save changes";
+const MAX_FONT_SCALE = 1.3;
 
 /** Laid out below the navigator instead of above it in z order, so that it covers no control. */
 export function SaveFailureBanner(): ReactElement | null {
@@ -20,10 +22,7 @@ export function SaveFailureBanner(): ReactElement | null {
   const showToast = useShowToast();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (hasSaveFailure) AccessibilityInfo.announceForAccessibility(TITLE);
-  }, [hasSaveFailure]);
+  useAnnouncement(hasSaveFailure ? TITLE : undefined);
 
   async function retrySave(): Promise<void> {
     const isSaved = await dispatch(flushSaves());
@@ -35,6 +34,8 @@ export function SaveFailureBanner(): ReactElement | null {
     <View
       style={{
         backgroundColor: colors.errorFill,
+        // Overlaps the navigator's own bottom inset, which is empty.
+        marginTop: -insets.bottom,
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,
         paddingRight: insets.right,
@@ -43,10 +44,15 @@ export function SaveFailureBanner(): ReactElement | null {
       <View style={styles.row}>
         <Icon name="alert-circle" color="onFill" />
         <View style={styles.texts}>
-          <Typography role="alert" variant="label" color="onFill">
+          <Typography
+            role="alert"
+            variant="label"
+            color="onFill"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {TITLE}
           </Typography>
-          <Typography variant="caption" color="onFill">
+          <Typography variant="caption" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             Storage may be full.
           </Typography>
         </View>
@@ -55,7 +61,7 @@ export function SaveFailureBanner(): ReactElement | null {
           onPress={retrySave}
           style={[styles.button, { borderColor: colors.onFill }]}
         >
-          <Typography variant="label" color="onFill">
+          <Typography variant="label" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             Retry
           </Typography>
         </Touchable>
