@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 
 interface ErrorBoundaryProps {
   onError: () => void;
@@ -28,13 +29,15 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <EmptyState
-          icon="construct-outline"
-          title="Something went wrong"
-          message="This screen had to close. Your plans and their latest changes have been kept."
-        >
-          <Button label="Back to Projects" onPress={() => this.setState({ hasError: false })} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="construct-outline"
+            title="Something went wrong"
+            message="This screen had to close. Your plans and their latest changes have been kept."
+          >
+            <Button label="Back to Projects" onPress={() => this.setState({ hasError: false })} />
+          </EmptyState>
+        </ScrollContent>
       </Screen>
     );
   }

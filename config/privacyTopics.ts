@@ -15,7 +15,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     color: 'brand',
     paragraphs: [
       'The camera picture used for measuring is not recorded. Photos that you add to notes are stored without their location.',
-      'Cornerwise sees only the photos that you pick. It can add a plan to your photo library, but cannot read the library.',
+      'Cornerwise sees only the photos that you pick. It can add a plan to your photo library, but never browses the library.',
     ],
   },
   {

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type Text } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE } from './CompactTextScale';
 import { Typography } from './Typography';
 
 interface HeaderTitleProps {
@@ -19,7 +20,7 @@ export function HeaderTitle({ title, subtitle, titleRef }: HeaderTitleProps): Re
           variant="caption"
           color="secondaryForeground"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {subtitle}
         </Typography>

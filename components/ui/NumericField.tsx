@@ -11,7 +11,7 @@ const SYMBOL_KEYBOARD: KeyboardTypeOptions =
 
 interface NumericFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'hint' | 'autoFocus' | 'placeholder'
+  'ref' | 'label' | 'hint' | 'autoFocus' | 'placeholder'
 > {
   /** From useLengthInput or useNumberInput. */
   input: NumericInput;

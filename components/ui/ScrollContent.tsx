@@ -4,14 +4,14 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { SPACING } from '@/config/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
 
-/** A screen's scrolling column of cards, centred on wide screens. */
+/** A screen's scrolling column of cards, or its EmptyState, centred on wide screens. */
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
   const contentPadding = useContentPadding();
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentPadding}
+      contentContainerStyle={[styles.container, contentPadding]}
     >
       <Animated.View entering={FadeIn} style={styles.column}>
         {children}
@@ -20,4 +20,7 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: SPACING.lg } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  column: { flexGrow: 1, gap: SPACING.lg },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTint, MIN_TOUCH_SIZE_PT, RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { COMPACT_MAX_FONT_SCALE } from './CompactTextScale';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -46,7 +47,7 @@ export function TabButton({
         color={isActive ? 'brandText' : 'secondaryForeground'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {label}
       </Typography>

@@ -15,6 +15,7 @@ import { RADIUS, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDefaultText } from '@/hooks/useDefaultText';
+import { MaxFontScaleContext } from './CompactTextScale';
 import { SheetContext } from './SheetContext';
 import { Typography } from './Typography';
 
@@ -50,6 +51,7 @@ export function TextField({
   const { colors } = useAppTheme();
   const [defaultValue, recordText] = useDefaultText(initialText);
   const [isFocused, setIsFocused] = useState(false);
+  const maxFontScale = use(MaxFontScaleContext);
   const sheet = use(SheetContext);
   const inputRef = useRef<TextFieldHandle>(null);
   useImperativeHandle(ref, () => inputRef.current ?? undefined);
@@ -86,7 +88,7 @@ export function TextField({
           aria-label={label}
           defaultValue={defaultValue}
           placeholderTextColor={colors.placeholderForeground}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           {...inputProps}
           onChangeText={(text) => {
             recordText(text);

@@ -1,9 +1,11 @@
-import type { ReactElement, Ref } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, type ColorName } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { MaxFontScaleContext } from './CompactTextScale';
 
 const LARGE_FONT_SIZE_PT = 22;
+const LARGE_FONT_MAX_SCALE = 1.5;
 
 interface TypographyProps extends TextProps {
   ref?: Ref<Text>;
@@ -23,10 +25,12 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactElement {
   const { colors } = useAppTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const font = TYPOGRAPHY[variant];
+  const isLarge = font.fontSize >= LARGE_FONT_SIZE_PT;
   return (
     <Text
-      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE_PT ? 1.5 : 2}
+      maxFontSizeMultiplier={isLarge ? Math.min(maxFontScale, LARGE_FONT_MAX_SCALE) : maxFontScale}
       // Unlike View, the native Text does not read aria-live.
       accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
