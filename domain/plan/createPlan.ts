@@ -21,6 +21,9 @@ const DEFAULTS_BY_UNITS = {
   },
 } as const;
 
+/** The imperial value is 400 ft² per US gallon. */
+const PAINT_COVERAGE_M2_PER_LITRE = { metric: 10, imperial: 9.817 };
+
 export type NewProjectFields = Pick<Project, 'name' | 'units' | 'createdAt'> & Partial<Project>;
 
 /** Creates an empty plan with one level. Omitted fields take the defaults for fields.units. */
@@ -38,7 +41,11 @@ export function createPlan(fields: NewProjectFields, createId: IdFactory): Plan 
     address: '',
     clientName: '',
     preparedBy: '',
-    takeoffSettings: { flooringWastePercent: 10, paintCoatCount: 2, paintCoverageM2PerLitre: 10 },
+    takeoffSettings: {
+      flooringWastePercent: 10,
+      paintCoatCount: 2,
+      paintCoverageM2PerLitre: PAINT_COVERAGE_M2_PER_LITRE[fields.units],
+    },
     ...DEFAULTS_BY_UNITS[fields.units],
     ...fields,
   };

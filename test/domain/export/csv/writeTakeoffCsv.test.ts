@@ -19,7 +19,7 @@ it('converts to feet and US gallons in an imperial project', () => {
   const room = { name: 'Den', cornersMm: getRectangleCorners(0, 0, 3048, 3048) };
 
   expect(writeLines([room], { units: 'imperial' })[1]).toBe(
-    'Ground floor,Den,8,100,40,320,320,40,800,0,0,110,1.57',
+    'Ground floor,Den,8,100,40,320,320,40,800,0,0,110,1.6',
   );
 });
 
