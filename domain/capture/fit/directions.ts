@@ -14,8 +14,6 @@ const MAX_SKEW_RAD = convertToRadians(40);
 export interface Directions {
   anglesRad: number[];
   covariance: number[][];
-  /** The number of edges that each direction represents, its own included. */
-  groupSizes: number[];
 }
 
 export interface EdgePair {
@@ -37,11 +35,7 @@ function getAngleGradient(edge: Point, edgeIndex: number): Gradient {
 export function estimateDirections(problem: Problem, edges: readonly Point[]): Directions {
   const covariance = propagateCovariance(problem, edges, getAngleGradient).to2DArray();
   covariance.forEach((row, index) => (row[index] += CONSTRUCTION_DEVIATION_RAD ** 2));
-  return {
-    anglesRad: edges.map(({ x, y }) => Math.atan2(y, x)),
-    covariance,
-    groupSizes: edges.map(() => 1),
-  };
+  return { anglesRad: edges.map(({ x, y }) => Math.atan2(y, x)), covariance };
 }
 
 /**
@@ -49,9 +43,9 @@ export function estimateDirections(problem: Problem, edges: readonly Point[]): D
  * MAX_SKEW_RAD. The reference is the edge that comes first in edgeIndexes.
  */
 export function findSquarestPair(
-  { anglesRad, covariance, groupSizes }: Directions,
+  { anglesRad, covariance }: Directions,
   edgeIndexes: readonly number[],
-  getLogPriorOdds: MergePrior,
+  { getLogOdds }: MergePrior,
 ): EdgePair | null {
   let squarestPair: EdgePair | null = null;
   let maxLogDensity = -Infinity;
@@ -63,7 +57,7 @@ export function findSquarestPair(
       const skewRad = getSkew(angleRad);
       const angleVariance =
         row[edgeIndex] - 2 * row[referenceIndex] + covariance[referenceIndex][referenceIndex];
-      const logPriorOdds = getLogPriorOdds(groupSizes[edgeIndex], groupSizes[referenceIndex]);
+      const logPriorOdds = getLogOdds(edgeIndex, referenceIndex);
       const logDensity =
         logPriorOdds - (skewRad ** 2 / angleVariance + Math.log(angleVariance)) / 2;
       if (logDensity > maxLogDensity && Math.abs(skewRad) <= MAX_SKEW_RAD) {
@@ -77,11 +71,10 @@ export function findSquarestPair(
 
 /** A Kalman update, in place, of the directions at edgeIndexes, given that pair is square. */
 export function conditionDirections(
-  { anglesRad, covariance, groupSizes }: Directions,
+  { anglesRad, covariance }: Directions,
   edgeIndexes: readonly number[],
   pair: EdgePair,
 ): void {
-  groupSizes[pair.referenceIndex] += groupSizes[pair.edgeIndex];
   const pairCovariances = covariance.map((row) => row[pair.edgeIndex] - row[pair.referenceIndex]);
   for (const rowIndex of edgeIndexes) {
     const gain = pairCovariances[rowIndex] / pair.angleVariance;

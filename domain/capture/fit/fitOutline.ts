@@ -72,7 +72,9 @@ export function fitOutline(
   const constraintCount = problem.getConstraints(solution.edges).length;
   const misfit = { chiSquare: solution.chiSquare, constraintCount };
   const unsquared = { relations: [], misfit, logPriorOdds: 0 };
-  const ranked = isSquaringEnabled ? rankHypotheses(problem, solution.edges, unsquared) : [];
+  const ranked = isSquaringEnabled
+    ? rankHypotheses(problem, solution.edges, unsquared, isClosed)
+    : [];
 
   for (const hypothesis of [...ranked.slice(0, MAX_HYPOTHESIS_COUNT), unsquared]) {
     const edges = solveHypothesis(problem, hypothesis);

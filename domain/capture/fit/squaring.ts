@@ -57,9 +57,10 @@ export function rankHypotheses(
   problem: Problem,
   edges: readonly Point[],
   unsquared: Hypothesis,
+  isClosed: boolean,
 ): Hypothesis[] {
   const directions = estimateDirections(problem, edges);
-  const mergePrior = createMergePrior(edges.length);
+  const mergePrior = createMergePrior(edges, isClosed);
   const hypotheses = [unsquared];
   // Longest first, so that the reference of each group is its longest edge.
   const referenceIndexes = [...edges.keys()].sort(
@@ -69,6 +70,7 @@ export function rankHypotheses(
   while (pair) {
     hypotheses.push(mergeGroups(hypotheses[hypotheses.length - 1], pair));
     referenceIndexes.splice(referenceIndexes.indexOf(pair.edgeIndex), 1);
+    mergePrior.recordMerge(pair.edgeIndex, pair.referenceIndex);
     conditionDirections(directions, referenceIndexes, pair);
     pair = findSquarestPair(directions, referenceIndexes, mergePrior);
   }

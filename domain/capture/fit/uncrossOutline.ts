@@ -1,32 +1,49 @@
-import { getDistance, type Point } from '@/domain/geometry/point';
-import { getEdges } from '@/domain/geometry/polygon';
-import { doSegmentsIntersect } from '@/domain/geometry/segment';
+import { getDirection, getDistance, offsetPoint, type Point } from '@/domain/geometry/point';
+import { getEdge, getEdges } from '@/domain/geometry/polygon';
+import { doSegmentsIntersect, getNearestPoint } from '@/domain/geometry/segment';
 import { getEdgeVariance } from './errorModel';
 import type { Sighting } from './sightings';
 
 /** Three standard deviations at three times the error model's noise. */
 const MAX_STANDARD_SCORE = 9;
+const CLEARANCE_MM = 30;
+const MAX_MOVE_COUNT = 100;
 
-/** Returns the indexes of the corners in a loop that two crossing edges enclose, or null. */
-function findLoop(corners: readonly Point[], isClosed: boolean): number[] | null {
+interface Move {
+  cornerIndex: number;
+  position: Point;
+}
+
+function findCrossingEdges(corners: readonly Point[], isClosed: boolean): [number, number] | null {
   const edges = getEdges(corners, isClosed);
-  const indexes = [...corners.keys()];
   for (let second = 2; second < edges.length; second++) {
     const isClosingEdge = second === corners.length - 1;
-    for (let first = second - 2; first >= (isClosingEdge ? 1 : 0); first--) {
-      if (!doSegmentsIntersect(edges[first], edges[second])) continue;
-      const innerLoop = indexes.slice(first + 1, second + 1);
-      const outerLoop = [...indexes.slice(second + 1), ...indexes.slice(0, first + 1)];
-      return isClosed && outerLoop.length < innerLoop.length ? outerLoop : innerLoop;
+    for (let first = isClosingEdge ? 1 : 0; first < second - 1; first++) {
+      if (doSegmentsIntersect(edges[first], edges[second])) return [first, second];
     }
   }
   return null;
 }
 
+/** Returns, for each end of the edge at edgeIndex, the move to the far side of the crossed edge. */
+function listMoves(corners: readonly Point[], edgeIndex: number, crossedIndex: number): Move[] {
+  return [edgeIndex, (edgeIndex + 1) % corners.length].map((cornerIndex) => {
+    const nearestPoint = getNearestPoint(getEdge(corners, crossedIndex), corners[cornerIndex]);
+    const direction = getDirection(corners[cornerIndex], nearestPoint);
+    return { cornerIndex, position: offsetPoint(nearestPoint, direction, CLEARANCE_MM) };
+  });
+}
+
+/** Returns how far noise can displace any of sightings relative to another. */
+function getMaxErrorMm(sightings: readonly Sighting[]): number {
+  const variances = sightings.flatMap((a) => sightings.map((b) => getEdgeVariance(a, b)));
+  return MAX_STANDARD_SCORE * Math.sqrt(Math.max(...variances));
+}
+
 /**
- * Corners that are no further apart than their errors can be observed in the wrong order, which
- * forms a loop. Reverses each loop (a 2-opt move). Returns null when that displaces a corner by more
- * than noise can, because then the user has marked the corners out of order.
+ * Noise can put a corner of a thin partition or a small notch on the wrong side of a nearby edge.
+ * Moves such corners back, preferring the least total travel. Returns null when that needs a larger
+ * displacement than noise explains, because then the corners were marked out of order.
  */
 export function uncrossOutline(
   points: readonly Point[],
@@ -34,19 +51,20 @@ export function uncrossOutline(
   isClosed: boolean,
 ): Point[] | null {
   const corners = [...points];
-  const isWithinNoise = (a: number, b: number): boolean =>
-    getDistance(corners[a], corners[b]) <
-    MAX_STANDARD_SCORE * Math.sqrt(getEdgeVariance(sightings[a], sightings[b]));
+  const travelsMm = corners.map(() => 0);
+  const getTravelMm = ({ cornerIndex, position }: Move): number =>
+    travelsMm[cornerIndex] + getDistance(corners[cornerIndex], position);
 
-  // Collinear edges can overlap in either order, so the number of reversals needs a bound.
-  for (let reversalCount = 0; reversalCount < corners.length; reversalCount++) {
-    const loop = findLoop(corners, isClosed);
-    if (!loop) return corners;
-    for (let position = 0; position < loop.length / 2; position++) {
-      const [a, b] = [loop[position], loop[loop.length - 1 - position]];
-      if (!isWithinNoise(a, b)) return null;
-      [corners[a], corners[b]] = [corners[b], corners[a]];
-    }
+  for (let moveCount = 0; moveCount < MAX_MOVE_COUNT; moveCount++) {
+    const crossing = findCrossingEdges(corners, isClosed);
+    if (!crossing) return corners;
+    const [first, second] = crossing;
+    const moves = [...listMoves(corners, first, second), ...listMoves(corners, second, first)];
+    const [move] = moves.sort((a, b) => getTravelMm(a) - getTravelMm(b));
+    const maxErrorMm = getMaxErrorMm(moves.map(({ cornerIndex }) => sightings[cornerIndex]));
+    if (getDistance(points[move.cornerIndex], move.position) > maxErrorMm) return null;
+    travelsMm[move.cornerIndex] = getTravelMm(move);
+    corners[move.cornerIndex] = move.position;
   }
   return null;
 }

@@ -2,6 +2,7 @@ import { fitRoom } from '@/domain/capture/fit/fitRoom';
 import type { RoomCapture } from '@/domain/capture/observation';
 import type { Point } from '@/domain/geometry/point';
 import { getPerimeter } from '@/domain/geometry/polygon';
+import { memoizeByIdentity } from '../adjacency/memoizeByIdentity';
 import type { Plan, Room } from '../schema';
 
 export type RoomWithCapture = Room & { capture: RoomCapture };
@@ -16,10 +17,11 @@ export function getCaptureRooms(plan: Plan, captureId: string): RoomWithCapture[
 }
 
 /** Returns the outline that room would have without any measured length, its own or another's. */
-export function getCameraOnlyCorners({ capture, closed, corners }: RoomWithCapture): Point[] {
+export const getCameraOnlyCorners = memoizeByIdentity((room: RoomWithCapture): Point[] => {
+  const { capture, closed, corners } = room;
   const fit = fitRoom({ ...capture, isClosed: closed, measuredLengths: [], scaleFactor: null });
   return fit?.corners ?? corners;
-}
+});
 
 /** Returns the factor by which measured lengths have resized room, or null when none has. */
 export function getScaleFactor(room: RoomWithCapture): number | null {

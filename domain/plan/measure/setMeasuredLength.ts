@@ -25,11 +25,12 @@ function getOtherLengths(room: Room, edgeIndex: number): MeasuredLength[] {
   return removeRecords(room.measuredLengths, (length) => length.edgeIndex === edgeIndex);
 }
 
-/** A room that length contradicts is resized like a hand-drawn one, and loses its observations. */
+/** A captured room whose observations cannot accommodate length becomes a hand-drawn room. */
 function resizeRoom(plan: Plan, room: Room, length: MeasuredLength): EditResult {
   const measuredLengths = [...getOtherLengths(room, length.edgeIndex), length];
   if (hasCapture(room) && !contradictsCapture(room, length)) {
-    return refitRoom(plan, room, { measuredLengths });
+    const result = refitRoom(plan, room, { measuredLengths });
+    if (!isRejected(result)) return result;
   }
   const corners = resizeDrawnRoom(plan, room, length);
   if (!corners) return { rejection: 'unsatisfiableLengths' };

@@ -1,3 +1,4 @@
+import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getDistance } from '@/domain/geometry/point';
 import { hasSelfIntersection } from '@/domain/geometry/polygon';
 import {
@@ -174,16 +175,22 @@ describe('degenerate input', () => {
   ])('returns null for %s', (_, cornersMm) => {
     expect(fitCapture(captureOutline(cornersMm))).toBeNull();
   });
+});
 
-  it('uncrosses a short wall whose occluded ends were observed in reverse order', () => {
-    const room = captureOutline(
-      RECTANGLE.toSpliced(1, 0, [1000, 0], [1600, -800], [1550, -800], [2200, 0]),
-    );
-    room.observations[2].isOccluded = true;
-    room.observations[3].isOccluded = true;
+describe('crossings that noise can cause', () => {
+  // prettier-ignore
+  it.each([
+    ['the ends of a short wall', [[1000, 0], [1600, -800], [1550, -800], [2200, 0]]],
+    ['the faces of a partition', [[2000, 0], [2000, 1000], [1960, 1000], [1960, -500], [4000, -500]]],
+  ])('are undone when %s were observed in reverse order', (_, featureMm) => {
+    const room = captureOutline([[0, 0], ...featureMm, [4000, 3000], [0, 3000]]);
 
-    const fit = fitCapture(room, { isSquaringEnabled: false })!;
+    expect(hasSelfIntersection(fitCapture(room)!.corners, true)).toBe(false);
+  });
 
-    expect(hasSelfIntersection(fit.corners, true)).toBe(false);
+  it('do not include a 600 x 400 outline marked out of order', () => {
+    const corners = getRectangleCorners(0, 0, 600, 400);
+
+    expect(fitCapture(captureOutline([0, 2, 1, 3].map((index) => corners[index])))).toBeNull();
   });
 });

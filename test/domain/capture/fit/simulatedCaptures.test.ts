@@ -4,6 +4,7 @@ import { generateRoom, generateSteppedRoom } from '@/dev/samples/generateRoom';
 import { createRandomSource } from '@/dev/samples/random';
 import { simulateCapture } from '@/dev/samples/simulateCapture';
 import { convertToPlanPoint } from '@/domain/capture/worldSpace';
+import { rotatePoint } from '@/domain/geometry/point';
 import { hasSelfIntersection } from '@/domain/geometry/polygon';
 import { fitCapture, getTurnsDeg, matchNumbers } from './fixtures';
 
@@ -50,6 +51,16 @@ it('squares a building outline of 60 corners', () => {
   expect(getTurnsDeg(fitCapture(capture)!.corners).map(Math.abs)).toEqual(
     matchNumbers(Array(60).fill(90)),
   );
+});
+
+it('does not flatten a round room of 24 corners', () => {
+  const corners = Array.from({ length: 24 }, (_, index) =>
+    rotatePoint({ x: 2500, y: 0 }, (index * Math.PI) / 12),
+  );
+  const room = { corners, occludedCornerIndexes: [] };
+  const [capture] = simulateCapture([room], { seed: 1, noiseLevel: 1 });
+
+  expect(getTurnsDeg(fitCapture(capture)!.corners)).toEqual(matchNumbers(Array(24).fill(15), -1));
 });
 
 describe('for any room and up to six times the usual noise', () => {

@@ -4,6 +4,7 @@ import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/s
 import {
   captureOutline,
   getLengths,
+  getTurnsDeg,
   matchCorners,
   matchNumbers,
   RECTANGLE,
@@ -71,6 +72,21 @@ describe('a hand-drawn room', () => {
     );
   });
 
+  it('does not turn a short wall to absorb a misclosure of 3 mm', () => {
+    const cornersMm = RECTANGLE.toSpliced(2, 1, [4000, 2950], [3000, 2950], [3000, 3000]);
+    const plan = typeLengths(
+      buildPlan([{ cornersMm }]),
+      [0, 4000],
+      [1, 2950],
+      [2, 1000],
+      [5, 3000],
+    );
+
+    const { corners } = typeLengths(plan, [4, 3003]).rooms[0];
+
+    expect(getTurnsDeg(corners)).toEqual(matchNumbers([90, 90, 90, -90, 90, 90], 0));
+  });
+
   it('keeps the angles of a triangle', () => {
     const plan = typeLengths(buildPlan([{ cornersMm: RECTANGLE.slice(0, 3) }]), [0, 4400]);
 
@@ -123,6 +139,18 @@ describe('a captured room', () => {
     const plan = typeLengths(capturedPlan, [0, 4080]);
 
     expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4080, 3060, 4080, 3060], -1));
+  });
+
+  it('does not scale its other walls when a corner was marked 600 mm short', () => {
+    const plan = typeLengths(capturedPlan, [0, 4600]);
+
+    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4600, 3000, 4600, 3000]));
+  });
+
+  it('retains its observations when a short wall is 15% longer than captured', () => {
+    const plan = typeLengths(addCapture([captureOutline(L_SHAPE)]), [2, 1150]);
+
+    expect(plan.rooms[0].capture).not.toBeNull();
   });
 
   it('stays where the user has moved and rotated it', () => {
