@@ -13,14 +13,20 @@ interface RoomRowProps {
   room: Room;
   /** Undefined for a row that cannot be expanded. */
   isExpanded?: boolean;
+  isSelected?: boolean;
   onPress: () => void;
 }
 
-export function RoomRow({ room, isExpanded, onPress }: RoomRowProps): ReactElement {
+export function RoomRow({
+  room,
+  isExpanded,
+  isSelected = false,
+  onPress,
+}: RoomRowProps): ReactElement {
   const size = formatRoomSize(room, useOpenPlan().project);
   return (
     <Touchable
-      aria-label={`${room.name}, ${size}`}
+      aria-label={`${room.name}, ${size}${isSelected ? ', selected' : ''}`}
       aria-expanded={isExpanded}
       pressedScale={0.98}
       onPress={onPress}
@@ -28,13 +34,18 @@ export function RoomRow({ room, isExpanded, onPress }: RoomRowProps): ReactEleme
     >
       <RoomDiagram room={room} />
       <View style={styles.texts}>
-        <Typography variant="headline" numberOfLines={2}>
+        <Typography
+          variant="headline"
+          color={isSelected ? 'brandText' : 'foreground'}
+          numberOfLines={2}
+        >
           {room.name}
         </Typography>
         <Typography variant="caption" color="secondaryForeground" isMeasurement>
           {size}
         </Typography>
       </View>
+      {isSelected && <Icon name="checkmark" color="brand" />}
       {isExpanded !== undefined && (
         <Icon
           name={isExpanded ? 'chevron-up' : 'chevron-down'}

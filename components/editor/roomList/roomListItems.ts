@@ -1,6 +1,7 @@
 import { getOpeningConnections, getRoomOpenings } from '@/domain/plan/adjacency/openingConnections';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { findNearbyRooms, getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
+import { getDrawnOpening } from '@/domain/plan/edits/openings';
 import type { Level, Opening, Plan, Room } from '@/domain/plan/schema';
 
 /** An opening in a wall of the listed room, which either that room or its neighbor has recorded. */
@@ -23,7 +24,7 @@ export type RoomListItem = ItemContent & { key: string };
 
 function getWallOpenings(plan: Plan, room: Room): WallOpening[] {
   const wallOpenings = getRoomOpenings(plan, room.id).map((opening) => ({
-    opening,
+    opening: getDrawnOpening(plan, opening.id),
     owner: room,
     edgeIndex: opening.edgeIndex,
     isFromNeighbor: false,

@@ -76,7 +76,18 @@ export function DimensionSheet({ dimensionId, onClose }: DimensionSheetProps): R
   }
 
   return (
-    <Sheet title="Dimension properties" onClose={onClose} hasUnsavedChanges={hasUnsavedChanges}>
+    <Sheet
+      title="Dimension properties"
+      onClose={onClose}
+      hasUnsavedChanges={hasUnsavedChanges}
+      footer={
+        <Button
+          label="Save"
+          isDisabled={hasOffset && offset.value === null}
+          onPress={saveDimension}
+        />
+      }
+    >
       <SegmentedField
         label="Style"
         choices={DIMENSION_STYLE_CHOICES}
@@ -125,11 +136,6 @@ export function DimensionSheet({ dimensionId, onClose }: DimensionSheetProps): R
           onChange={(shouldFollowWall) => setFields({ shouldFollowWall })}
         />
       )}
-      <Button
-        label="Save"
-        isDisabled={hasOffset && offset.value === null}
-        onPress={saveDimension}
-      />
     </Sheet>
   );
 }

@@ -28,9 +28,13 @@ function LengthSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} hasUnsavedChanges={input.isEdited}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      hasUnsavedChanges={input.isEdited}
+      footer={<Button label="Save" isDisabled={input.value === null} onPress={saveLength} />}
+    >
       <NumericField label="Size" input={input} autoFocus onSubmit={saveLength} />
-      <Button label="Save" isDisabled={input.value === null} onPress={saveLength} />
     </Sheet>
   );
 }

@@ -37,9 +37,9 @@ export function MoveCornerSheet({
       subtitle={formatCornerName(cornerIndex) + SEPARATOR + room.name}
       onClose={onClose}
       hasUnsavedChanges={shift.isEdited}
+      footer={<Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />}
     >
       <TranslationFields input={shift} />
-      <Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />
     </Sheet>
   );
 }

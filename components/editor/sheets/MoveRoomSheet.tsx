@@ -58,6 +58,7 @@ export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactEle
       subtitle={room.name}
       onClose={onClose}
       hasUnsavedChanges={neighborId !== null || shift.isEdited}
+      footer={<Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />}
     >
       {neighborChoices.length > 0 && (
         <ChoiceRow
@@ -71,7 +72,6 @@ export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactEle
         <SegmentedField label="Side" choices={SIDE_CHOICES} value={side} onChange={setSide} />
       )}
       <TranslationFields input={shift} />
-      <Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />
     </Sheet>
   );
 }

@@ -99,6 +99,7 @@ export function OpeningForm({
       title={title}
       onClose={onClose}
       hasUnsavedChanges={isEdited || inputs.some((input) => input.isEdited)}
+      footer={<Button label="Save" isDisabled={!opening} onPress={saveOpening} />}
     >
       <WallSummary
         room={room}
@@ -136,7 +137,6 @@ export function OpeningForm({
           onChange={(opensOutward) => setFields({ opensOutward })}
         />
       )}
-      <Button label="Save" isDisabled={!opening} onPress={saveOpening} />
     </Sheet>
   );
 }

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
-import { addOpening, clampOpening, updateOpening } from '@/domain/plan/edits/openings';
+import {
+  addOpening,
+  clampOpening,
+  getDrawnOpening,
+  updateOpening,
+} from '@/domain/plan/edits/openings';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { createOpening, DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
@@ -17,7 +22,7 @@ interface EditOpeningSheetProps {
 }
 
 export function EditOpeningSheet({ openingId, onClose }: EditOpeningSheetProps): ReactElement {
-  const opening = getRecord(useOpenPlan().openings, openingId);
+  const opening = getDrawnOpening(useOpenPlan(), openingId);
   const editPlan = useEditPlan();
   return (
     <OpeningForm

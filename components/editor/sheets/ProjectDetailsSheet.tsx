@@ -26,7 +26,12 @@ export function ProjectDetailsSheet({ onClose }: { onClose: () => void }): React
   }
 
   return (
-    <Sheet title="Name and details" onClose={onClose} hasUnsavedChanges={isEdited}>
+    <Sheet
+      title="Name and details"
+      onClose={onClose}
+      hasUnsavedChanges={isEdited}
+      footer={<Button label="Save" isDisabled={fields.name === ''} onPress={saveDetails} />}
+    >
       <NameField name={fields.name} onChange={(newName) => setFields({ name: newName })} />
       {OPTIONAL_FIELDS.map(({ key, label, maxLength }) => (
         <TextField
@@ -39,7 +44,6 @@ export function ProjectDetailsSheet({ onClose }: { onClose: () => void }): React
           returnKeyType="done"
         />
       ))}
-      <Button label="Save" isDisabled={fields.name === ''} onPress={saveDetails} />
     </Sheet>
   );
 }

@@ -37,6 +37,13 @@ export function RectangleSheet({ onClose }: { onClose: () => void }): ReactEleme
       title="Rectangle"
       onClose={onClose}
       hasUnsavedChanges={width.isEdited || length.isEdited}
+      footer={
+        <Button
+          label="Add to plan"
+          isDisabled={width.value === null || length.value === null}
+          onPress={saveRoom}
+        />
+      }
     >
       <FieldRow>
         <NumericField
@@ -48,11 +55,6 @@ export function RectangleSheet({ onClose }: { onClose: () => void }): ReactEleme
         />
         <NumericField label="Length" input={length} hint="Down the plan" onSubmit={saveRoom} />
       </FieldRow>
-      <Button
-        label="Add to plan"
-        isDisabled={width.value === null || length.value === null}
-        onPress={saveRoom}
-      />
     </Sheet>
   );
 }

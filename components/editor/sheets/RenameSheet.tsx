@@ -25,9 +25,13 @@ export function RenameSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} hasUnsavedChanges={name !== initialName}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      hasUnsavedChanges={name !== initialName}
+      footer={<Button label="Save" isDisabled={name === ''} onPress={saveName} />}
+    >
       <NameField name={name} onChange={setName} autoFocus onSubmitEditing={saveName} />
-      <Button label="Save" isDisabled={name === ''} onPress={saveName} />
     </Sheet>
   );
 }

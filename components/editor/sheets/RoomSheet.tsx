@@ -19,7 +19,7 @@ import { ROOM_FILL_COLORS } from '@/domain/plan/records';
 import { formatCount } from '@/domain/units/formatCount';
 import { useFormFields } from '@/hooks/editor/useFormFields';
 import { useLengthInput, useNumberInput } from '@/hooks/useNumericInput';
-import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
+import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useShowToast } from '@/hooks/useShowToast';
 import { ColorField } from './ColorField';
 import { FieldRow } from './FieldRow';
@@ -34,7 +34,6 @@ interface RoomSheetProps {
 export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
   const openPlan = useOpenPlan();
   const editPlan = useEditPlan();
-  const formatLength = useLengthFormatter();
   const showToast = useShowToast();
   const { createId } = useServices();
   const room = getRecord(openPlan.rooms, roomId);
@@ -53,6 +52,7 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
     room.ceilingHeightMm ?? defaultHeightMm,
     INPUT_RANGES.ceilingHeight,
   );
+  const defaultHeight = useLengthInput(defaultHeightMm, INPUT_RANGES.ceilingHeight).initialText;
   const rotation = useNumberInput(0, { min: -360, max: 360 });
   const hasCeiling = room.closed && fields.kind === 'interior';
   const isValid =
@@ -86,15 +86,12 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
       title="Room properties"
       onClose={onClose}
       hasUnsavedChanges={isEdited || height.isEdited || rotation.isEdited}
+      footer={<Button label="Save" isDisabled={!isValid} onPress={saveRoom} />}
     >
       <NameField name={fields.name} onChange={(name) => setFields({ name })} />
       <FieldRow>
         {hasCeiling && (
-          <NumericField
-            label="Ceiling height"
-            input={height}
-            hint={`Default ${formatLength(defaultHeightMm)}`}
-          />
+          <NumericField label="Ceiling height" input={height} hint={`Default ${defaultHeight}`} />
         )}
         <NumericField label="Rotate by" input={rotation} hint="Degrees clockwise" />
       </FieldRow>
@@ -137,7 +134,6 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
           onChange={(shouldRestoreDimensions) => setFields({ shouldRestoreDimensions })}
         />
       )}
-      <Button label="Save" isDisabled={!isValid} onPress={saveRoom} />
     </Sheet>
   );
 }

@@ -5,13 +5,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/contexts/ServicesContext';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
-import { combineEdits } from '@/domain/plan/edits/combineEdits';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
-import {
-  applyScaleCorrection,
-  getScaleCorrectionTargets,
-} from '@/domain/plan/measure/scaleCorrection';
+import { getScaleCorrectionTargets } from '@/domain/plan/measure/scaleCorrection';
 import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
 import { formatCount } from '@/domain/units/formatCount';
 import { useLengthInput } from '@/hooks/useNumericInput';
@@ -50,40 +46,59 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
     return system.requestConfirmation({
       title: `Use ${formatLength(typedLengthMm)}?`,
       message:
-        "That's more than 10% from what the camera measured, so check the number and the wall. Only this room will change.",
+        "That's more than 10% from what the camera measured, so check the number and the wall. Only this room will be resized.",
       confirmLabel: 'Use this length',
     });
   }
 
   async function saveLength(): Promise<void> {
-    if (!length.isEdited) return onClose();
     if (lengthMm === null) return;
     const isLargeDifference = needsLengthConfirmation(room, wall.edgeIndex, lengthMm);
     if (isLargeDifference && !(await confirmLargeDifference(lengthMm))) return;
     // A large difference indicates a misplaced corner, which the other rooms do not share.
     const shouldCorrectOthers = otherRoomCount > 0 && isCorrectionEnabled && !isLargeDifference;
-    const isSaved = editPlan(
-      combineEdits([
-        (plan) => setMeasuredLength(plan, { ...wall, lengthMm }),
-        (plan) => (shouldCorrectOthers ? applyScaleCorrection(plan, room.id) : plan),
-      ]),
-    );
-    if (isSaved) onClose();
-  }
-
-  function lockLength(): void {
-    if (editPlan((plan) => setMeasuredLength(plan, { ...wall, lengthMm: currentLengthMm })))
-      onClose();
+    const fields = { ...wall, lengthMm, shouldCorrectOthers };
+    if (editPlan((plan) => setMeasuredLength(plan, fields))) onClose();
   }
 
   function unlockLength(): void {
     if (editPlan((plan) => removeMeasuredLength(plan, wall))) onClose();
   }
 
+  const buttons = (
+    <FieldRow>
+      {isMeasured ? (
+        <Button label="Unlock" icon="lock-open-outline" variant="tinted" onPress={unlockLength} />
+      ) : (
+        <Button
+          label="Lock as is"
+          variant="tinted"
+          isDisabled={length.isEdited}
+          onPress={saveLength}
+        />
+      )}
+      <Button
+        label="Set length"
+        isDisabled={!length.isEdited || lengthMm === null}
+        onPress={saveLength}
+      />
+    </FieldRow>
+  );
+
   return (
-    <Sheet title="Wall length" onClose={onClose} hasUnsavedChanges={length.isEdited}>
+    <Sheet
+      title="Wall length"
+      onClose={onClose}
+      hasUnsavedChanges={length.isEdited}
+      footer={buttons}
+    >
       <WallSummary room={room} edgeIndex={wall.edgeIndex} description={describeWall()} />
-      <NumericField label="Length" input={length} autoFocus onSubmit={saveLength} />
+      <NumericField
+        label="Length"
+        input={length}
+        autoFocus
+        onSubmit={length.isEdited ? saveLength : onClose}
+      />
       {otherRoomCount > 0 && (
         <SwitchRow
           title={`Correct ${formatCount(otherRoomCount, 'other room')} too`}
@@ -92,24 +107,6 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
           onChange={setIsCorrectionEnabled}
         />
       )}
-      <FieldRow>
-        {isMeasured && (
-          <Button label="Unlock" icon="lock-open-outline" variant="tinted" onPress={unlockLength} />
-        )}
-        {!isMeasured && (
-          <Button
-            label="Lock as is"
-            variant="tinted"
-            isDisabled={length.isEdited}
-            onPress={lockLength}
-          />
-        )}
-        <Button
-          label="Set length"
-          isDisabled={!length.isEdited || lengthMm === null}
-          onPress={saveLength}
-        />
-      </FieldRow>
     </Sheet>
   );
 }

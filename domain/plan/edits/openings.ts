@@ -6,7 +6,11 @@ import {
   getSegmentLength,
   type Segment,
 } from '@/domain/geometry/segment';
-import { getOpeningConnections, getRoomOpenings } from '../adjacency/openingConnections';
+import {
+  getOpeningConnections,
+  getRoomOpenings,
+  type OpeningConnection,
+} from '../adjacency/openingConnections';
 import { createOpening } from '../records';
 import type { Opening, Plan } from '../schema';
 import { applyChanges, getRecord, removeRecords, updateRecord } from './recordLists';
@@ -43,11 +47,14 @@ export function overlapsOtherOpening(plan: Plan, opening: Opening): boolean {
     .some((other) => startsBeforeEnd(opening, other) && startsBeforeEnd(other, opening));
 }
 
+function findConnection(plan: Plan, openingId: string): OpeningConnection | undefined {
+  const room = getRecord(plan.rooms, getRecord(plan.openings, openingId).roomId);
+  return getOpeningConnections(plan, room).find(({ opening }) => opening.id === openingId);
+}
+
 /** Returns the neighbor's record of a door or window that was recorded from both sides. */
 export function getCounterpart(plan: Plan, openingId: string): Opening | null {
-  const room = getRecord(plan.rooms, getRecord(plan.openings, openingId).roomId);
-  const connections = getOpeningConnections(plan, room);
-  return connections.find(({ opening }) => opening.id === openingId)?.counterpart ?? null;
+  return findConnection(plan, openingId)?.counterpart ?? null;
 }
 
 /** Returns opening as seen from the room of counterpart. */
@@ -65,6 +72,13 @@ function mirrorOpening(plan: Plan, opening: Opening, counterpart: Opening): Open
   });
 }
 
+/** Returns an opening with its drawn values, which for a duplicate are its counterpart's. */
+export function getDrawnOpening(plan: Plan, openingId: string): Opening {
+  const opening = getRecord(plan.openings, openingId);
+  const { isDuplicate, counterpart } = findConnection(plan, openingId) ?? {};
+  return isDuplicate && counterpart ? mirrorOpening(plan, counterpart, opening) : opening;
+}
+
 function replaceOpening(plan: Plan, opening: Opening): Plan {
   return applyChanges(plan, { openings: updateRecord(plan.openings, opening.id, opening) });
 }
@@ -78,10 +92,12 @@ export function updateOpening(
   openingId: string,
   changes: Partial<Omit<Opening, 'id'>>,
 ): Plan {
-  const opening = clampToOwnEdge(plan, { ...getRecord(plan.openings, openingId), ...changes });
+  const drawnOpening = getDrawnOpening(plan, openingId);
+  const opening = clampToOwnEdge(plan, { ...drawnOpening, ...changes });
+  if (applyChanges(drawnOpening, opening) === drawnOpening) return plan;
   const updatedPlan = replaceOpening(plan, opening);
   const counterpart = getCounterpart(plan, openingId);
-  if (!counterpart || updatedPlan === plan) return updatedPlan;
+  if (!counterpart) return updatedPlan;
 
   const mirroredPlan = replaceOpening(updatedPlan, mirrorOpening(plan, opening, counterpart));
   if (getCounterpart(mirroredPlan, openingId)?.id === counterpart.id) return mirroredPlan;

@@ -85,6 +85,12 @@ describe('with a corner selected', () => {
 });
 
 describe('with a wall selected', () => {
+  it('shows its length', async () => {
+    await renderAndTap(buildRectanglePlan(), [1000, 1000], [1000, 0]);
+
+    expect(screen.getByText('4.00 m long')).toBeOnTheScreen();
+  });
+
   it('splits the wall in the middle', async () => {
     await renderAndTap(buildRectanglePlan(), [1000, 1000], [1000, 0]);
 
@@ -111,6 +117,14 @@ describe('with a door selected', () => {
 });
 
 describe('on a tablet', () => {
+  it('marks the selected room in the side panel', async () => {
+    await renderEditor(buildRectanglePlan(), { width: 1180 });
+
+    await pressButton(/^Room 1,/);
+
+    expect(await screen.findByRole('button', { name: /^Room 1,.* selected$/ })).toBeOnTheScreen();
+  });
+
   it('selects a room from the list in the side panel', async () => {
     await renderEditor(buildRectanglePlan(), { width: 1180 });
 

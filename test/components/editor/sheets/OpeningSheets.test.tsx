@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
+import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom } from '@/test/support/editorActions';
 import {
   pressButton,
@@ -93,4 +93,13 @@ it.each([
   await typeText('From left', text);
 
   expect(screen.queryAllByText('That overlaps another door or window')).toHaveLength(count);
+});
+
+it('shows the drawn swing of a shared door from its second room', async () => {
+  await renderEditor(buildSharedDoorPlan());
+  await expandRoom('Room 2');
+
+  await pressButton(/^Door in Wall 4/);
+
+  expect(screen.getByRole('radio', { name: 'Outward' })).toBeChecked();
 });

@@ -170,6 +170,15 @@ describe('in a captured room', () => {
     expect((await readSavedPlan(services)).rooms[1].perimeterMm).toBeCloseTo(10_000);
   });
 
+  it('locks a wall without changing the area', async () => {
+    await openFirstWall(plan);
+
+    await pressButton('Lock as is');
+
+    expect(screen.getByRole('button', { name: 'Wall 1, 4.00 m, measured' })).toBeOnTheScreen();
+    expect(screen.getByText('12.00 m² · Perimeter 14.00 m')).toBeOnTheScreen();
+  });
+
   it('undoes the length and the correction in one step', async () => {
     await openFirstWall(plan, expandRoom);
     await submitLength('4.12');

@@ -33,9 +33,9 @@ describe('updateOpening', () => {
   });
 
   it('mirrors the swing in the counterpart', () => {
-    const { openings } = updateOpening(plan, 'opening-2', { opensOutward: true });
+    const { openings } = updateOpening(plan, 'opening-1', { opensOutward: true });
 
-    expect(openings[0]).toMatchObject({ swing: 'right', opensOutward: false });
+    expect(openings[1]).toMatchObject({ swing: 'right', opensOutward: false });
   });
 
   it('deletes the counterpart when the opening leaves the shared wall', () => {
@@ -84,3 +84,19 @@ describe.each<[string, [number, number][], number, number]>([
     });
   },
 );
+
+describe('an edit of the undrawn record of a shared door', () => {
+  it('retains the drawn swing when only the width changes', () => {
+    const { openings } = updateOpening(buildSharedDoorPlan(), 'opening-2', { widthMm: 800 });
+
+    expect(openings[0]).toMatchObject({ widthMm: 800, swing: 'left', opensOutward: false });
+  });
+
+  it('changes the drawn swing to the one that the record already has', () => {
+    const changes = { swing: 'left', opensOutward: false } as const;
+
+    const { openings } = updateOpening(buildSharedDoorPlan(), 'opening-2', changes);
+
+    expect(openings[0]).toMatchObject({ swing: 'right', opensOutward: true });
+  });
+});
