@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { formatNoteCounts } from '@/domain/plan/notes/noteEntries';
 import { EMPTY_NOTE_FILTER } from '@/domain/plan/notes/noteFilter';
 import { listNoteGroups } from '@/domain/plan/notes/noteGroups';
@@ -36,13 +37,15 @@ export function NotesScreen(): ReactElement {
         />
       </ScreenHeader>
       {isEmpty ? (
-        <EmptyState
-          icon="chatbox-outline"
-          title="No notes yet"
-          message="Pin defects, punch items and progress to the plan, with photos."
-        >
-          <Button label="Add a note" icon="add" onPress={startNote} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="chatbox-outline"
+            title="No notes yet"
+            message="Pin defects, punch items and progress to the plan, with photos."
+          >
+            <Button label="Add a note" icon="add" onPress={startNote} />
+          </EmptyState>
+        </ScrollContent>
       ) : (
         <NoteList
           groups={groups}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { computeTakeoff } from '@/domain/takeoff/computeTakeoff';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 
@@ -29,13 +30,15 @@ export function TakeoffScreen(): ReactElement {
         />
       </ScreenHeader>
       {isEmpty ? (
-        <EmptyState
-          icon="calculator-outline"
-          title="Nothing to count yet"
-          message="Add a room to see its floor, walls, skirting and paint."
-        >
-          <Button label="Back to the plan" variant="tinted" onPress={() => navigation.goBack()} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="calculator-outline"
+            title="Nothing to count yet"
+            message="Add a room to see its floor, walls, skirting and paint."
+          >
+            <Button label="Back to the plan" variant="tinted" onPress={() => navigation.goBack()} />
+          </EmptyState>
+        </ScrollContent>
       ) : (
         <TakeoffList takeoff={takeoff} />
       )}

@@ -29,7 +29,9 @@ export function DestinationTile({
       style={[styles.tile, isDisabled && styles.disabled]}
     >
       <IconTile icon={icon} color={color} isLarge />
-      <Typography variant="label">{label}</Typography>
+      <Typography variant="label" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Typography>
     </Touchable>
   );
 }

@@ -29,6 +29,7 @@ export function NoteSheet({ target, onClose }: NoteSheetProps): ReactElement {
       subtitle={`${formatNoteLocation(plan, getNoteLocation(plan, note))} · ${formatDate(note.createdAt)}`}
       hasUnsavedChanges={form.hasUnsavedChanges || photoSources.isBusy}
       onClose={form.discardChanges}
+      footer={<Button label="Save" isDisabled={photoSources.isBusy} onPress={form.saveNote} />}
     >
       <NoteTextField
         text={note.text}
@@ -60,7 +61,6 @@ export function NoteSheet({ target, onClose }: NoteSheetProps): ReactElement {
           onChange={(status) => changeContent({ status })}
         />
       )}
-      <Button label="Save" isDisabled={photoSources.isBusy} onPress={form.saveNote} />
       {!isNew && (
         <Button label="Delete note" variant="destructive" isCompact onPress={form.deleteNote} />
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/theme';
@@ -7,6 +7,8 @@ import type { Quantities } from '@/domain/takeoff/computeTakeoff';
 import { formatColumnValueWithUnit, type TakeoffColumn } from '@/domain/takeoff/takeoffColumns';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
+
+const MAX_COMPACT_FONT_SCALE = 1.3;
 
 interface QuantityCardProps {
   title: string;
@@ -23,6 +25,8 @@ export function QuantityCard({
 }: QuantityCardProps): ReactElement {
   const { units } = useOpenPlan().project;
   const { isWide } = useScreenLayout();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+  const columnCount = (isWide ? 4 : 2) / (isTextLarge ? 2 : 1);
   return (
     <Card>
       <View>
@@ -35,7 +39,7 @@ export function QuantityCard({
       </View>
       <View style={styles.grid}>
         {columns.map((column) => (
-          <View key={column.key} accessible style={{ width: isWide ? '25%' : '50%' }}>
+          <View key={column.key} accessible style={{ width: `${100 / columnCount}%` }}>
             <Typography variant="caption" color="secondaryForeground">
               {column.label}
             </Typography>

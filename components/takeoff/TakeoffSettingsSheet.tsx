@@ -51,6 +51,13 @@ export function TakeoffSettingsSheet({ onClose }: { onClose: () => void }): Reac
       title="Takeoff settings"
       hasUnsavedChanges={inputs.some((input) => input.isEdited)}
       onClose={onClose}
+      footer={
+        <Button
+          label="Save"
+          isDisabled={inputs.some((input) => input.value === null)}
+          onPress={saveSettings}
+        />
+      }
     >
       <NumericField label="Flooring waste (%)" input={waste} />
       <NumericField label="Coats of paint" input={coats} />
@@ -63,11 +70,6 @@ export function TakeoffSettingsSheet({ onClose }: { onClose: () => void }): Reac
         label="Ceiling height"
         hint="For rooms without a height of their own"
         input={ceilingHeight}
-      />
-      <Button
-        label="Save"
-        isDisabled={inputs.some((input) => input.value === null)}
-        onPress={saveSettings}
       />
     </Sheet>
   );

@@ -19,6 +19,7 @@ import {
   formatColumnValueWithUnit,
   MEASUREMENT_COLUMNS,
   PAINT_COLUMN,
+  type TakeoffColumn,
 } from '@/domain/takeoff/takeoffColumns';
 import { formatCount } from '@/domain/units/formatCount';
 import { formatArea } from '@/domain/units/formatQuantity';
@@ -33,6 +34,8 @@ export function TakeoffSummary({ total }: { total: Quantities }): ReactElement {
   const { project } = plan;
   const { interiorRoomCount, overlapAreaMm2 } = getProjectTotals(plan);
   const openSettings = (): void => setIsSettingsOpen(true);
+  const formatMaterial = (column: TakeoffColumn): string =>
+    `${column.label} · ${formatColumnValueWithUnit(column, total, project.units)}`;
 
   return (
     <View style={styles.column}>
@@ -55,17 +58,15 @@ export function TakeoffSummary({ total }: { total: Quantities }): ReactElement {
             <ListRow
               icon="grid"
               iconColor="orange"
-              title={FLOORING_COLUMN.label}
+              title={formatMaterial(FLOORING_COLUMN)}
               subtitle={formatFlooringAssumption(project)}
-              value={formatColumnValueWithUnit(FLOORING_COLUMN, total, project.units)}
               onPress={openSettings}
             />
             <ListRow
               icon="color-fill"
               iconColor="purple"
-              title={PAINT_COLUMN.label}
+              title={formatMaterial(PAINT_COLUMN)}
               subtitle={formatPaintAssumption(project)}
-              value={formatColumnValueWithUnit(PAINT_COLUMN, total, project.units)}
               onPress={openSettings}
             />
             <ListRow

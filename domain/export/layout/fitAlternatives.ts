@@ -1,11 +1,8 @@
-import { getBounds } from '@/domain/geometry/bounds';
-import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import type { Orientation } from '@/domain/units/paper';
 import { DRAWING_SCALES } from '@/domain/units/scales';
-import { buildPaperDrawing } from '../buildPaperDrawing';
 import type { ExportOptions } from '../exportOptions';
+import { buildFittingDrawing } from './buildFittingDrawing';
 import { createPageFrame, type PageFrame } from './pageFrame';
-import { doesSizeFit, getPrintedSize } from './planSize';
 
 export interface FitAlternatives {
   /** The next smaller scale at which every level fits, or else the smallest. Null at the smallest. */
@@ -14,20 +11,8 @@ export interface FitAlternatives {
   orientation: Orientation | null;
 }
 
-function doesLevelFit(levelId: string, options: ExportOptions, frame: PageFrame): boolean {
-  const { plan, contentBounds, measureText } = frame;
-  // The corners alone rule out most candidates without the cost of a drawing.
-  const corners = getLevelRooms(plan, levelId).flatMap((room) => room.corners);
-  const cornerBounds = corners.length > 0 ? getBounds(corners) : null;
-  if (!doesSizeFit(getPrintedSize(cornerBounds, options.scaleDenominator), contentBounds)) {
-    return false;
-  }
-  const { bounds } = buildPaperDrawing(plan, levelId, options, measureText);
-  return doesSizeFit(getPrintedSize(bounds, options.scaleDenominator), contentBounds);
-}
-
 function doesPlanFit(options: ExportOptions, frame: PageFrame): boolean {
-  return options.levelIds.every((levelId) => doesLevelFit(levelId, options, frame));
+  return options.levelIds.every((levelId) => buildFittingDrawing(levelId, options, frame) !== null);
 }
 
 /** Returns the denominator of options, or of the next scale that fits, or else of the smallest. */

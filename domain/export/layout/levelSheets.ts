@@ -1,10 +1,11 @@
 import type { Level, Plan } from '@/domain/plan/schema';
 import { buildPaperDrawing } from '../buildPaperDrawing';
 import { getExportedLevels, type ExportOptions } from '../exportOptions';
+import { buildFittingDrawing } from './buildFittingDrawing';
 import { centerDrawing } from './centerDrawing';
 import type { PageFrame, Sheet } from './pageFrame';
 import { paginateTables } from './paginateTables';
-import { doesSizeFit, getPrintedSize, getSize, type Size } from './planSize';
+import { getPrintedSize, getSize, type Size } from './planSize';
 import {
   createKeyNotesTable,
   createMeasurementsTable,
@@ -54,11 +55,13 @@ function layoutTableSheets(tables: Table[], level: Level, frame: PageFrame): She
 /** Lays out one level of frame.plan and its tables. A plan that exceeds the page is tiled. */
 export function layoutLevelSheets(level: Level, options: ExportOptions, frame: PageFrame): Sheet[] {
   const { scaleDenominator } = options;
-  const drawing = buildPaperDrawing(frame.plan, level.id, options, frame.measureText);
+  const fittingDrawing = buildFittingDrawing(level.id, options, frame);
+  const drawing =
+    fittingDrawing ?? buildPaperDrawing(frame.plan, level.id, options, frame.measureText);
   const planSize = getPrintedSize(drawing.bounds, scaleDenominator);
   const groups = createTableGroups(frame.plan, level, options);
 
-  if (!doesSizeFit(planSize, frame.contentBounds)) {
+  if (!fittingDrawing) {
     const area = { minX: 0, minY: 0, maxX: planSize.widthPt, maxY: planSize.heightPt };
     const tiles = layoutTileSheets(centerDrawing(drawing, area, scaleDenominator), area, frame);
     return [

@@ -1,4 +1,4 @@
-import type { Primitive } from '@/domain/drawing/primitives';
+import type { ArcPrimitive, Contour, Primitive } from '@/domain/drawing/primitives';
 import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { getEdges } from '@/domain/geometry/polygon';
@@ -37,14 +37,7 @@ function sampleSegment(segment: Segment): Point[] {
   return [...samples, segment.end];
 }
 
-function samplePrimitive(primitive: Primitive): Point[] {
-  if (primitive.kind === 'text') return [primitive.position];
-  if (primitive.kind === 'path') {
-    return primitive.contours
-      .flatMap(({ points, isClosed }) => getEdges(points, isClosed))
-      .flatMap(sampleSegment);
-  }
-  const { center, radius, startAngleRad, sweepRad } = primitive;
+function sampleArc({ center, radius, startAngleRad, sweepRad }: ArcPrimitive): Point[] {
   const stepCount = Math.ceil((radius * sweepRad) / TILE_OVERLAP_PT);
   return Array.from({ length: stepCount + 1 }, (_, index) => {
     const angleRad = startAngleRad + (sweepRad * index) / stepCount;
@@ -61,14 +54,26 @@ export function findOccupiedTiles(primitives: Primitive[], bounds: Bounds, tileS
   const left = center.x - (columnCount * widthPt) / 2;
   const top = center.y - (rowCount * heightPt) / 2;
 
-  const tileIndexes = new Set<number>();
-  for (const primitive of primitives) {
-    for (const { x, y } of samplePrimitive(primitive)) {
-      const columnIndex = clampValue(Math.floor((x - left) / widthPt), 0, columnCount - 1);
-      const rowIndex = clampValue(Math.floor((y - top) / heightPt), 0, rowCount - 1);
-      tileIndexes.add(rowIndex * columnCount + columnIndex);
-    }
+  function getTileIndex({ x, y }: Point): number {
+    const columnIndex = clampValue(Math.floor((x - left) / widthPt), 0, columnCount - 1);
+    const rowIndex = clampValue(Math.floor((y - top) / heightPt), 0, rowCount - 1);
+    return rowIndex * columnCount + columnIndex;
   }
+
+  /** Most contours lie within one tile, and need only one sample. */
+  function sampleContour({ points, isClosed }: Contour): Point[] {
+    const tileIndex = getTileIndex(points[0]);
+    if (points.every((point) => getTileIndex(point) === tileIndex)) return [points[0]];
+    return getEdges(points, isClosed).flatMap(sampleSegment);
+  }
+
+  function samplePrimitive(primitive: Primitive): Point[] {
+    if (primitive.kind === 'text') return [primitive.position];
+    if (primitive.kind === 'arc') return sampleArc(primitive);
+    return primitive.contours.flatMap(sampleContour);
+  }
+
+  const tileIndexes = new Set(primitives.flatMap(samplePrimitive).map(getTileIndex));
   return [...tileIndexes]
     .sort((a, b) => a - b)
     .map((tileIndex) => {

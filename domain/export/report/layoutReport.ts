@@ -6,6 +6,7 @@ import type { FontLoader } from '@/domain/text/fontIds';
 import { loadTypesetter, type Typesetter } from '@/domain/text/typesetter';
 import { yieldToEventLoop } from '../exportFile';
 import { getDefaultExportOptions, getExportedLevels, type ExportOptions } from '../exportOptions';
+import { convertToMarker } from '../layout/buildFittingDrawing';
 import { findFittingScale } from '../layout/fitAlternatives';
 import { layoutLevelSheets } from '../layout/levelSheets';
 import { createPageFrame, frameSheets, type PageFrame, type Sheet } from '../layout/pageFrame';
@@ -45,9 +46,7 @@ export async function layoutReport({
   getPhotoSource,
 }: ReportRequest): Promise<Report> {
   const groups = listNoteGroups(plan, filter, grouping);
-  const notes = groups.flatMap(({ entries }) =>
-    entries.map(({ note }): Note => ({ ...note, displayMode: 'marker' })),
-  );
+  const notes = groups.flatMap(({ entries }) => entries.map(({ note }) => convertToMarker(note)));
   const reportPlan = { ...plan, notes };
   const options: ExportOptions = {
     ...getDefaultExportOptions(plan),

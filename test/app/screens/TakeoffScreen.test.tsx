@@ -20,11 +20,11 @@ it('says what to do when there is no room', async () => {
 it('recomputes the flooring from a typed waste percentage', async () => {
   await renderTakeoff();
 
-  await pressButton('Flooring, 10% waste, 13.20 m²');
+  await pressButton('Flooring · 13.20 m², 10% waste');
   await typeText('Flooring waste (%)', '7,5');
   await pressButton('Save');
 
-  expect(screen.getByRole('button', { name: 'Flooring, 7.5% waste, 12.90 m²' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Flooring · 12.90 m², 7.5% waste' })).toBeOnTheScreen();
 });
 
 it('stores an imperial paint coverage in m² per litre', async () => {

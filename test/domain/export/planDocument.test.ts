@@ -151,3 +151,12 @@ describe('takeoff page', () => {
     expect(pageTexts[1].filter((text) => text.startsWith('Takeoff:'))).toEqual(['Takeoff: Attic']);
   });
 });
+
+it('draws a note box as a marker when only the box would exceed the page', async () => {
+  const text = 'Crack above the skirting';
+  const note = { text, displayMode: 'box', position: { x: 8000, y: 1000 } };
+
+  const { fitAlternatives } = await layoutSample(addNotes(buildRoomPlan({}, 7500, 3000), [note]));
+
+  expect(fitAlternatives).toBeNull();
+});
