@@ -73,8 +73,7 @@ export const TYPOGRAPHY = {
   body: { fontSize: 16, fontWeight: '400', lineHeight: 24 },
   label: { fontSize: 14, fontWeight: '600', lineHeight: 20 },
   caption: { fontSize: 13, fontWeight: '500', lineHeight: 18 },
-  // With a lineHeight, adjustsFontSizeToFit on iOS can shrink text that fits.
-  tabLabel: { fontSize: 11, fontWeight: '600' },
+  tabLabel: { fontSize: 11, fontWeight: '600', lineHeight: 14 },
   fieldLabel: {
     fontSize: 13,
     fontWeight: '500',

@@ -14,7 +14,7 @@ export function SheetFooter(props: Pick<ViewProps, 'onLayout' | 'children'>): Re
       style={[
         styles.footer,
         {
-          paddingBottom: insets.bottom + SPACING.sm,
+          paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg),
           borderColor: colors.separator,
           backgroundColor: colors.cardBackground,
         },
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

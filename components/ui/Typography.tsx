@@ -26,7 +26,7 @@ export function Typography({
 }: TypographyProps): ReactElement {
   const { colors } = useAppTheme();
   const maxFontScale = use(MaxFontScaleContext);
-  const font = TYPOGRAPHY[variant];
+  const { lineHeight, ...font } = TYPOGRAPHY[variant];
   const isLarge = font.fontSize >= LARGE_FONT_SIZE_PT;
   return (
     <Text
@@ -36,6 +36,8 @@ export function Typography({
       {...textProps}
       style={[
         font,
+        // With a lineHeight, adjustsFontSizeToFit on iOS can shrink text that fits.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: colors[color] },
         isMeasurement && styles.measurement,
         isCentered && styles.centered,

@@ -6,3 +6,9 @@ Object.assign(TextInput.State, {
 });
 
 Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
+
+// Unlike a phone, a browser scrolls an `overflow: hidden` view to reveal a descendant, which
+// displaces a sheet inside its container.
+const styleElement = document.createElement('style');
+styleElement.textContent = '[role=dialog] > div { overflow: clip !important }';
+document.head.append(styleElement);

@@ -97,3 +97,13 @@ test('keeps typed text when its header is dragged down', async ({ page }) => {
   await page.getByRole('button', { name: 'Close' }).tap({ trial: true });
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Unit 4B');
 });
+
+test('keeps its footer at the bottom when a control is scrolled into view', async ({ page }) => {
+  await openNewProjectSheet(page);
+  const saveButton = page.getByRole('button', { name: 'Save' });
+
+  await saveButton.evaluate((button) => button.scrollIntoView());
+
+  const { y, height } = await saveButton.boundingBox();
+  expect(y + height).toBeGreaterThan(545);
+});
