@@ -15,6 +15,8 @@ import type { WallMark, WallMarkKind, WallPoint } from './wallMarks';
 const MIN_CLOSED_CORNER_COUNT = 3;
 /** Covers the drift of a walk around a room plus the error of two aims. */
 const CLOSING_RADIUS_MM = 150;
+/** A crossing that the fit undoes by moving a corner further than this is a misplaced corner. */
+const MAX_CORRECTION_MM = 300;
 
 export interface PlacedCorner extends AnchoredPoint {
   isOccluded: boolean;
@@ -77,7 +79,8 @@ export function locateObservation(
 /** Noise can make the neighbours of a very short wall cross, which the fit is able to undo. */
 function rejectCrossingEdges(state: CaptureState, anchorPositions: AnchorPositions): CaptureResult {
   const { corners, closingCorner, isClosed } = state;
-  if (!hasSelfIntersection(getPlanCorners(corners, anchorPositions), isClosed)) return state;
+  const positions = getPlanCorners(corners, anchorPositions);
+  if (!hasSelfIntersection(positions, isClosed)) return state;
   const fit = fitRoom({
     observations: corners.map((corner) => locateObservation(corner, anchorPositions)),
     closingObservation: closingCorner && locateObservation(closingCorner, anchorPositions),
@@ -86,7 +89,10 @@ function rejectCrossingEdges(state: CaptureState, anchorPositions: AnchorPositio
     scaleFactor: null,
     measuredLengths: [],
   });
-  return fit ? state : { rejection: 'selfIntersection' };
+  const isNoise = fit?.corners.every(
+    (corner, cornerIndex) => getDistance(corner, positions[cornerIndex]) <= MAX_CORRECTION_MM,
+  );
+  return isNoise ? state : { rejection: 'selfIntersection' };
 }
 
 export function canCloseShape(state: CaptureState): boolean {
