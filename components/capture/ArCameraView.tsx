@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactTextScale } from '@/components/ui/CompactTextScale';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -55,30 +56,32 @@ export function ArCameraView(props: ArCameraViewProps): ReactElement {
   }, [isRunning, suspendTracking]);
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.overlayFill }]}>
-      <StatusBar style="light" />
-      <ar.ArView
-        ref={attachSession}
-        isRunning={isRunning}
-        onFrame={(frame) => handleFrame(frame, aimPolicy)}
-        onError={() => setHasFailed(true)}
-        style={StyleSheet.absoluteFill}
-      />
-      <SceneOverlay tracker={tracker} buildScene={buildScene} formatLength={formatLength} />
-      <Reticle canPlacePoint={canPlacePoint} isAtFirstCorner={status === 'atFirstCorner'} />
-      <View style={{ height: insets.top, backgroundColor: colors.backdrop }} />
-      <View style={[styles.top, { marginLeft: insets.left, marginRight: insets.right }]}>
-        <View style={styles.topBar}>
-          {props.leadingButton}
-          <View style={styles.status}>
-            <StatusCard {...(hasFailed ? SESSION_FAILED : guidance)} />
+    <CompactTextScale>
+      <View style={[styles.screen, { backgroundColor: colors.overlayFill }]}>
+        <StatusBar style="light" />
+        <ar.ArView
+          ref={attachSession}
+          isRunning={isRunning}
+          onFrame={(frame) => handleFrame(frame, aimPolicy)}
+          onError={() => setHasFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+        <SceneOverlay tracker={tracker} buildScene={buildScene} formatLength={formatLength} />
+        <Reticle canPlacePoint={canPlacePoint} isAtFirstCorner={status === 'atFirstCorner'} />
+        <View style={{ height: insets.top, backgroundColor: colors.backdrop }} />
+        <View style={[styles.top, { marginLeft: insets.left, marginRight: insets.right }]}>
+          <View style={styles.topBar}>
+            {props.leadingButton}
+            <View style={styles.status}>
+              <StatusCard {...(hasFailed ? SESSION_FAILED : guidance)} />
+            </View>
+            {props.trailingButton}
           </View>
-          {props.trailingButton}
+          {props.miniMap}
         </View>
-        {props.miniMap}
+        {hasFailed || hasTimedOut ? props.restartPanel : props.children}
       </View>
-      {hasFailed || hasTimedOut ? props.restartPanel : props.children}
-    </View>
+    </CompactTextScale>
   );
 }
 

@@ -8,7 +8,6 @@ import type { Guidance } from './guidance';
 
 /** Guidance that changes sooner than this is not announced to screen readers. */
 const ANNOUNCEMENT_DELAY_MS = 1000;
-const MAX_FONT_SCALE = 1.5;
 
 const SEVERITY_STYLES: Record<Guidance['severity'], { icon: IconName; color: ColorName }> = {
   ok: { icon: 'checkmark-circle', color: 'statusOk' },
@@ -33,15 +32,10 @@ export function StatusCard({ severity, title, message }: Guidance): ReactElement
       <View style={[styles.stateEdge, { backgroundColor: colors[color] }]} />
       <Icon name={icon} color={color} sizePt={20} />
       <View style={styles.texts}>
-        <Typography variant="label" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Typography variant="label" color="onFill">
           {title}
         </Typography>
-        <Typography
-          variant="caption"
-          color="onFill"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.message}
-        >
+        <Typography variant="caption" color="onFill" style={styles.message}>
           {message}
         </Typography>
       </View>

@@ -62,7 +62,7 @@ export function WallMarkPanel({
 
   return (
     <ArPanel bottomInsetPt={bottomInsetPt} actions={actions}>
-      <View style={panelStyles.row}>
+      <View style={panelStyles.wrappingRow}>
         <RoomTitle capture={capture} summary={summarizeMarks(state.marks, formatLength)} />
         <Button label="Add next room" variant="outlined" isCompact onPress={capture.saveRoom} />
       </View>

@@ -21,11 +21,11 @@ interface TutorialPagerProps {
 export function TutorialPager({ finishLabel, onFinish }: TutorialPagerProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const pageWidthPt = width - insets.left - insets.right;
-  const illustrationSizePt = Math.min(pageWidthPt - 2 * SPACING.xl, height * 0.34);
+  const illustrationSizePt = Math.min(pageWidthPt - 2 * SPACING.xl, (height * 0.34) / fontScale);
   const isLastPage = pageIndex === LAST_PAGE_INDEX;
 
   function scrollToPage(targetIndex: number, isAnimated: boolean): void {
