@@ -10,12 +10,12 @@ import { findNeighbors, getSignedDistance, getWallFaces, type WallFace } from '.
 /** A point that is nearer to a line was snapped onto it. */
 const TOLERANCE_MM = 1;
 
-function isInsideRoom({ start, end }: Segment, room: Room): boolean {
+function classifyEdge({ start, end }: Segment, room: Room): 'inside' | 'onOutline' | 'outside' {
   const midpoint = getMidpoint(start, end);
-  return (
-    isPointInPolygon(midpoint, room.corners) &&
-    getWallFaces(room).every((face) => getDistanceToSegment(face, midpoint) > TOLERANCE_MM)
-  );
+  if (getWallFaces(room).some((face) => getDistanceToSegment(face, midpoint) <= TOLERANCE_MM)) {
+    return 'onOutline';
+  }
+  return isPointInPolygon(midpoint, room.corners) ? 'inside' : 'outside';
 }
 
 /** True when edge reaches beyond the wall of face, and is opposite at least one point of it. */
@@ -29,6 +29,15 @@ function isBeyondWall({ start, end }: Segment, face: WallFace, thicknessMm: numb
   );
 }
 
+/** Returns the faces of room whose outer side the draft is on; none for a draft inside room. */
+function findAdjoinedFaces(corners: Point[], room: Room, thicknessMm: number): WallFace[] {
+  if (getEdges(corners, false).some((edge) => classifyEdge(edge, room) === 'inside')) return [];
+  const edges = getEdges(corners, true).filter((edge) => classifyEdge(edge, room) === 'outside');
+  return getWallFaces(room).filter((face) =>
+    edges.some((edge) => isBeyondWall(edge, face, thicknessMm)),
+  );
+}
+
 /**
  * Moves the corners of a draft that are in line with a neighbor's inner face to the far side of
  * that wall. A touch is too coarse to select a side, so a corner stays on the inner face until an
@@ -36,18 +45,16 @@ function isBeyondWall({ start, end }: Segment, face: WallFace, thicknessMm: numb
  */
 export function clearNeighborWalls(context: ToolContext, corners: Point[]): Point[] {
   const { interiorWallThicknessMm, exteriorWallThicknessMm } = context.plan.project;
-  const getThicknessMm = ({ room }: WallFace): number =>
-    hasWalls(room) ? interiorWallThicknessMm : exteriorWallThicknessMm;
-  const edges = getEdges(corners, false);
-  const closedEdges = getEdges(corners, true);
-  const adjoinedFaces = findNeighbors(context, getBounds(corners))
-    .filter((room) => hasFloor(room) && !edges.some((edge) => isInsideRoom(edge, room)))
-    .flatMap(getWallFaces)
-    .filter((face) => closedEdges.some((edge) => isBeyondWall(edge, face, getThicknessMm(face))));
-
-  function clearFace(corner: Point, face: WallFace): Point {
-    if (Math.abs(getSignedDistance(face, corner)) > TOLERANCE_MM) return corner;
-    return offsetPoint(corner, face.normal, getThicknessMm(face));
+  let clearedCorners = corners;
+  for (const room of findNeighbors(context, getBounds(corners)).filter(hasFloor)) {
+    const thicknessMm = hasWalls(room) ? interiorWallThicknessMm : exteriorWallThicknessMm;
+    for (const face of findAdjoinedFaces(corners, room, thicknessMm)) {
+      clearedCorners = clearedCorners.map((corner) =>
+        Math.abs(getSignedDistance(face, corner)) <= TOLERANCE_MM
+          ? offsetPoint(corner, face.normal, thicknessMm)
+          : corner,
+      );
+    }
   }
-  return corners.map((corner) => adjoinedFaces.reduce(clearFace, corner));
+  return clearedCorners;
 }

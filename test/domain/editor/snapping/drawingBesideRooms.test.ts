@@ -88,3 +88,28 @@ it('draws square to an oblique neighbor', () => {
 
   expect((endY - startY) / (endX - startX)).toBeCloseTo(0.75, 6);
 });
+
+describe('at the inner corner of an L-shaped room', () => {
+  const room = {
+    cornersMm: [
+      [0, 0],
+      [6000, 0],
+      [6000, 3000],
+      [3000, 3000],
+      [3000, 6000],
+      [0, 6000],
+    ],
+  };
+
+  it('keeps an edge along one wall on that wall', () => {
+    const cornersMm = room.cornersMm.slice(2, 4);
+
+    expect(getDraft([room], cornersMm)).toEqual(cornersMm);
+  });
+
+  it('leaves space for both walls of a room that completes the rectangle', () => {
+    expect(getDraft([room], getRectangleCorners(3000, 3000, 3000, 3000))).toEqual(
+      getRectangleCorners(3100, 3100, 2900, 2900),
+    );
+  });
+});
