@@ -20,7 +20,7 @@ function getAddedRooms(rooms: Room[], previousRooms: Room[]): Room[] {
   return rooms.filter(({ id }) => !previousIds.has(id));
 }
 
-/** Fits the level when it changes or gains a room off screen, and serves focus requests. */
+/** Fits after a level change, a first capture or a room added off screen; serves focus requests. */
 export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptions): void {
   const dispatch = useAppDispatch();
   const plan = useOpenPlan();
@@ -37,7 +37,9 @@ export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptio
   useEffect(() => {
     const addedRooms = getAddedRooms(plan.rooms, previousRoomsRef.current);
     previousRoomsRef.current = plan.rooms;
-    if (addedRooms.some((room) => isOffScreen(room))) fitLevel();
+    const isFirstCapture =
+      addedRooms.length === plan.rooms.length && addedRooms.at(0)?.source === 'ar';
+    if (isFirstCapture || addedRooms.some((room) => isOffScreen(room))) fitLevel();
   }, [plan.rooms]);
 
   // This effect is last, so that a focus request overrides the fit of a level change.

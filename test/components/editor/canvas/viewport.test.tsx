@@ -113,3 +113,15 @@ it('fits the plan at a legible size on a short canvas', async () => {
 
   expect(getCanvasPosition([0, 3000]).y - getCanvasPosition([0, 0]).y).toBeGreaterThan(50);
 });
+
+it('fits a captured room that arrives in an empty plan', async () => {
+  await renderCanvas([{ cornersMm: getRectangleCorners(0, 0, 3000, 2000), source: 'ar' }]);
+  const fittedPosition = getCanvasPosition([3000, 2000]);
+  await tapPlan([800, 800]);
+  await pressButton('Delete room');
+  await pressButton('Fit to screen');
+
+  await pressButton('Undo');
+
+  expect(getCanvasPosition([3000, 2000])).toEqual(fittedPosition);
+});
