@@ -89,3 +89,14 @@ test('assembles two rooms one wall thickness apart', async ({ page }) => {
   await dragPlan(page, [0, 0], [6200, 0]);
   await expect(page.getByTestId('editor-panel')).toContainText('6.10 m');
 });
+
+test('zooms with a mouse wheel in the preview', async ({ page }) => {
+  await openEditor(page, buildPlan([ROOM]));
+  const { x, y } = await getScreenPosition(page, [2000, 1500]);
+  const fittedWidthPt = await getRoomWidthPt(page);
+
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, -120);
+
+  await expect.poll(() => getRoomWidthPt(page)).toBeCloseTo(1.6 * fittedWidthPt, 0);
+});
