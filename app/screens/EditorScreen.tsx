@@ -6,6 +6,7 @@ import { EditorHeader } from '@/components/editor/EditorHeader';
 import { EditorPanel } from '@/components/editor/EditorPanel';
 import { EditorSheet } from '@/components/editor/sheets/EditorSheet';
 import type { SheetRequest } from '@/components/editor/sheets/SheetRequest';
+import { CompactTextScale } from '@/components/ui/CompactTextScale';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useCaptureDraftRecovery } from '@/hooks/capture/useCaptureDraftRecovery';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -29,7 +30,9 @@ export function EditorScreen(): ReactElement {
         },
       ]}
     >
-      <EditorHeader onOpenSheet={setSheetRequest} />
+      <CompactTextScale>
+        <EditorHeader onOpenSheet={setSheetRequest} />
+      </CompactTextScale>
       <View style={styles.body}>
         <PlanCanvas
           bottomInset={isWide ? 0 : panelHeightPt}
@@ -37,10 +40,12 @@ export function EditorScreen(): ReactElement {
           onOpenProperties={setSheetRequest}
           onCreateNote={(position) => setSheetRequest({ kind: 'newNote', position })}
         />
-        <EditorPanel
-          onOpenSheet={setSheetRequest}
-          onLayout={(event) => setPanelHeightPt(event.nativeEvent.layout.height)}
-        />
+        <CompactTextScale>
+          <EditorPanel
+            onOpenSheet={setSheetRequest}
+            onLayout={(event) => setPanelHeightPt(event.nativeEvent.layout.height)}
+          />
+        </CompactTextScale>
       </View>
       {sheetRequest && <EditorSheet request={sheetRequest} onChange={setSheetRequest} />}
     </View>

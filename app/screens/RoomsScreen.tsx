@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { undoEdit } from '@/store/editThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -19,11 +20,12 @@ export function RoomsScreen(): ReactElement {
   const canUndo = useAppSelector(selectCanUndo);
   const dispatch = useAppDispatch();
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const isEmpty = plan.rooms.length === 0;
   const openAddRoomSheet = (): void => setSheetRequest({ kind: 'addRoom' });
 
   return (
     <Screen>
-      <ScreenHeader title="Rooms" subtitle={formatProjectTotal(plan)}>
+      <ScreenHeader title="Rooms" subtitle={isEmpty ? undefined : formatProjectTotal(plan)}>
         <IconButton
           icon="arrow-undo"
           label="Undo"
@@ -33,14 +35,16 @@ export function RoomsScreen(): ReactElement {
         />
         <IconButton icon="add" label="Add Room" variant="floating" onPress={openAddRoomSheet} />
       </ScreenHeader>
-      {plan.rooms.length === 0 ? (
-        <EmptyState
-          icon="square-outline"
-          title="No rooms yet"
-          message="Capture one with the camera, draw it, or type its size."
-        >
-          <Button label="Add a room" icon="add" onPress={openAddRoomSheet} />
-        </EmptyState>
+      {isEmpty ? (
+        <ScrollContent>
+          <EmptyState
+            icon="square-outline"
+            title="No rooms yet"
+            message="Capture one with the camera, draw it, or type its size."
+          >
+            <Button label="Add a room" icon="add" onPress={openAddRoomSheet} />
+          </EmptyState>
+        </ScrollContent>
       ) : (
         <RoomList onOpenSheet={setSheetRequest} />
       )}

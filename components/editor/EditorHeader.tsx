@@ -14,8 +14,6 @@ import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { SEPARATOR } from './labels';
 import type { OpenSheet } from './sheets/SheetRequest';
 
-/** Beyond this multiplier the header would take the canvas's space. */
-const MAX_FONT_MULTIPLIER = 1.3;
 /** In a narrower window the area would truncate the level's name. */
 const MIN_WIDTH_WITH_AREA_PT = 360;
 
@@ -29,7 +27,6 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
   const { interiorAreaMm2 } = getLevelTotals(plan, level.id);
   const area = formatArea(interiorAreaMm2, plan.project.units);
   const isAreaVisible = interiorAreaMm2 > 0 && width >= MIN_WIDTH_WITH_AREA_PT;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_MULTIPLIER };
 
   return (
     <View
@@ -50,12 +47,12 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
         onPress={() => onOpenSheet({ kind: 'levels' })}
         style={styles.titles}
       >
-        <Typography {...textProps} variant="headline">
+        <Typography numberOfLines={1} variant="headline">
           {plan.project.name}
         </Typography>
         <View style={styles.levelRow}>
           <Typography
-            {...textProps}
+            numberOfLines={1}
             variant="caption"
             color="secondaryForeground"
             style={styles.levelName}
@@ -65,7 +62,7 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
           <Icon name="caret-down" sizePt={12} />
           {isAreaVisible && (
             <Typography
-              {...textProps}
+              numberOfLines={1}
               variant="caption"
               color="secondaryForeground"
               isMeasurement

@@ -6,6 +6,8 @@ test('adds a typed rectangle and corrects one wall by touch', async ({ page }) =
   await tapControl(page, 'tab', 'Add Room');
   await tapButton(page, /^Rectangle/);
   await fillField(page, 'Width', '4');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Length' })).toBeFocused();
   await fillField(page, 'Length', '3');
   await tapButton(page, 'Add to plan');
 

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
+import type { TextFieldHandle } from '@/components/ui/TextField';
 import { useServices } from '@/contexts/ServicesContext';
 import { addRectangleRoom } from '@/domain/plan/edits/addRoom';
 import { useLengthInput } from '@/hooks/useNumericInput';
@@ -18,6 +19,7 @@ export function RectangleSheet({ onClose }: { onClose: () => void }): ReactEleme
   const { createId } = useServices();
   const width = useLengthInput(null, INPUT_RANGES.roomSide);
   const length = useLengthInput(null, INPUT_RANGES.roomSide);
+  const lengthFieldRef = useRef<TextFieldHandle>(null);
 
   function saveRoom(): void {
     if (width.value === null || length.value === null) return;
@@ -51,9 +53,15 @@ export function RectangleSheet({ onClose }: { onClose: () => void }): ReactEleme
           input={width}
           hint="Across the plan"
           autoFocus
+          onSubmit={() => lengthFieldRef.current?.focus()}
+        />
+        <NumericField
+          ref={lengthFieldRef}
+          label="Length"
+          input={length}
+          hint="Down the plan"
           onSubmit={saveRoom}
         />
-        <NumericField label="Length" input={length} hint="Down the plan" onSubmit={saveRoom} />
       </FieldRow>
     </Sheet>
   );
