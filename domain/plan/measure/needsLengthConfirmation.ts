@@ -1,14 +1,16 @@
 import { getEdge } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import type { MeasuredLength, Room } from '../schema';
-import { getCameraOnlyCorners, hasCapture, type RoomWithCapture } from './roomCapture';
+import { getCameraOnlyFit, hasCapture, type RoomWithCapture } from './roomCapture';
 
 const MAX_RELATIVE_ERROR = 0.1;
 /** About three standard deviations for a short wall with an occluded corner. */
 const MAX_SHORT_WALL_ERROR_MM = 300;
+/** About four standard deviations, for a capture that is noisier than usual. */
+const MAX_HALF_WIDTH_COUNT = 2;
 
 function getCapturedLengthMm(room: RoomWithCapture, edgeIndex: number): number {
-  return getSegmentLength(getEdge(getCameraOnlyCorners(room), edgeIndex));
+  return getSegmentLength(getEdge(getCameraOnlyFit(room).corners, edgeIndex));
 }
 
 /** True when lengthMm is more than 10% from what the camera measured, so possibly mistyped. */
@@ -27,6 +29,10 @@ export function contradictsCapture(
   { edgeIndex, lengthMm }: MeasuredLength,
 ): boolean {
   const capturedLengthMm = getCapturedLengthMm(room, edgeIndex);
-  const maxErrorMm = Math.max(MAX_RELATIVE_ERROR * capturedLengthMm, MAX_SHORT_WALL_ERROR_MM);
+  const maxErrorMm = Math.max(
+    MAX_RELATIVE_ERROR * capturedLengthMm,
+    MAX_SHORT_WALL_ERROR_MM,
+    MAX_HALF_WIDTH_COUNT * getCameraOnlyFit(room).edgeUncertaintyMm[edgeIndex],
+  );
   return Math.abs(lengthMm - capturedLengthMm) > maxErrorMm;
 }
