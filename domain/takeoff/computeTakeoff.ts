@@ -21,7 +21,7 @@ export interface Quantities {
   paintLitres: number;
 }
 
-export interface RoomTakeoff {
+interface RoomTakeoff {
   room: Room;
   ceilingHeightMm: number;
   quantities: Quantities;
