@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactTextScale } from '@/components/ui/CompactTextScale';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -13,7 +14,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHasSaveFailure } from '@/store/saveFailuresSlice';
 
 const TITLE = "Couldn't save changes";
-const MAX_FONT_SCALE = 1.3;
 
 /** Laid out below the navigator instead of above it in z order, so that it covers no control. */
 export function SaveFailureBanner(): ReactElement | null {
@@ -41,31 +41,28 @@ export function SaveFailureBanner(): ReactElement | null {
         paddingRight: insets.right,
       }}
     >
-      <View style={styles.row}>
-        <Icon name="alert-circle" color="onFill" />
-        <View style={styles.texts}>
-          <Typography
-            role="alert"
-            variant="label"
-            color="onFill"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+      <CompactTextScale>
+        <View style={styles.row}>
+          <Icon name="alert-circle" color="onFill" />
+          <View style={styles.texts}>
+            <Typography role="alert" variant="label" color="onFill">
+              {TITLE}
+            </Typography>
+            <Typography variant="caption" color="onFill">
+              Storage may be full.
+            </Typography>
+          </View>
+          <Touchable
+            aria-label="Retry"
+            onPress={retrySave}
+            style={[styles.button, { borderColor: colors.onFill }]}
           >
-            {TITLE}
-          </Typography>
-          <Typography variant="caption" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            Storage may be full.
-          </Typography>
+            <Typography variant="label" color="onFill">
+              Retry
+            </Typography>
+          </Touchable>
         </View>
-        <Touchable
-          aria-label="Retry"
-          onPress={retrySave}
-          style={[styles.button, { borderColor: colors.onFill }]}
-        >
-          <Typography variant="label" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            Retry
-          </Typography>
-        </Touchable>
-      </View>
+      </CompactTextScale>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { CompactTextScale } from '@/components/ui/CompactTextScale';
 import { SPACING } from '@/config/theme';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
 import type { ProjectSelection } from '@/hooks/projects/useProjectSelection';
@@ -23,22 +24,24 @@ export function SelectionActions({ selection, onBackUp }: SelectionActionsProps)
 
   return (
     <View style={[styles.bar, { paddingHorizontal }]}>
-      <Button
-        label="Back up"
-        icon="archive-outline"
-        variant="tinted"
-        isDisabled={!selectedEntries.some(isReadable)}
-        onPress={onBackUp}
-        style={styles.button}
-      />
-      <Button
-        label="Delete"
-        icon="trash-outline"
-        variant="destructive"
-        isDisabled={selectedEntries.length === 0}
-        onPress={deleteSelection}
-        style={styles.button}
-      />
+      <CompactTextScale>
+        <Button
+          label="Back up"
+          icon="archive-outline"
+          variant="tinted"
+          isDisabled={!selectedEntries.some(isReadable)}
+          onPress={onBackUp}
+          style={styles.button}
+        />
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="destructive"
+          isDisabled={selectedEntries.length === 0}
+          onPress={deleteSelection}
+          style={styles.button}
+        />
+      </CompactTextScale>
     </View>
   );
 }
