@@ -5,7 +5,6 @@ import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import type { Level, Opening, Plan, Room, TakeoffSettings } from '@/domain/plan/schema';
 import { convertQuantity } from '@/domain/units/formatQuantity';
 import { getUnionArea, getUnionLength, type Rectangle } from './intervals';
-import { getOpenBoundaryLengthMm } from './openBoundaries';
 import { getCutoutsByRoom, type WallCutout } from './wallCutouts';
 
 export interface Quantities {
@@ -62,8 +61,8 @@ function interruptsSkirting({ opening }: WallCutout): boolean {
 
 function measureRoom(plan: Plan, room: Room, cutouts: WallCutout[]): MeasuredRoom {
   const ceilingHeightMm = room.ceilingHeightMm ?? plan.project.ceilingHeightMm;
-  let skirtingDeductionMm = getOpenBoundaryLengthMm(plan, room, cutouts);
-  let wallDeductionMm2 = skirtingDeductionMm * ceilingHeightMm;
+  let skirtingDeductionMm = 0;
+  let wallDeductionMm2 = 0;
   for (const edgeCutouts of groupByKey(cutouts, (cutout) => cutout.edgeIndex).values()) {
     wallDeductionMm2 += getUnionArea(
       edgeCutouts.map((cutout) => getCutoutRectangle(cutout, ceilingHeightMm)),

@@ -6,7 +6,7 @@ import { getCoverageFactor, PAINT_UNIT_SYMBOLS } from './paintUnits';
 
 export const DEDUCTION_RULES = [
   'A door in a shared wall is deducted from both rooms and counted once in the total.',
-  'Where drawn rooms meet with no wall or door between them, that side has no paint or skirting.',
+  'Every side of a room counts as wall; add a full-size door to leave an open side out.',
 ];
 
 export function formatCoverageUnit(units: Units): string {

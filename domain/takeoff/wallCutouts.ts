@@ -24,7 +24,7 @@ function doIntervalsFace(...intervals: Interval[]): boolean {
   return getIntervalLength(intersectIntervals(intervals)) >= MIN_FACING_WIDTH_MM;
 }
 
-export function isCutoutInWall(cutout: WallCutout, wall: SharedWall): boolean {
+function isCutoutInWall(cutout: WallCutout, wall: SharedWall): boolean {
   return wall.edgeIndex === cutout.edgeIndex && doIntervalsFace(cutout, wall);
 }
 
