@@ -22,6 +22,11 @@ function trackListeners(emitter, eventName) {
 const appStateListeners = trackListeners(AppState, 'change');
 const backListeners = trackListeners(BackHandler, 'hardwareBackPress');
 
+/** The tab navigator updates its state 32 ms after each tab change, which must be inside act. */
+function waitForTabTransition() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+}
+
 export function createAppServices() {
   const scriptedAr = createScriptedAr();
   const { ar, cameraPermission } = scriptedAr;
@@ -36,6 +41,7 @@ export async function renderApp({ plans = [], services = createAppServices(), wi
   for (const plan of plans) await seedProject(services.documentStore, plan);
   await render(<App services={services} />);
   await screen.findByRole('tab', { name: 'Projects' });
+  await waitForTabTransition();
   return services;
 }
 
@@ -49,6 +55,7 @@ export async function renderEditor(plan, options = {}) {
 
 export async function pressControl(role, name) {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  if (role === 'tab') await waitForTabTransition();
 }
 
 export function pressButton(name) {
