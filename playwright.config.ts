@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 const BASE_URL = 'http://localhost:8081';
+const MAX_WORKER_COUNT = 4;
 const SCREEN_TESTS = '**/e2e/screens/*.spec.ts';
 const SCREEN_VIEWPORTS = [
   { width: 320, height: 568 },
@@ -40,6 +42,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
   use: {
     baseURL: BASE_URL,

@@ -71,4 +71,8 @@ test('Quick Measure', async ({ page, auditScreen }) => {
 
   await tapButton(page, /Save to project$/);
   await auditScreen('measure-save', 'Label');
+  await tapButton(page, 'Close');
+
+  await chooseSimulatorSetting(page, 'Session error');
+  await auditScreen('measure-camera-stopped', 'Camera stopped');
 });

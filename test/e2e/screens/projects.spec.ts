@@ -58,6 +58,10 @@ test('Projects with stored projects', async ({ page, auditScreen }) => {
   await auditScreen('projects-backup', 'Save to Files');
   await tapButton(page, 'Close');
 
+  await tapButton(page, 'Actions for Mill Lane');
+  await auditScreen('projects-damaged', 'unless you delete it');
+  await tapButton(page, 'Close');
+
   await tapButton(page, `Actions for ${LONG_NAME}`);
   await auditScreen('projects-actions', 'Duplicate');
   await tapButton(page, 'Rename or edit');

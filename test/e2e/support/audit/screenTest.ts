@@ -6,7 +6,13 @@ const OUTPUT_DIRECTORY = 'output/screens';
 /** The schemes differ only in colour, so the other rules run once. */
 const AXE_OPTIONS_BY_COLOR_SCHEME = { light: {}, dark: { runOnly: ['color-contrast'] } };
 
-const softExpect = expect.configure({ soft: true, timeout: 10_000 });
+const softExpect = expect.configure({ soft: true });
+
+/** The current scheme comes first, because each change renders the whole app again. */
+async function listColorSchemes(page) {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  return isDark ? ['dark', 'light'] : ['light', 'dark'];
+}
 
 async function setColorScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
@@ -31,7 +37,7 @@ async function auditScreen(page, stateName, expectedText) {
   // Polls because a sheet stays off screen until its content has been measured.
   await softExpect.poll(() => findControlFaults(page), stateName).toEqual([]);
 
-  for (const colorScheme of ['dark', 'light']) {
+  for (const colorScheme of await listColorSchemes(page)) {
     await setColorScheme(page, colorScheme);
     const violations = await findAxeViolations(page, AXE_OPTIONS_BY_COLOR_SCHEME[colorScheme]);
     softExpect(violations, `${stateName}, ${colorScheme}`).toEqual([]);
