@@ -17,7 +17,7 @@ export function AppContent(): ReactElement | null {
   const { isReady } = useAppLifecycle();
   if (!isReady) return null;
 
-  const saveNow = (): void => void dispatch(flushSaves());
+  const saveProjects = (): void => void dispatch(flushSaves());
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = {
     ...baseTheme,
@@ -26,8 +26,8 @@ export function AppContent(): ReactElement | null {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <ErrorBoundary onError={saveNow}>
-        <NavigationContainer theme={navigationTheme} onStateChange={saveNow}>
+      <ErrorBoundary onError={saveProjects}>
+        <NavigationContainer theme={navigationTheme} onStateChange={saveProjects}>
           <OverlayHost>
             <RootNavigator />
           </OverlayHost>

@@ -1,10 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
-import { flushSaves, startAutosave } from '@/store/autosave';
+import { startAutosave } from '@/store/autosave';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { startApp } from '@/store/startApp';
+import { useSaveOnBackground } from './useSaveOnBackground';
 
 /** Runs start-up, applies the appearance setting to system UI, and runs autosave. */
 export function useAppLifecycle(): { isReady: boolean } {
@@ -29,13 +29,7 @@ export function useAppLifecycle(): { isReady: boolean } {
   }, [appearance, system]);
 
   useEffect(() => startAutosave(store), [store]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') void dispatch(flushSaves());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useSaveOnBackground();
 
   return { isReady };
 }

@@ -1,6 +1,6 @@
 import type { AppSettings } from '@/services/settings/settingsStorage';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { updateSettings } from '@/store/settingsSlice';
+import { updateSettings } from '@/store/settingsThunks';
 
 interface SettingsControls {
   settings: AppSettings;

@@ -1,9 +1,9 @@
 import { useAppDispatch } from '@/store/hooks';
-import { toastShown } from '@/store/toastSlice';
+import { showToast } from '@/store/toastSlice';
 
 export function useShowToast(): (message: string) => void {
   const dispatch = useAppDispatch();
   return (message) => {
-    dispatch(toastShown(message));
+    dispatch(showToast(message));
   };
 }

@@ -1,9 +1,9 @@
 import type { Plan } from '@/domain/plan/schema';
 import { summarizeProject } from '@/services/projects/projectSummary';
 import type { AppStore, AppThunk } from './createAppStore';
-import { planFlushed } from './openProjectSlice';
-import { entriesUpdated } from './projectListSlice';
-import { saveSettled } from './saveFailuresSlice';
+import { markPlanFlushed } from './openProjectSlice';
+import { upsertEntries } from './projectListSlice';
+import { recordSaveResult } from './saveFailuresSlice';
 
 const DEBOUNCE_MS = 1000;
 /** Continuous editing postpones a save by at most this long. */
@@ -15,7 +15,7 @@ function trackSave(plan: Plan, save: Promise<void>): AppThunk<Promise<boolean>> 
       () => true,
       () => false,
     );
-    dispatch(saveSettled({ projectId: plan.project.id, isSaved }));
+    dispatch(recordSaveResult({ projectId: plan.project.id, isSaved }));
     return isSaved;
   };
 }
@@ -32,9 +32,9 @@ function saveDirtyPlans(): AppThunk {
 function flushPlan(plan: Plan): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { repository }) => {
     const save = dispatch(trackSave(plan, repository.saveAndIndexProject(plan)));
-    dispatch(entriesUpdated([summarizeProject(plan)]));
+    dispatch(upsertEntries([summarizeProject(plan)]));
     const isSaved = await save;
-    if (isSaved) dispatch(planFlushed(plan));
+    if (isSaved) dispatch(markPlanFlushed(plan));
     return isSaved;
   };
 }

@@ -1,15 +1,15 @@
 import type { ProgressListener } from '@/domain/export/exportFile';
 import { copyPlan } from '@/domain/plan/copyPlan';
 import { getCopyName } from '@/domain/plan/edits/names';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import { prepareBackup, type PreparedBackup } from '@/services/backup/prepareBackup';
 import { readBackup } from '@/services/backup/readBackup';
 import { openZipArchive } from '@/services/backup/zipDirectory';
-import { ignoreFailure } from '@/services/projects/ignoreFailure';
 import type { NewProject } from '@/services/projects/projectStaging';
 import { summarizeProject } from '@/services/projects/projectSummary';
 import type { AppThunk } from './createAppStore';
 import { readPlan } from './loadThunks';
-import { entriesUpdated, selectProjectEntries } from './projectListSlice';
+import { upsertEntries, selectProjectEntries } from './projectListSlice';
 
 /** The path in the cache store that importBackup reads. */
 export const IMPORT_CACHE_PATH = 'import.zip';
@@ -44,7 +44,7 @@ export function importBackup(onProgress: ProgressListener): AppThunk<Promise<num
         };
       });
       await repository.addProjects(newProjects);
-      dispatch(entriesUpdated(newProjects.map(({ plan }) => summarizeProject(plan))));
+      dispatch(upsertEntries(newProjects.map(({ plan }) => summarizeProject(plan))));
       return newProjects.length;
     } finally {
       await ignoreFailure(cacheStore.deleteEntry(IMPORT_CACHE_PATH));

@@ -2,18 +2,18 @@ import { splitIntoChains } from '@/domain/capture/room/splitIntoChains';
 import { isRejected, type PlanEdit } from '@/domain/plan/edit';
 import { addCapturedRooms } from '@/domain/plan/measure/addCapturedRooms';
 import { getCaptureRooms } from '@/domain/plan/measure/roomCapture';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import {
   deleteCaptureDraft,
   readCaptureDraft,
   writeCaptureDraft,
   type CaptureDraft,
 } from '@/services/capture/captureDrafts';
-import { ignoreFailure } from '@/services/projects/ignoreFailure';
 import { flushSaves } from './autosave';
 import type { AppThunk } from './createAppStore';
 import { editPlan } from './editThunks';
-import { levelActivated, selectOpenPlan } from './openProjectSlice';
-import { toastShown } from './toastSlice';
+import { setActiveLevel, selectOpenPlan } from './openProjectSlice';
+import { showToast } from './toastSlice';
 
 /** A single corner has no length, and no position relative to the plan. */
 const MIN_DRAFT_CORNER_COUNT = 2;
@@ -35,7 +35,7 @@ export function storeCaptureDraft(draft: CaptureDraft): AppThunk {
     if (!isDraftUsable(draft)) return dispatch(discardCaptureDraft());
     const projectId = selectOpenPlan(getState()).project.id;
     writeCaptureDraft(services.documentStore, projectId, draft).catch(() =>
-      dispatch(toastShown("Couldn't save these corners yet. Check that storage isn't full.")),
+      dispatch(showToast("Couldn't save these corners yet. Check that storage isn't full.")),
     );
   };
 }
@@ -82,9 +82,9 @@ export function recoverCaptureDraft(): AppThunk<Promise<void>> {
     // The app may have been killed before a new level was saved.
     const { levels } = plan.project;
     const levelId = (levels.find(({ id }) => id === draft.levelId) ?? levels[0]).id;
-    // A draft that exceeds a limit of the plan is retained, until the user has made space for it.
+    // A draft that exceeds a limit of the plan is retained, until the user has deleted other rooms.
     if (!dispatch(commitUnfinishedDraft({ ...draft, levelId }))) return;
-    dispatch(levelActivated(levelId));
-    dispatch(toastShown('Your unfinished capture was recovered'));
+    dispatch(setActiveLevel(levelId));
+    dispatch(showToast('Your unfinished capture was recovered'));
   };
 }

@@ -1,10 +1,12 @@
+import type { ToolResult } from '@/domain/editor/tool';
 import { isRejected, type PlanEdit } from '@/domain/plan/edit';
 import { isPlanValid } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
 import type { AppThunk } from './createAppStore';
-import { editRedone, editUndone, planEdited, selectOpenPlan } from './openProjectSlice';
-import { REJECTION_MESSAGES } from './rejectionMessages';
-import { toastShown } from './toastSlice';
+import { updateToolState } from './editorSlice';
+import { REJECTION_MESSAGES } from './errorMessages';
+import { applyRedoStep, applyUndoStep, recordEdit, selectOpenPlan } from './openProjectSlice';
+import { showToast } from './toastSlice';
 
 const INVALID_EDIT_MESSAGE = "Couldn't make that change. Your plan is as it was.";
 
@@ -17,14 +19,14 @@ export function applyEdit(plan: Plan, edit: PlanEdit): AppThunk<boolean> {
     const result = edit(plan);
     if (result === plan) return true;
     if (!isRejected(result) && isPlanValid(result)) {
-      dispatch(planEdited({ plan: result, updatedAt: new Date().toISOString() }));
+      dispatch(recordEdit({ plan: result, updatedAt: new Date().toISOString() }));
       return true;
     }
     const message = isRejected(result)
       ? REJECTION_MESSAGES[result.rejection]
       : INVALID_EDIT_MESSAGE;
     services.system.playHaptic('warning');
-    dispatch(toastShown(message));
+    dispatch(showToast(message));
     return false;
   };
 }
@@ -36,12 +38,21 @@ export function editPlan(edit: PlanEdit): AppThunk<boolean> {
 
 export function undoEdit(): AppThunk {
   return (dispatch) => {
-    dispatch(editUndone({ updatedAt: new Date().toISOString() }));
+    dispatch(applyUndoStep({ updatedAt: new Date().toISOString() }));
   };
 }
 
 export function redoEdit(): AppThunk {
   return (dispatch) => {
-    dispatch(editRedone({ updatedAt: new Date().toISOString() }));
+    dispatch(applyRedoStep({ updatedAt: new Date().toISOString() }));
+  };
+}
+
+/** Applies the result of one gesture. Its edit, if any, is one undo step. */
+export function applyToolResult({ edit, state }: ToolResult): AppThunk {
+  return (dispatch, _getState, { services }) => {
+    if (edit && !dispatch(editPlan(edit))) return;
+    if (edit || state?.draft) services.system.playHaptic('tap');
+    if (state) dispatch(updateToolState(state));
   };
 }

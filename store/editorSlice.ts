@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Selection } from '@/domain/editor/selection';
 import { INITIAL_TOOL_STATE, type ToolState } from '@/domain/editor/toolState';
 import type { ElementRef } from '@/domain/plan/elementRef';
-import { projectOpened } from './openProjectSlice';
+import { setOpenPlan } from './openProjectSlice';
 
 interface EditorState extends ToolState {
   /** The element that the canvas is to zoom to next. */
@@ -35,7 +35,7 @@ export const editorSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(projectOpened, () => initialState);
+    builder.addCase(setOpenPlan, () => initialState);
   },
 });
 

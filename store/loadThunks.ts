@@ -7,13 +7,29 @@ import {
   type UnreadableProject,
 } from '@/services/projects/projectSummary';
 import type { AppThunk, RootState } from './createAppStore';
+import { UNREADABLE_MESSAGES } from './errorMessages';
 import { selectLoadedPlan } from './openProjectSlice';
-import { entriesUpdated, selectProjectEntries } from './projectListSlice';
-import { toastShown } from './toastSlice';
-import { UNREADABLE_MESSAGES } from './unreadableMessages';
+import {
+  addLoadedEntries,
+  selectProjectEntries,
+  setListStatus,
+  upsertEntries,
+} from './projectListSlice';
+import { showToast } from './toastSlice';
 
 const FALLBACK_MESSAGE =
   'The last save was damaged, so this is an earlier one. Check your latest changes.';
+
+export function loadProjectList(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { repository }) => {
+    dispatch(setListStatus('loading'));
+    try {
+      dispatch(addLoadedEntries(await repository.listProjects()));
+    } catch {
+      dispatch(setListStatus('failed'));
+    }
+  };
+}
 
 function selectListEntry(state: RootState, projectId: string): ProjectListEntry | undefined {
   return selectProjectEntries(state).find(({ id }) => id === projectId);
@@ -25,7 +41,7 @@ function markUnreadable(projectId: string, error: unknown): AppThunk<UnreadableP
     const listedEntry = selectListEntry(getState(), projectId);
     const entry = describeReadError(projectId, error, listedEntry?.name);
     // A project that was deleted during the read must not be listed again.
-    if (listedEntry) dispatch(entriesUpdated([entry]));
+    if (listedEntry) dispatch(upsertEntries([entry]));
     return entry;
   };
 }
@@ -37,12 +53,12 @@ function loadStoredPlan(projectId: string): AppThunk<Promise<Plan | null>> {
       const { plan, isFallback } = await repository.loadProjectForEditing(projectId);
       const entry = selectListEntry(getState(), projectId);
       const isEntryStale = entry !== undefined && (isFallback || !isReadable(entry));
-      if (isEntryStale) dispatch(entriesUpdated([summarizeProject(plan)]));
-      if (isFallback) dispatch(toastShown(FALLBACK_MESSAGE));
+      if (isEntryStale) dispatch(upsertEntries([summarizeProject(plan)]));
+      if (isFallback) dispatch(showToast(FALLBACK_MESSAGE));
       return plan;
     } catch (error) {
       const { reason } = dispatch(markUnreadable(projectId, error));
-      dispatch(toastShown(UNREADABLE_MESSAGES[reason]));
+      dispatch(showToast(UNREADABLE_MESSAGES[reason]));
       return null;
     }
   };

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_NOTE_FILTER, type NoteFilter } from '@/domain/plan/notes/noteFilter';
 import type { NoteGrouping } from '@/domain/plan/notes/noteGroups';
-import { projectOpened } from './openProjectSlice';
+import { setOpenPlan } from './openProjectSlice';
 
 interface NoteListState {
   filter: NoteFilter;
@@ -23,7 +23,7 @@ export const noteListSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(projectOpened, () => initialState);
+    builder.addCase(setOpenPlan, () => initialState);
   },
 });
 

@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Level, Plan } from '@/domain/plan/schema';
-import { projectsDeleted } from './projectListSlice';
+import { removeProjects } from './projectListSlice';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
@@ -68,22 +68,22 @@ export const openProjectSlice = createSlice({
   name: 'openProject',
   initialState,
   reducers: {
-    projectOpened: (state, action: PayloadAction<Plan>) => ({
+    setOpenPlan: (state, action: PayloadAction<Plan>) => ({
       ...initialState,
       plan: action.payload,
       dirtyPlans: original(state).dirtyPlans,
       activeLevelId: action.payload.rooms.at(0)?.levelId ?? null,
     }),
-    openPlanMarkedDirty: (state) => {
+    markOpenPlanDirty: (state) => {
       setDirtyPlan(state, getPlan(original(state)));
     },
     /** A project that was edited during the flush stays dirty. */
-    planFlushed: (state, action: PayloadAction<Plan>) => {
+    markPlanFlushed: (state, action: PayloadAction<Plan>) => {
       const { id } = action.payload.project;
       if (original(state).dirtyPlans[id] === action.payload) delete state.dirtyPlans[id];
     },
     /** An edit of a project that is not open has no undo step. */
-    planEdited: (state, action: PayloadAction<{ plan: Plan; updatedAt: string }>) => {
+    recordEdit: (state, action: PayloadAction<{ plan: Plan; updatedAt: string }>) => {
       const { plan, updatedAt } = action.payload;
       const updatedPlan = { ...plan, project: { ...plan.project, updatedAt } };
       state.dirtyPlans[plan.project.id] = updatedPlan;
@@ -96,18 +96,18 @@ export const openProjectSlice = createSlice({
       if (state.undoStack.length > MAX_UNDO_STEP_COUNT) state.undoStack.shift();
       state.redoStack = [];
     },
-    editUndone: (state, action: PayloadAction<{ updatedAt: string }>) => {
+    applyUndoStep: (state, action: PayloadAction<{ updatedAt: string }>) => {
       applyHistoryStep(state, 'undoStack', action.payload.updatedAt);
     },
-    editRedone: (state, action: PayloadAction<{ updatedAt: string }>) => {
+    applyRedoStep: (state, action: PayloadAction<{ updatedAt: string }>) => {
       applyHistoryStep(state, 'redoStack', action.payload.updatedAt);
     },
-    levelActivated: (state, action: PayloadAction<string>) => {
+    setActiveLevel: (state, action: PayloadAction<string>) => {
       state.activeLevelId = action.payload;
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(projectsDeleted, (state, { payload: projectIds }) => {
+    builder.addCase(removeProjects, (state, { payload: projectIds }) => {
       const previous = original(state);
       const isOpenProjectDeleted = projectIds.some((id) => id === previous.plan?.project.id);
       const dirtyPlans = { ...previous.dirtyPlans };
@@ -131,13 +131,13 @@ export const openProjectSlice = createSlice({
 });
 
 export const {
-  projectOpened,
-  openPlanMarkedDirty,
-  planFlushed,
-  planEdited,
-  editUndone,
-  editRedone,
-  levelActivated,
+  setOpenPlan,
+  markOpenPlanDirty,
+  markPlanFlushed,
+  recordEdit,
+  applyUndoStep,
+  applyRedoStep,
+  setActiveLevel,
 } = openProjectSlice.actions;
 export const { selectLoadedPlan, selectOpenPlan, selectActiveLevel, selectCanUndo, selectCanRedo } =
   openProjectSlice.selectors;

@@ -1,6 +1,5 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { isReadable, type ProjectListEntry } from '@/services/projects/projectSummary';
-import type { AppThunk } from './createAppStore';
 
 interface ProjectListState {
   status: 'loading' | 'loaded' | 'failed';
@@ -31,23 +30,24 @@ export const projectListSlice = createSlice({
   name: 'projectList',
   initialState,
   reducers: {
-    listStatusChanged: (state, action: PayloadAction<ProjectListState['status']>) => {
+    setListStatus: (state, action: PayloadAction<ProjectListState['status']>) => {
       state.status = action.payload;
     },
     /** Entries that were added during loading are more recent than the loaded ones. */
-    listLoaded: (state, action: PayloadAction<ProjectListEntry[]>) => {
+    addLoadedEntries: (state, action: PayloadAction<ProjectListEntry[]>) => {
       state.status = 'loaded';
       state.entries = removeDuplicates([...action.payload, ...original(state).entries]);
     },
-    entriesUpdated: (state, action: PayloadAction<ProjectListEntry[]>) => {
+    upsertEntries: (state, action: PayloadAction<ProjectListEntry[]>) => {
       state.entries = removeDuplicates([...original(state).entries, ...action.payload]);
     },
-    projectsDeleted: (state, action: PayloadAction<string[]>) => {
+    removeProjects: (state, action: PayloadAction<string[]>) => {
       const deletedIds = new Set(action.payload);
       state.entries = original(state).entries.filter(({ id }) => !deletedIds.has(id));
     },
   },
   selectors: {
+    selectIsListLoaded: (state) => state.status === 'loaded',
     selectProjectEntries: selectSortedEntries,
     selectProjectSummaries: createSelector(selectSortedEntries, (entries) =>
       entries.filter(isReadable),
@@ -55,17 +55,7 @@ export const projectListSlice = createSlice({
   },
 });
 
-const { listStatusChanged, listLoaded } = projectListSlice.actions;
-export const { entriesUpdated, projectsDeleted } = projectListSlice.actions;
-export const { selectProjectEntries, selectProjectSummaries } = projectListSlice.selectors;
-
-export function loadProjectList(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { repository }) => {
-    dispatch(listStatusChanged('loading'));
-    try {
-      dispatch(listLoaded(await repository.listProjects()));
-    } catch {
-      dispatch(listStatusChanged('failed'));
-    }
-  };
-}
+export const { setListStatus, addLoadedEntries, upsertEntries, removeProjects } =
+  projectListSlice.actions;
+export const { selectIsListLoaded, selectProjectEntries, selectProjectSummaries } =
+  projectListSlice.selectors;

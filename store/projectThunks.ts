@@ -5,8 +5,8 @@ import { getCopyName } from '@/domain/plan/edits/names';
 import type { Project } from '@/domain/plan/schema';
 import { getNearestRoundingMm } from '@/domain/units/counterparts';
 import { formatCount } from '@/domain/units/formatCount';
-import { deleteExpiredExports } from '@/services/exports/exportCache';
-import { ignoreFailure } from '@/services/projects/ignoreFailure';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
+import { deleteExpiredExports } from '@/services/export/exportCache';
 import { getPhotoPath } from '@/services/projects/projectPaths';
 import { removeMissingPhotos } from '@/services/projects/projectPhotos';
 import { summarizeProject } from '@/services/projects/projectSummary';
@@ -14,18 +14,18 @@ import { UnreadableProjectError } from '@/services/projects/revisions';
 import { flushSaves } from './autosave';
 import type { AppThunk } from './createAppStore';
 import { applyEdit } from './editThunks';
+import { UNREADABLE_MESSAGES } from './errorMessages';
 import { readPlan, runWithLatestPlan } from './loadThunks';
-import { openPlanMarkedDirty, projectOpened } from './openProjectSlice';
-import { entriesUpdated, projectsDeleted, selectProjectEntries } from './projectListSlice';
-import { toastShown } from './toastSlice';
-import { UNREADABLE_MESSAGES } from './unreadableMessages';
+import { markOpenPlanDirty, selectOpenPlan, setOpenPlan } from './openProjectSlice';
+import { upsertEntries, removeProjects, selectProjectEntries } from './projectListSlice';
+import { showToast } from './toastSlice';
 
 /** Resolves with false, after showing a toast, when the project cannot be read. */
 export function openProject(projectId: string): AppThunk<Promise<boolean>> {
   return (dispatch) =>
     dispatch(
       runWithLatestPlan(projectId, (plan) => {
-        dispatch(projectOpened(plan));
+        dispatch(setOpenPlan(plan));
         return true;
       }),
     );
@@ -47,8 +47,8 @@ export function createProject(fields: Pick<Project, 'name'> & Partial<Project>):
       },
       services.createId,
     );
-    dispatch(projectOpened(plan));
-    dispatch(openPlanMarkedDirty());
+    dispatch(setOpenPlan(plan));
+    dispatch(markOpenPlanDirty());
     void dispatch(flushSaves());
     return plan.project.id;
   };
@@ -77,14 +77,14 @@ export function duplicateProject(projectId: string): AppThunk<Promise<void>> {
       const createdAt = new Date().toISOString();
       const plan = copyPlan(source, { id: createId(), name, createdAt, updatedAt: createdAt });
       await repository.addProjects([{ plan, writePhoto }]);
-      dispatch(entriesUpdated([summarizeProject(plan)]));
-      dispatch(toastShown('Project duplicated'));
+      dispatch(upsertEntries([summarizeProject(plan)]));
+      dispatch(showToast('Project duplicated'));
     } catch (error) {
       const message =
         error instanceof UnreadableProjectError
           ? UNREADABLE_MESSAGES[error.reason]
           : "Couldn't duplicate this project — storage may be full";
-      dispatch(toastShown(message));
+      dispatch(showToast(message));
     }
   };
 }
@@ -93,11 +93,20 @@ export function deleteProjects(projectIds: string[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, repository }) => {
     const outcomes = await Promise.allSettled(projectIds.map((id) => repository.deleteProject(id)));
     const deletedIds = projectIds.filter((_, index) => outcomes[index].status === 'fulfilled');
-    dispatch(projectsDeleted(deletedIds));
+    dispatch(removeProjects(deletedIds));
     const failureCount = projectIds.length - deletedIds.length;
     if (failureCount > 0) {
-      dispatch(toastShown(`Couldn't delete ${formatCount(failureCount, 'project')} — try again`));
+      dispatch(showToast(`Couldn't delete ${formatCount(failureCount, 'project')} — try again`));
     }
     await ignoreFailure(deleteExpiredExports(services.cacheStore));
   };
+}
+
+/**
+ * Writes a photo to the open project and resolves with its file name, for a note to refer to.
+ * A photo that no revision refers to is deleted when the project is next loaded for editing.
+ */
+export function addPhoto(jpegBytes: Uint8Array): AppThunk<Promise<string>> {
+  return (_dispatch, getState, { repository }) =>
+    repository.addPhoto(selectOpenPlan(getState()).project.id, jpegBytes);
 }

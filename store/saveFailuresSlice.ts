@@ -1,24 +1,27 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { projectsDeleted } from './projectListSlice';
+import { removeProjects } from './projectListSlice';
 
 /** The ids of the projects whose most recent save failed. */
 export const saveFailuresSlice = createSlice({
   name: 'saveFailures',
   initialState: [] as string[],
   reducers: {
-    saveSettled: (projectIds, action: PayloadAction<{ projectId: string; isSaved: boolean }>) => {
+    recordSaveResult: (
+      projectIds,
+      action: PayloadAction<{ projectId: string; isSaved: boolean }>,
+    ) => {
       const { projectId, isSaved } = action.payload;
       const otherIds = projectIds.filter((id) => id !== projectId);
       return isSaved ? otherIds : [...otherIds, projectId];
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(projectsDeleted, (projectIds, action) =>
+    builder.addCase(removeProjects, (projectIds, action) =>
       projectIds.filter((id) => !action.payload.includes(id)),
     );
   },
   selectors: { selectHasSaveFailure: (projectIds) => projectIds.length > 0 },
 });
 
-export const { saveSettled } = saveFailuresSlice.actions;
+export const { recordSaveResult } = saveFailuresSlice.actions;
 export const { selectHasSaveFailure } = saveFailuresSlice.selectors;

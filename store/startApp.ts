@@ -1,10 +1,10 @@
-import { clearExportCache } from '@/services/exports/exportCache';
-import { ignoreFailure } from '@/services/projects/ignoreFailure';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
+import { clearExportCache } from '@/services/export/exportCache';
 import { discardStagedProjects } from '@/services/projects/projectStaging';
 import { IMPORT_CACHE_PATH } from './backupThunks';
 import type { AppThunk } from './createAppStore';
-import { loadProjectList } from './projectListSlice';
-import { loadSettings } from './settingsSlice';
+import { loadProjectList } from './loadThunks';
+import { loadSettings } from './settingsThunks';
 
 /**
  * Resolves when the settings are loaded. The project list loads afterwards, while the temporary

@@ -7,9 +7,9 @@ export const toastSlice = createSlice({
   name: 'toast',
   initialState: null as ToastState,
   reducers: {
-    toastShown: (_state, action: PayloadAction<string>) => ({ message: action.payload }),
-    toastHidden: () => null,
+    showToast: (_state, action: PayloadAction<string>) => ({ message: action.payload }),
+    hideToast: () => null,
   },
 });
 
-export const { toastShown, toastHidden } = toastSlice.actions;
+export const { showToast, hideToast } = toastSlice.actions;

@@ -11,7 +11,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Editor: undefined;
   Capture: undefined;
-  Tutorial: { continuesToCapture: boolean } | undefined;
+  Tutorial: undefined;
   Rooms: undefined;
   Notes: undefined;
   Takeoff: undefined;

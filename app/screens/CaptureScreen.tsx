@@ -5,24 +5,14 @@ import { ArAccessGate } from '@/components/capture/ArAccessGate';
 import { RoomCaptureView } from '@/components/capture/room/RoomCaptureView';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/config/theme';
-import { useContinueChain, useSelectTool } from '@/hooks/useSelectTool';
-import { useAppStore } from '@/store/hooks';
-import { selectOpenPlan } from '@/store/openProjectSlice';
+import { useSelectTool } from '@/hooks/editor/useSelectTool';
 
 export function CaptureScreen(): ReactElement {
   const navigation = useNavigation();
-  const store = useAppStore();
   const selectTool = useSelectTool();
-  const continueChain = useContinueChain();
 
-  function selectDrawTool(hasSavedCorners: boolean): void {
-    const latestRoom = selectOpenPlan(store.getState()).rooms.at(-1);
-    if (hasSavedCorners && latestRoom && !latestRoom.closed) continueChain(latestRoom);
-    else void selectTool('draw');
-  }
-
-  function drawByHand(): void {
-    selectDrawTool(false);
+  function startManualDrawing(): void {
+    void selectTool('draw');
     navigation.goBack();
   }
 
@@ -37,9 +27,9 @@ export function CaptureScreen(): ReactElement {
   return (
     <ArAccessGate
       header={<View style={styles.header}>{cancelButton}</View>}
-      onDrawByHand={drawByHand}
+      onStartManualDrawing={startManualDrawing}
     >
-      <RoomCaptureView cancelButton={cancelButton} onSelectDrawTool={selectDrawTool} />
+      <RoomCaptureView cancelButton={cancelButton} />
     </ArAccessGate>
   );
 }

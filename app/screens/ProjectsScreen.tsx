@@ -13,23 +13,23 @@ import { SelectionActions } from '@/components/projects/SelectionActions';
 import { SelectionHeader } from '@/components/projects/SelectionHeader';
 import { TipCard } from '@/components/projects/TipCard';
 import { Screen } from '@/components/ui/Screen';
-import { useBackHandler } from '@/hooks/projects/useBackHandler';
 import { useBackupImport } from '@/hooks/projects/useBackupImport';
 import { useProjectSelection } from '@/hooks/projects/useProjectSelection';
+import { useScreenBackHandler } from '@/hooks/useBackHandler';
 import { filterProjects } from '@/services/projects/filterProjects';
 import { useAppSelector } from '@/store/hooks';
-import { selectProjectEntries } from '@/store/projectListSlice';
+import { selectIsListLoaded, selectProjectEntries } from '@/store/projectListSlice';
 
 export function ProjectsScreen(): ReactElement {
   const allEntries = useAppSelector(selectProjectEntries);
-  const isLoaded = useAppSelector((state) => state.projectList.status === 'loaded');
+  const isLoaded = useAppSelector(selectIsListLoaded);
   const [query, setQuery] = useState<string | null>(null);
   const [sheet, setSheet] = useState<ProjectSheetRequest | null>(null);
   const { state: importState, startImport, dismissImport } = useBackupImport();
   const entries = filterProjects(allEntries, query ?? '');
   const isSearching = query !== null;
   const cancelSearch = (): void => setQuery(null);
-  useBackHandler(isSearching, cancelSearch);
+  useScreenBackHandler(isSearching, cancelSearch);
   const selection = useProjectSelection(entries);
   const isSelecting = selection.selectedIds !== null;
   const openNewProjectSheet = (): void => setSheet({ kind: 'new' });

@@ -25,7 +25,9 @@ export function QuickMeasureScreen(): ReactElement | null {
 
   return (
     <>
-      <ArAccessGate onDrawByHand={() => navigation.navigate('Tabs', { screen: 'Projects' })}>
+      <ArAccessGate
+        onStartManualDrawing={() => navigation.navigate('Tabs', { screen: 'Projects' })}
+      >
         <ArCameraView
           key={tracking.sessionId}
           tracking={tracking}

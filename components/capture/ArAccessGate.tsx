@@ -49,12 +49,16 @@ const EXPLANATIONS: Record<Exclude<ArAccess, 'granted'>, Explanation> = {
 interface ArAccessGateProps {
   /** Shown above the explanation. */
   header?: ReactNode;
-  onDrawByHand: () => void;
+  onStartManualDrawing: () => void;
   children: ReactElement;
 }
 
 /** Renders children once AR is usable, and otherwise explains why it is not. */
-export function ArAccessGate({ header, onDrawByHand, children }: ArAccessGateProps): ReactElement {
+export function ArAccessGate({
+  header,
+  onStartManualDrawing,
+  children,
+}: ArAccessGateProps): ReactElement {
   const { colors } = useAppTheme();
   const { access, retryAccess, openSettings } = useArAccess();
   if (access === 'granted') return children;
@@ -88,7 +92,7 @@ export function ArAccessGate({ header, onDrawByHand, children }: ArAccessGatePro
           <Button
             label="Draw by hand"
             variant={actionLabel ? 'tinted' : 'filled'}
-            onPress={onDrawByHand}
+            onPress={onStartManualDrawing}
           />
         </EmptyState>
       </ScrollView>

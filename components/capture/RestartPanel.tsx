@@ -8,7 +8,7 @@ interface RestartPanelProps {
   message: string;
   bottomInsetPt?: number;
   onRestart: () => void;
-  onDrawByHand?: () => void;
+  onStartManualDrawing?: () => void;
 }
 
 /** Replaces a screen's controls when tracking has stopped or does not resume. */
@@ -16,15 +16,15 @@ export function RestartPanel({
   message,
   bottomInsetPt,
   onRestart,
-  onDrawByHand,
+  onStartManualDrawing,
 }: RestartPanelProps): ReactElement {
   const actions = (
     <>
-      {onDrawByHand && (
+      {onStartManualDrawing && (
         <Button
           label="Draw by hand"
           variant="tinted"
-          onPress={onDrawByHand}
+          onPress={onStartManualDrawing}
           style={panelStyles.button}
         />
       )}

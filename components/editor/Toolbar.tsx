@@ -5,7 +5,7 @@ import { TabButton } from '@/components/ui/TabButton';
 import { SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { ToolId } from '@/domain/editor/toolState';
-import { useSelectTool } from '@/hooks/useSelectTool';
+import { useSelectTool } from '@/hooks/editor/useSelectTool';
 import { useAppSelector } from '@/store/hooks';
 import type { OpenSheet } from './sheets/SheetRequest';
 

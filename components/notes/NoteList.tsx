@@ -24,7 +24,7 @@ interface NoteListProps {
 export function NoteList({ groups, grouping, header, emptyState }: NoteListProps): ReactElement {
   const plan = useOpenPlan();
   const contentPadding = useContentPadding();
-  const { showOnPlan, toggleStatus } = useNoteActions();
+  const { showNote, toggleStatus } = useNoteActions();
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('title' in item) {
@@ -39,7 +39,7 @@ export function NoteList({ groups, grouping, header, emptyState }: NoteListProps
       <NoteCard
         note={note}
         detail={grouping === 'room' ? formatDate(note.createdAt) : formatNoteLocation(plan, item)}
-        onPress={() => showOnPlan(note)}
+        onPress={() => showNote(note)}
         onToggleStatus={() => toggleStatus(note)}
       />
     );

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { isReadable } from '@/services/projects/projectSummary';
 import { useAppSelector } from '@/store/hooks';
-import { selectProjectEntries } from '@/store/projectListSlice';
+import { selectIsListLoaded, selectProjectEntries } from '@/store/projectListSlice';
 import type { ProjectSheetProps } from './ProjectSheetRequest';
 
 interface BackupMenuSheetProps extends ProjectSheetProps {
@@ -18,7 +18,7 @@ export function BackupMenuSheet({
   onClose,
 }: BackupMenuSheetProps): ReactElement {
   const entries = useAppSelector(selectProjectEntries);
-  const isListComplete = useAppSelector((state) => state.projectList.status === 'loaded');
+  const isListComplete = useAppSelector(selectIsListLoaded);
 
   function startImport(): void {
     onClose();

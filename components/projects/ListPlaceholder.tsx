@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { loadProjectList } from '@/store/projectListSlice';
+import { loadProjectList } from '@/store/loadThunks';
 
 interface ListPlaceholderProps {
   hasQuery: boolean;

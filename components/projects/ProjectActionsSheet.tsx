@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
 import { isReadable, type ProjectListEntry } from '@/services/projects/projectSummary';
-import { UNREADABLE_MESSAGES } from '@/store/unreadableMessages';
+import { UNREADABLE_MESSAGES } from '@/store/errorMessages';
 import type { ProjectSheetProps } from './ProjectSheetRequest';
 
 interface ProjectActionsSheetProps extends ProjectSheetProps {

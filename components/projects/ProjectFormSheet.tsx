@@ -9,8 +9,8 @@ import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
 import { MAX_NAME_LENGTH } from '@/domain/plan/limits';
 import { getNearestScaleDenominator } from '@/domain/units/counterparts';
 import type { Units } from '@/domain/units/units';
-import { useFormFields } from '@/hooks/editor/useFormFields';
 import type { ProjectFields } from '@/hooks/projects/useProjectActions';
+import { useFormFields } from '@/hooks/useFormFields';
 
 interface ProjectFormSheetProps {
   title: string;

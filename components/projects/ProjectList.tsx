@@ -3,9 +3,9 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useCurrentTime } from '@/hooks/projects/useCurrentTime';
 import { useProjectOpener } from '@/hooks/projects/useProjectOpener';
 import type { ProjectSelection } from '@/hooks/projects/useProjectSelection';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import type { ProjectListEntry } from '@/services/projects/projectSummary';
 import { ProjectRow } from './ProjectRow';
@@ -35,7 +35,7 @@ export function ProjectList({
   const { colors } = useAppTheme();
   const { isWide, marginPt } = useScreenLayout();
   const { width, fontScale } = useWindowDimensions();
-  const { openingId, openInEditor } = useProjectOpener();
+  const { openingId, openEditor } = useProjectOpener();
   const nowMs = useCurrentTime();
   const listRef = useRef<FlashListRef<ProjectListEntry>>(null);
   const gridColumnCount = Math.floor(
@@ -67,7 +67,7 @@ export function ProjectList({
           pictureSizePt={isWide ? GRID_PICTURE_SIZE_PT : ROW_PICTURE_SIZE_PT}
           isSelected={selection.selectedIds?.has(entry.id)}
           isOpening={entry.id === openingId}
-          onOpen={openInEditor}
+          onOpen={openEditor}
           onToggle={selection.toggleEntry}
           onOpenActions={onOpenActions}
         />

@@ -4,7 +4,7 @@ import {
   MAX_JSON_SIZE_MB,
   type BackupErrorReason,
 } from '@/services/backup/backupFormat';
-import { REJECTION_MESSAGES } from '@/store/rejectionMessages';
+import { REJECTION_MESSAGES } from '@/store/errorMessages';
 
 const BACKUP_MESSAGES: Record<BackupErrorReason, string> = {
   notBackup: "This file isn't a Cornerwise backup. Choose a zip file that was made with Back up.",

@@ -5,7 +5,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { formatCount } from '@/domain/units/formatCount';
 import { formatArea } from '@/domain/units/formatQuantity';
 import { isReadable, type ProjectListEntry } from '@/services/projects/projectSummary';
-import { UNREADABLE_MESSAGES } from '@/store/unreadableMessages';
+import { UNREADABLE_MESSAGES } from '@/store/errorMessages';
 
 /** nowMs lags by up to a minute, and another device's clock may be slightly ahead. */
 const CLOCK_TOLERANCE_MINUTES = 5;

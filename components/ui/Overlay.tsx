@@ -2,7 +2,6 @@ import {
   createContext,
   use,
   useEffect,
-  useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
@@ -11,7 +10,8 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBackHandler } from '@/hooks/useBackHandler';
 
 interface OverlayProps {
   label: string;
@@ -66,16 +66,9 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): null
     return () => setStack((stack) => new Map([...stack].filter(([id]) => id !== overlayId)));
   }, [setStack, overlayId]);
 
-  const handleBackPress = useEffectEvent(() => {
-    onRequestClose();
-    return true;
-  });
-
+  useBackHandler(true, onRequestClose);
   useEffect(() => {
     Keyboard.dismiss();
-    // BackHandler calls the most recently added listener first.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
   }, []);
 
   return null;

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { toastHidden } from '@/store/toastSlice';
+import { hideToast } from '@/store/toastSlice';
 import { Typography } from './Typography';
 
 const BASE_DURATION_MS = 2500;
@@ -23,8 +23,8 @@ export function Toast(): ReactElement | null {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
-    const timeout = setTimeout(() => dispatch(toastHidden()), durationMs);
-    return () => clearTimeout(timeout);
+    const timeoutId = setTimeout(() => dispatch(hideToast()), durationMs);
+    return () => clearTimeout(timeoutId);
   }, [toast, dispatch]);
 
   if (!toast) return null;

@@ -1,16 +1,19 @@
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { PhotoCameraViewProps, PhotoService } from '@/services/photos/PhotoService';
+import {
+  JPEG_QUALITY,
+  MAX_PHOTO_SIDE_PX,
+  type PhotoCameraViewProps,
+  type PhotoService,
+} from '@/services/photos/PhotoService';
 import { drawSamplePhoto } from './drawSamplePhoto';
 import { selectFiles } from './selectFiles';
 
-const MAX_SIDE_PX = 1600;
-
 async function encodeJpeg(image: ImageBitmap | HTMLCanvasElement): Promise<Uint8Array> {
-  const scale = Math.min(1, MAX_SIDE_PX / Math.max(image.width, image.height));
+  const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(image.width * scale, image.height * scale);
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { allowInstallPrompt, requestArAccess, type ArAccess } from '@/services/capture/arAccess';
-import { useIsInForeground } from './useIsInForeground';
 
 interface ArAccessControls {
   /** Null during the first check and during a retry. */
@@ -16,15 +16,15 @@ export function useArAccess(): ArAccessControls {
   const isInForeground = useIsInForeground();
   const [access, setAccess] = useState<ArAccess | null>(null);
   // Android's permission dialog backgrounds the app, which would start a concurrent check.
-  const isChecking = useRef(false);
+  const isCheckingRef = useRef(false);
 
   function checkAccess(): void {
-    if (isChecking.current || access === 'granted') return;
-    isChecking.current = true;
+    if (isCheckingRef.current || access === 'granted') return;
+    isCheckingRef.current = true;
     void requestArAccess(ar, cameraPermission)
       .then(setAccess, () => setAccess('checkFailed'))
       .finally(() => {
-        isChecking.current = false;
+        isCheckingRef.current = false;
       });
   }
 

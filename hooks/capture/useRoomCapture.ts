@@ -25,10 +25,10 @@ import {
   isDraftUsable,
   storeCaptureDraft,
 } from '@/store/captureThunks';
+import { REJECTION_MESSAGES } from '@/store/errorMessages';
 import { useAppDispatch } from '@/store/hooks';
-import { REJECTION_MESSAGES } from '@/store/rejectionMessages';
 import type { ArTracking } from './useArTracking';
-import { useStoreySwitch } from './useStoreySwitch';
+import { useLevelSwitch } from './useLevelSwitch';
 
 const CORNER_LIMITS = { minDistanceMm: MIN_CORNER_DISTANCE_MM, maxCount: MAX_CORNER_COUNT };
 
@@ -65,7 +65,7 @@ export function useRoomCapture(tracking: ArTracking): RoomCaptureControls {
   const [kind, setKind] = useState<Room['kind']>('interior');
   const [savedRooms, setSavedRooms] = useState<SavedRoom[]>([]);
   const latestRoom = savedRooms.at(-1);
-  const switchStorey = useStoreySwitch(savedRooms);
+  const switchLevel = useLevelSwitch(savedRooms);
 
   function getAnchorPositions(): AnchorPositions {
     return tracker.getWorld()?.anchorPositions ?? new Map();
@@ -98,7 +98,7 @@ export function useRoomCapture(tracking: ArTracking): RoomCaptureControls {
   }
 
   function applyPoint(point: AnchoredPoint, world: TrackedWorld): void {
-    if (state.corners.length === 0) switchStorey(point.hitPoint.y);
+    if (state.corners.length === 0) switchLevel(point.hitPoint.y);
     const nextState = unwrapResult(addCapturePoint(state, point, world, CORNER_LIMITS));
     if (nextState !== state) system.playHaptic('snap');
     changeState(nextState);

@@ -4,9 +4,9 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { ExportFile } from '@/domain/export/exportFile';
 import type { PaperOptions } from '@/domain/export/exportOptions';
 import { getPaperDimensions, type PaperDimensions } from '@/domain/units/paper';
+import { useShowToast } from '@/hooks/useShowToast';
 import type { Confirmation } from '@/services/system/SystemService';
 import { useExportTask } from './useExportTask';
-import { useShowToast } from '../useShowToast';
 
 /** Printers report nominal sizes with small rounding differences. */
 const PAPER_TOLERANCE_MM = 2;
@@ -25,7 +25,7 @@ export interface PrintJob extends PaperOptions {
 interface ExportDestinations {
   /** From 0 to 1 during an export, and otherwise null. */
   progress: number | null;
-  /** Null until the system has answered. */
+  /** Null until the system has responded. */
   canSendMail: boolean | null;
   /** True when the system reports that the last print used other paper than the PDF's. */
   hasPaperMismatch: boolean;

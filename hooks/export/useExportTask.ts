@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { yieldToEventLoop, type ExportFile } from '@/domain/export/exportFile';
-import { writeToExportCache } from '@/services/exports/exportCache';
+import { useShowToast } from '@/hooks/useShowToast';
+import { writeToExportCache } from '@/services/export/exportCache';
 import type { OutgoingFile } from '@/services/transfer/TransferService';
-import { useShowToast } from '../useShowToast';
 
 /** Writes files to the cache store, in order. */
 type FilesWriter = (files: ExportFile[]) => Promise<OutgoingFile[]>;
@@ -20,9 +20,9 @@ export function useExportTask(): ExportTask {
   const services = useServices();
   const showToast = useShowToast();
   const [progress, setProgress] = useState<number | null>(null);
-  const runningTask = useRef<AbortController | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => () => runningTask.current?.abort(), []);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function writeFiles(files: ExportFile[], signal: AbortSignal): Promise<OutgoingFile[]> {
     const outgoingFiles: OutgoingFile[] = [];
@@ -38,9 +38,9 @@ export function useExportTask(): ExportTask {
   }
 
   const runTask: ExportTask['runTask'] = (failureMessage, task) => {
-    if (runningTask.current) return;
-    runningTask.current = new AbortController();
-    const { signal } = runningTask.current;
+    if (abortControllerRef.current) return;
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     setProgress(0);
     yieldToEventLoop()
       .then(() => task((files) => writeFiles(files, signal)))
@@ -48,7 +48,7 @@ export function useExportTask(): ExportTask {
         if (!signal.aborted) showToast(failureMessage);
       })
       .finally(() => {
-        runningTask.current = null;
+        abortControllerRef.current = null;
         setProgress(null);
       });
   };

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { updateNote } from '@/domain/plan/notes/noteEdits';
 import type { Note } from '@/domain/plan/schema';
+import { useSelectTool } from '@/hooks/editor/useSelectTool';
 import { useEditPlan } from '@/hooks/useOpenPlan';
-import { useSelectTool } from '@/hooks/useSelectTool';
 import { requestFocus } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
-import { levelActivated } from '@/store/openProjectSlice';
+import { setActiveLevel } from '@/store/openProjectSlice';
 
 interface NoteActions {
   startNote: () => void;
-  showOnPlan: (note: Note) => void;
+  showNote: (note: Note) => void;
   toggleStatus: (note: Note) => void;
 }
 
@@ -24,8 +24,8 @@ export function useNoteActions(): NoteActions {
     navigation.goBack();
   }
 
-  function showOnPlan(note: Note): void {
-    dispatch(levelActivated(note.levelId));
+  function showNote(note: Note): void {
+    dispatch(setActiveLevel(note.levelId));
     dispatch(requestFocus({ kind: 'note', id: note.id }));
     navigation.goBack();
   }
@@ -36,5 +36,5 @@ export function useNoteActions(): NoteActions {
     );
   }
 
-  return { startNote, showOnPlan, toggleStatus };
+  return { startNote, showNote, toggleStatus };
 }

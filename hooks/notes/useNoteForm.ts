@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
 import type { Point } from '@/domain/geometry/point';
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
 import { applyChanges, getRecord } from '@/domain/plan/edits/recordLists';
@@ -10,11 +11,10 @@ import {
 } from '@/domain/plan/notes/noteEdits';
 import { createNote } from '@/domain/plan/records';
 import type { Note, Plan } from '@/domain/plan/schema';
-import { useServices } from '@/contexts/ServicesContext';
 import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
+import { useSaveOnBackground } from '@/hooks/useSaveOnBackground';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
-import { useSaveOnBackground } from './useSaveOnBackground';
 
 /** An existing note, or the position of a new one on the active level. */
 export type NoteTarget = { noteId: string } | { position: Point };

@@ -4,9 +4,9 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { PhotoCamera } from '@/services/photos/PhotoService';
 import type { Confirmation } from '@/services/system/SystemService';
 import { useAppDispatch } from '@/store/hooks';
-import { addPhoto } from '@/store/photoThunks';
+import { addPhoto } from '@/store/projectThunks';
 
-const SETTINGS_CONFIRMATION: Confirmation = {
+const CAMERA_ACCESS_CONFIRMATION: Confirmation = {
   title: 'Camera access is off',
   message: 'Allow camera access in Settings to take photos for your notes.',
   confirmLabel: 'Open Settings',
@@ -45,7 +45,7 @@ export function usePhotoSources(onPhotoAdded: (photoFileName: string) => void): 
 
   async function openCamera(): Promise<void> {
     if ((await cameraPermission.requestAccess()) === 'granted') setIsCameraOpen(true);
-    else if (await system.requestConfirmation(SETTINGS_CONFIRMATION))
+    else if (await system.requestConfirmation(CAMERA_ACCESS_CONFIRMATION))
       await cameraPermission.openSettings();
   }
 

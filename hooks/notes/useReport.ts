@@ -4,11 +4,8 @@ import type { ImageSource } from '@/domain/export/page';
 import { layoutReport, type Report } from '@/domain/export/report/layoutReport';
 import { useAsyncResult, type AsyncResult } from '@/hooks/useAsyncResult';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
-import {
-  getPhotoDirectory,
-  getPhotoPath,
-  getProjectDirectory,
-} from '@/services/projects/projectPaths';
+import { getPhotoPath } from '@/services/projects/projectPaths';
+import { listStoredPhotos } from '@/services/projects/projectPhotos';
 import { useAppSelector } from '@/store/hooks';
 
 interface CheckedReport extends Report {
@@ -38,8 +35,7 @@ export function useReport(): AsyncResult<CheckedReport> {
       loadFont,
       getPhotoSource,
     });
-    const photoDirectory = getPhotoDirectory(getProjectDirectory(projectId));
-    const storedFileNames = new Set(await documentStore.listDirectory(photoDirectory));
+    const storedFileNames = await listStoredPhotos(documentStore, projectId);
     const incompleteNoteNumbers = report.notes
       .filter((note) => note.photoFileNames.some((fileName) => !storedFileNames.has(fileName)))
       .map((note) => note.noteNumber);

@@ -21,7 +21,7 @@ export function useBackupImport(): BackupImport {
   const { transfer, system } = useServices();
   const showToast = useShowToast();
   const [state, setState] = useState<ImportState | null>(null);
-  const runningImport = useRef<AbortController | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
 
   async function pickAndImportFile(signal: AbortSignal): Promise<void> {
     function reportProgress(progress: number): void {
@@ -39,20 +39,20 @@ export function useBackupImport(): BackupImport {
   }
 
   function startImport(): void {
-    if (runningImport.current) return;
-    runningImport.current = new AbortController();
-    const { signal } = runningImport.current;
+    if (abortControllerRef.current) return;
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     const allowScreenSleep = system.keepScreenAwake();
     pickAndImportFile(signal)
       .catch((error: unknown) => setState(signal.aborted ? null : { error }))
       .finally(() => {
-        runningImport.current = null;
+        abortControllerRef.current = null;
         allowScreenSleep();
       });
   }
 
   function dismissImport(): void {
-    runningImport.current?.abort();
+    abortControllerRef.current?.abort();
     setState(null);
   }
 

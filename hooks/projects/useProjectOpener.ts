@@ -8,7 +8,7 @@ interface ProjectOpener {
   /** The id of the project that is being loaded. */
   openingId: string | null;
   /** Does nothing while a project is being loaded, so that it is not replaced under the editor. */
-  openInEditor: (projectId: string) => Promise<void>;
+  openEditor: (projectId: string) => Promise<void>;
 }
 
 export function useProjectOpener(): ProjectOpener {
@@ -16,7 +16,7 @@ export function useProjectOpener(): ProjectOpener {
   const navigation = useNavigation();
   const [openingId, setOpeningId] = useState<string | null>(null);
 
-  async function openInEditor(projectId: string): Promise<void> {
+  async function openEditor(projectId: string): Promise<void> {
     if (openingId !== null || !navigation.isFocused()) return;
     Keyboard.dismiss();
     setOpeningId(projectId);
@@ -24,5 +24,5 @@ export function useProjectOpener(): ProjectOpener {
     setOpeningId(null);
   }
 
-  return { openingId, openInEditor };
+  return { openingId, openEditor };
 }

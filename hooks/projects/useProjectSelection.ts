@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useScreenBackHandler } from '@/hooks/useBackHandler';
 import type { ProjectListEntry } from '@/services/projects/projectSummary';
-import { useBackHandler } from './useBackHandler';
 
 export interface ProjectSelection {
   /** Null outside Select mode. */
@@ -15,7 +15,7 @@ export interface ProjectSelection {
 export function useProjectSelection(visibleEntries: ProjectListEntry[]): ProjectSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const exitSelectMode = (): void => setSelectedIds(null);
-  useBackHandler(selectedIds !== null, exitSelectMode);
+  useScreenBackHandler(selectedIds !== null, exitSelectMode);
 
   function toggleEntry({ id }: ProjectListEntry): void {
     setSelectedIds((previousIds) => {

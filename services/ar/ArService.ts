@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { ArFrame } from '@/domain/capture/arFrame';
 import type { Vector3 } from '@/domain/geometry/vector3';
 
-/** `unknown` means that the platform has no answer yet; the caller retries with a timeout. */
+/** `unknown` means that the platform has no result yet; the caller retries with a timeout. */
 export type ArAvailability = 'supported' | 'installRequired' | 'unsupported' | 'unknown';
 
 export type ArInstallStatus = 'installed' | 'installRequested' | 'declined' | 'unsupported';

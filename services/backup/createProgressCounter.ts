@@ -1,5 +1,5 @@
 import type { ProgressListener } from '@/domain/export/exportFile';
-import { createPeriodicYield } from '@/services/projects/createPeriodicYield';
+import { createPeriodicYield } from '@/services/async/createPeriodicYield';
 
 /** The result counts processed bytes. Periodically, it yields and calls onProgress. */
 export function createProgressCounter(

@@ -6,8 +6,8 @@ import type { ByteSink, ExportFile } from '@/domain/export/exportFile';
 import { sumValues } from '@/domain/geometry/scalar';
 import { serializeProjectFile } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
+import { createPeriodicYield } from '@/services/async/createPeriodicYield';
 import type { FileStore } from '@/services/files/FileStore';
-import { createPeriodicYield } from '@/services/projects/createPeriodicYield';
 import { getPhotoPath } from '@/services/projects/projectPaths';
 import { getPhotoFileNames, removeMissingPhotos } from '@/services/projects/projectPhotos';
 import {

@@ -2,7 +2,7 @@ import type { ByteSink, ProgressListener } from '@/domain/export/exportFile';
 import { sumValues } from '@/domain/geometry/scalar';
 import { parseJson, parseProjectFile } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
-import { createPeriodicYield } from '@/services/projects/createPeriodicYield';
+import { createPeriodicYield } from '@/services/async/createPeriodicYield';
 import { getPhotoFileNames } from '@/services/projects/projectPhotos';
 import {
   assertBackupSize,

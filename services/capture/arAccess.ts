@@ -10,7 +10,7 @@ export type ArAccess =
 /** The latest install result of this launch, which prevents a second unrequested prompt. */
 const installStatuses = new WeakMap<ArService, ArInstallStatus>();
 
-/** Resolves with `unknown` when the platform gives no answer within the timeout. */
+/** Resolves with `unknown` when the platform returns no result within the timeout. */
 function waitForAvailability(ar: ArService): Promise<ArAvailability> {
   return new Promise((resolve) => {
     let hasTimedOut = false;

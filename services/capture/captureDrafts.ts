@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { capturedRoomSchema } from '@/domain/capture/capturedRoom';
 import { planSchema } from '@/domain/plan/schema';
+import { createKeyedQueue } from '@/services/async/createKeyedQueue';
 import type { FileStore } from '@/services/files/FileStore';
-import { createKeyedQueue } from '@/services/projects/createKeyedQueue';
 import { getProjectDirectory } from '@/services/projects/projectPaths';
 
 const captureDraftSchema = planSchema.shape.rooms.element

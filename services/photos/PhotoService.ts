@@ -1,6 +1,9 @@
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+export const MAX_PHOTO_SIDE_PX = 1600;
+export const JPEG_QUALITY = 0.8;
+
 export interface PhotoCamera {
   takePhoto(): Promise<Uint8Array>;
 }
@@ -12,7 +15,7 @@ export interface PhotoCameraViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Every photo is an upright JPEG of at most 1600 pixels a side, with no location metadata. */
+/** Every photo is an upright JPEG of at most MAX_PHOTO_SIDE_PX a side, with no location metadata. */
 export interface PhotoService {
   /** Opens the system photo picker. Resolves with [] on cancellation. */
   pickPhotos(): Promise<Uint8Array[]>;

@@ -1,18 +1,16 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { JPEG_QUALITY, MAX_PHOTO_SIDE_PX } from './PhotoService';
 
-const MAX_SIDE_PX = 1600;
-const JPEG_QUALITY = 0.8;
-
-/** Decodes with the EXIF orientation applied, and shrinks to MAX_SIDE_PX. Never enlarges. */
+/** Decodes with the EXIF orientation applied, and shrinks to MAX_PHOTO_SIDE_PX. Never enlarges. */
 async function decodePhoto(uri: string): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(uri);
   try {
     const original = await context.renderAsync();
     const { width, height } = original;
-    if (Math.max(width, height) <= MAX_SIDE_PX) return original;
+    if (Math.max(width, height) <= MAX_PHOTO_SIDE_PX) return original;
     original.release();
-    const size = width >= height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX };
+    const size = width >= height ? { width: MAX_PHOTO_SIDE_PX } : { height: MAX_PHOTO_SIDE_PX };
     return await context.resize(size).renderAsync();
   } finally {
     context.release();

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { parseJson } from '@/domain/plan/projectFile';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import type { FileStore } from '@/services/files/FileStore';
 import type { KeyValueStore } from '@/services/files/KeyValueStore';
-import { ignoreFailure } from './ignoreFailure';
 import { getProjectDirectory, getRevisionPath } from './projectPaths';
 import { projectSummarySchema } from './projectSummary';
 import { listRevisions } from './revisions';

@@ -8,7 +8,10 @@ export function getPhotoFileNames(plan: Plan): string[] {
   return [...new Set(plan.notes.flatMap((note) => note.photoFileNames))];
 }
 
-async function listStoredPhotos(fileStore: FileStore, projectId: string): Promise<Set<string>> {
+export async function listStoredPhotos(
+  fileStore: FileStore,
+  projectId: string,
+): Promise<Set<string>> {
   return new Set(await fileStore.listDirectory(getPhotoDirectory(getProjectDirectory(projectId))));
 }
 

@@ -1,8 +1,8 @@
 import type { Plan } from '@/domain/plan/schema';
+import { createKeyedQueue } from '@/services/async/createKeyedQueue';
+import { createPeriodicYield } from '@/services/async/createPeriodicYield';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import type { Services } from '@/services/Services';
-import { createKeyedQueue } from './createKeyedQueue';
-import { createPeriodicYield } from './createPeriodicYield';
-import { ignoreFailure } from './ignoreFailure';
 import { createProjectIndex, readFingerprint, type IndexEntry } from './projectIndex';
 import { getPhotoPath, getProjectDirectory, getStagingDirectory } from './projectPaths';
 import { deleteUnusedPhotos } from './projectPhotos';
@@ -13,8 +13,8 @@ import {
   type NewProject,
 } from './projectStaging';
 import { describeReadError, summarizeProject, type ProjectListEntry } from './projectSummary';
-import { createRevisionWriter } from './revisionWriter';
 import { readLatestRevision, type LoadedRevision } from './revisions';
+import { createRevisionWriter } from './revisionWriter';
 
 /** The operations on one project run one at a time, in the order of their calls. */
 export interface ProjectRepository {

@@ -1,7 +1,7 @@
 import { serializeProjectFile } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import type { FileStore } from '@/services/files/FileStore';
-import { ignoreFailure } from './ignoreFailure';
 import {
   getPhotoDirectory,
   getRevisionPath,

@@ -1,7 +1,7 @@
 import { isPlanValid } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import type { FileStore } from '@/services/files/FileStore';
-import { ignoreFailure } from './ignoreFailure';
 import { listRevisions, pruneRevisions, readLatestRevision, writeRevision } from './revisions';
 
 /** There is no fsync, so a power loss can truncate any file that is younger than this. */

@@ -4,6 +4,7 @@ import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Alert, Appearance } from 'react-native';
+import { ignoreFailure } from '@/services/async/ignoreFailure';
 import { createRandomId } from './createRandomId';
 import type { Confirmation, HapticKind, SystemService } from './SystemService';
 
@@ -13,11 +14,6 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
-
-/** For effects that no result depends on: haptics, wake locks and the splash screen. */
-function ignoreRejection(promise: Promise<unknown>): void {
-  promise.catch(() => undefined);
-}
 
 function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
@@ -41,17 +37,17 @@ function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
 /** Each call has its own tag, so that releasing one wake lock does not release another. */
 function keepScreenAwake(): () => void {
   const tag = createRandomId();
-  ignoreRejection(activateKeepAwakeAsync(tag));
-  return () => ignoreRejection(deactivateKeepAwake(tag));
+  void ignoreFailure(activateKeepAwakeAsync(tag));
+  return () => void ignoreFailure(deactivateKeepAwake(tag));
 }
 
 /** The splash screen stays visible from this call until hideSplashScreen. */
 export function createDeviceSystemService(): SystemService {
-  ignoreRejection(SplashScreen.preventAutoHideAsync());
+  void ignoreFailure(SplashScreen.preventAutoHideAsync());
 
   return {
     requestConfirmation,
-    playHaptic: (kind) => ignoreRejection(HAPTIC_PLAYERS[kind]()),
+    playHaptic: (kind) => void ignoreFailure(HAPTIC_PLAYERS[kind]()),
     keepScreenAwake,
     getRegionCode: () => getLocales()[0].regionCode,
     getMeasurementSystem: () => getLocales()[0].measurementSystem,

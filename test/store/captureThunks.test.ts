@@ -2,13 +2,13 @@ import { buildPlan } from '@/dev/samples/buildPlan';
 import { createFloorPoint, SCRIPTED_CAMERA_POSITION } from '@/dev/simulator/scriptedFrames';
 import { recoverCaptureDraft, storeCaptureDraft } from '@/store/captureThunks';
 import { createAppStore } from '@/store/createAppStore';
-import { projectOpened, selectOpenPlan } from '@/store/openProjectSlice';
+import { setOpenPlan, selectOpenPlan } from '@/store/openProjectSlice';
 import { createTestServices } from '@/test/fakes/createTestServices';
 
 it('recovers a draft whose edges cross as two open chains', async () => {
   const store = createAppStore(createTestServices());
   const plan = buildPlan([]);
-  store.dispatch(projectOpened(plan));
+  store.dispatch(setOpenPlan(plan));
   const observations = [
     [0, 0],
     [4000, 3000],

@@ -5,8 +5,13 @@ import { addQuickMeasurement } from '@/domain/plan/edits/quickMeasurements';
 import { flushSaves } from '@/store/autosave';
 import { editPlan, undoEdit } from '@/store/editThunks';
 import { selectProjectEntries } from '@/store/projectListSlice';
-import { deleteProjects, duplicateProject, editProject, openProject } from '@/store/projectThunks';
-import { addPhoto } from '@/store/photoThunks';
+import {
+  addPhoto,
+  deleteProjects,
+  duplicateProject,
+  editProject,
+  openProject,
+} from '@/store/projectThunks';
 import {
   buildRoomPlan,
   createRenameEdit,

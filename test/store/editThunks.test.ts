@@ -1,7 +1,7 @@
 import { addQuickMeasurement } from '@/domain/plan/edits/quickMeasurements';
 import { flushSaves } from '@/store/autosave';
 import { editPlan, redoEdit, undoEdit } from '@/store/editThunks';
-import { levelActivated, selectActiveLevel, selectOpenPlan } from '@/store/openProjectSlice';
+import { setActiveLevel, selectActiveLevel, selectOpenPlan } from '@/store/openProjectSlice';
 import { openProject } from '@/store/projectThunks';
 import {
   createRenameEdit,
@@ -56,14 +56,14 @@ describe('editPlan', () => {
 describe('after an edit on level-2', () => {
   async function editUpperLevel() {
     const { store } = await openFixture();
-    store.dispatch(levelActivated('level-2'));
+    store.dispatch(setActiveLevel('level-2'));
     store.dispatch(editPlan(createRenameEdit('Attic')));
     return store;
   }
 
   it('activates that level on undo', async () => {
     const store = await editUpperLevel();
-    store.dispatch(levelActivated('level-1'));
+    store.dispatch(setActiveLevel('level-1'));
 
     store.dispatch(undoEdit());
 
@@ -73,7 +73,7 @@ describe('after an edit on level-2', () => {
   it('activates that level on redo', async () => {
     const store = await editUpperLevel();
     store.dispatch(undoEdit());
-    store.dispatch(levelActivated('level-1'));
+    store.dispatch(setActiveLevel('level-1'));
 
     store.dispatch(redoEdit());
 

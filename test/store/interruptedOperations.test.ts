@@ -1,8 +1,8 @@
 import { flushSaves } from '@/store/autosave';
 import { IMPORT_CACHE_PATH, importBackup } from '@/store/backupThunks';
 import { editPlan } from '@/store/editThunks';
-import { addPhoto } from '@/store/photoThunks';
 import {
+  addPhoto,
   createProject,
   deleteProjects,
   duplicateProject,

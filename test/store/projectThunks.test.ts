@@ -1,7 +1,7 @@
 import { mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { createDiskFileStore } from '@/dev/fakes/createDiskFileStore';
-import { writeToExportCache } from '@/services/exports/exportCache';
+import { writeToExportCache } from '@/services/export/exportCache';
 import { flushSaves } from '@/store/autosave';
 import { createBackup } from '@/store/backupThunks';
 import { editPlan } from '@/store/editThunks';

@@ -10,6 +10,7 @@ import { buildCaptureScene } from '@/domain/capture/room/captureScene';
 import { useArTracking } from '@/hooks/capture/useArTracking';
 import { useCaptureExit } from '@/hooks/capture/useCaptureExit';
 import { useRoomCapture } from '@/hooks/capture/useRoomCapture';
+import { useSelectDrawTool } from '@/hooks/capture/useSelectDrawTool';
 import { useActiveLevel, useLengthFormatter } from '@/hooks/useOpenPlan';
 import { ArCameraView } from '../ArCameraView';
 import { getCaptureGuidance } from '../guidance';
@@ -19,16 +20,7 @@ import { TutorialPager } from '../tutorial/TutorialPager';
 import { CornerPanel } from './CornerPanel';
 import { WallMarkPanel } from './WallMarkPanel';
 
-interface RoomCaptureViewProps {
-  cancelButton: ReactNode;
-  /** hasSavedCorners is true when the plan's last room holds the corners of this capture. */
-  onSelectDrawTool: (hasSavedCorners: boolean) => void;
-}
-
-export function RoomCaptureView({
-  cancelButton,
-  onSelectDrawTool,
-}: RoomCaptureViewProps): ReactElement {
+export function RoomCaptureView({ cancelButton }: { cancelButton: ReactNode }): ReactElement {
   const { system } = useServices();
   const levelId = useActiveLevel().id;
   const { isDark } = useAppTheme();
@@ -37,6 +29,7 @@ export function RoomCaptureView({
   const tracking = useArTracking();
   const capture = useRoomCapture(tracking);
   const { state, savedRooms } = capture;
+  const selectDrawTool = useSelectDrawTool();
   const exitCapture = useCaptureExit(state.corners.length);
   const [isTutorialOpen, setIsTutorialOpen] = useState(false);
   const closeTutorial = (): void => setIsTutorialOpen(false);
@@ -48,9 +41,9 @@ export function RoomCaptureView({
     if (capture.saveUnfinishedRoom()) tracking.restartSession();
   }
 
-  function drawByHand(): void {
+  function startManualDrawing(): void {
     if (!capture.saveUnfinishedRoom()) return;
-    onSelectDrawTool(hasWall);
+    selectDrawTool({ hasSavedCorners: hasWall });
     exitCapture();
   }
 
@@ -63,7 +56,7 @@ export function RoomCaptureView({
       confirmLabel: 'Finish by hand',
       cancelLabel: 'Keep capturing',
     });
-    if (isConfirmed) drawByHand();
+    if (isConfirmed) startManualDrawing();
   }
 
   return (
@@ -103,7 +96,7 @@ export function RoomCaptureView({
             }
             bottomInsetPt={insets.bottom}
             onRestart={restartCamera}
-            onDrawByHand={drawByHand}
+            onStartManualDrawing={startManualDrawing}
           />
         }
       >

@@ -5,11 +5,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { finishDraft } from '@/domain/editor/draft';
-import { useUnsavedCornerCount } from '@/hooks/useDraftGuard';
+import { useUnsavedCornerCount } from '@/hooks/editor/useDraftGuard';
 import { useActiveLevel } from '@/hooks/useOpenPlan';
 import { removeLastDraftPoint } from '@/store/editorSlice';
+import { applyToolResult } from '@/store/editThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { applyToolResult } from '@/store/toolThunks';
 
 export function DrawActions(): ReactElement {
   const dispatch = useAppDispatch();

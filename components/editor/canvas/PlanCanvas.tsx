@@ -5,7 +5,7 @@ import type { ToolRequest } from '@/domain/editor/tool';
 import type { Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import type { ElementRef } from '@/domain/plan/elementRef';
-import { useDraftGuard } from '@/hooks/useDraftGuard';
+import { useDraftGuard } from '@/hooks/editor/useDraftGuard';
 import { useShowToast } from '@/hooks/useShowToast';
 import { CanvasLayers } from './CanvasLayers';
 

@@ -7,9 +7,9 @@ import type { Scene } from '@/domain/editor/layers/scene';
 import type { ToolRequest } from '@/domain/editor/tool';
 import type { Viewport } from '@/domain/editor/viewport';
 import type { Point } from '@/domain/geometry/point';
-import { useCanvasGesture } from '@/hooks/canvas/useCanvasGesture';
-import { usePointerHandlers } from '@/hooks/canvas/usePointerHandlers';
-import type { ViewportControls } from '@/hooks/canvas/useViewport';
+import { useCanvasGesture } from '@/hooks/editor/canvas/useCanvasGesture';
+import { usePointerHandlers } from '@/hooks/editor/canvas/usePointerHandlers';
+import type { ViewportControls } from '@/hooks/editor/canvas/useViewport';
 import { DragPreview } from './DragPreview';
 
 interface TouchLayerProps {

@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import type { Selection } from '@/domain/editor/selection';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
+import { useContinueChain } from '@/hooks/editor/useSelectTool';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
-import { useContinueChain } from '@/hooks/useSelectTool';
 import {
   formatCornerName,
   formatProjectTotal,

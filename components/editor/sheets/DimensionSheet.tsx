@@ -10,7 +10,7 @@ import { combineEdits } from '@/domain/plan/edits/combineEdits';
 import { followWall, restyleDimensions, updateDimension } from '@/domain/plan/edits/dimensions';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { DEFAULT_DIMENSION_COLOR } from '@/domain/plan/records';
-import { useFormFields } from '@/hooks/editor/useFormFields';
+import { useFormFields } from '@/hooks/useFormFields';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { ColorField } from './ColorField';

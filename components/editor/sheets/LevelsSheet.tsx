@@ -10,10 +10,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { getLevelTotals, getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
 import { addLevel } from '@/domain/plan/edits/levels';
 import type { Level } from '@/domain/plan/schema';
+import { useSelectTool } from '@/hooks/editor/useSelectTool';
 import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
-import { useSelectTool } from '@/hooks/useSelectTool';
 import { useAppDispatch } from '@/store/hooks';
-import { levelActivated } from '@/store/openProjectSlice';
+import { setActiveLevel } from '@/store/openProjectSlice';
 import { formatTotals } from '../labels';
 import { FieldRow } from './FieldRow';
 import { LevelActionsSheet } from './LevelActionsSheet';
@@ -30,7 +30,7 @@ export function LevelsSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   async function activateLevel(levelId: string): Promise<void> {
     if (levelId !== activeLevel.id && (await selectTool('select')))
-      dispatch(levelActivated(levelId));
+      dispatch(setActiveLevel(levelId));
     onClose();
   }
 

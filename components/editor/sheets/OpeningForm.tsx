@@ -10,7 +10,7 @@ import { getRecord } from '@/domain/plan/edits/recordLists';
 import { EPSILON_MM } from '@/domain/plan/edits/validateOutline';
 import { DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
 import type { Opening } from '@/domain/plan/schema';
-import { useFormFields } from '@/hooks/editor/useFormFields';
+import { useFormFields } from '@/hooks/useFormFields';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { OPENING_KIND_LABELS } from '../labels';

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { updateProject } from '@/domain/plan/edits/updateProject';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '@/domain/plan/limits';
-import { useFormFields } from '@/hooks/editor/useFormFields';
+import { useFormFields } from '@/hooks/useFormFields';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { NameField } from './NameField';
 

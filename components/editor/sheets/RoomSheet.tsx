@@ -17,7 +17,7 @@ import { setRoomLevel, updateRoom } from '@/domain/plan/edits/updateRoom';
 import { setSquaringEnabled } from '@/domain/plan/measure/setSquaringEnabled';
 import { ROOM_FILL_COLORS } from '@/domain/plan/records';
 import { formatCount } from '@/domain/units/formatCount';
-import { useFormFields } from '@/hooks/editor/useFormFields';
+import { useFormFields } from '@/hooks/useFormFields';
 import { useLengthInput, useNumberInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useShowToast } from '@/hooks/useShowToast';

@@ -7,7 +7,7 @@ import { CanvasLayers } from '@/components/editor/canvas/CanvasLayers';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { createAppStore } from '@/store/createAppStore';
-import { projectOpened } from '@/store/openProjectSlice';
+import { setOpenPlan } from '@/store/openProjectSlice';
 import { createTestServices } from '@/test/fakes/createTestServices';
 
 const CANVAS_BOUNDS = { minX: 0, minY: 0, maxX: 390, maxY: 700 };
@@ -16,7 +16,7 @@ const CANVAS_BOUNDS = { minX: 0, minY: 0, maxX: 390, maxY: 700 };
 async function renderProfiledCanvas() {
   const services = createTestServices();
   const store = createAppStore(services);
-  store.dispatch(projectOpened(generateStorey(6)));
+  store.dispatch(setOpenPlan(generateStorey(6)));
   const onRender = jest.fn();
   await render(
     <ServicesContext value={services}>

@@ -1,7 +1,7 @@
 import type { ExportFile, ProgressListener } from '@/domain/export/exportFile';
-import type { FileStore } from '../files/FileStore';
-import type { Services } from '../Services';
-import type { OutgoingFile } from '../transfer/TransferService';
+import type { FileStore } from '@/services/files/FileStore';
+import type { Services } from '@/services/Services';
+import type { OutgoingFile } from '@/services/transfer/TransferService';
 
 const EXPORT_DIRECTORY = 'exports';
 /** How long a print service, mail app or cloud drive may still read a file after receiving it. */

@@ -5,15 +5,15 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useConfirmDiscard } from './useDraftGuard';
 
 /** The result resolves to false when the user chooses to keep the corners of an unfinished room. */
-export function useSelectTool(): (tool: ToolId) => Promise<boolean> {
+export function useSelectTool(): (toolId: ToolId) => Promise<boolean> {
   const dispatch = useAppDispatch();
   const activeTool = useAppSelector((state) => state.editor.activeTool);
   const confirmDiscard = useConfirmDiscard();
-  return async (tool) => {
-    if (tool === activeTool) return true;
+  return async (toolId) => {
+    if (toolId === activeTool) return true;
     if (!(await confirmDiscard())) return false;
-    dispatch(updateToolState({ activeTool: tool, draft: EMPTY_DRAFT }));
-    if (tool !== 'select') dispatch(setSelection(null));
+    dispatch(updateToolState({ activeTool: toolId, draft: EMPTY_DRAFT }));
+    if (toolId !== 'select') dispatch(setSelection(null));
     return true;
   };
 }

@@ -6,8 +6,8 @@ const UPDATE_INTERVAL_MS = 60_000;
 export function useCurrentTime(): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
-    const interval = setInterval(() => setNowMs(Date.now()), UPDATE_INTERVAL_MS);
-    return () => clearInterval(interval);
+    const intervalId = setInterval(() => setNowMs(Date.now()), UPDATE_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, []);
   return nowMs;
 }

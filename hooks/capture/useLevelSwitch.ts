@@ -5,10 +5,10 @@ import { addLevel } from '@/domain/plan/edits/levels';
 import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAppStore } from '@/store/hooks';
-import { levelActivated, selectActiveLevel } from '@/store/openProjectSlice';
+import { setActiveLevel, selectActiveLevel } from '@/store/openProjectSlice';
 
 /** The result activates the level whose floor is at floorHeightM, adding any levels up to it. */
-export function useStoreySwitch(savedRooms: readonly SavedRoom[]): (floorHeightM: number) => void {
+export function useLevelSwitch(savedRooms: readonly SavedRoom[]): (floorHeightM: number) => void {
   const store = useAppStore();
   const { createId } = useServices();
   const editPlan = useEditPlan();
@@ -26,7 +26,7 @@ export function useStoreySwitch(savedRooms: readonly SavedRoom[]): (floorHeightM
     editPlan((plan) =>
       newLevelIds.reduce((result, id) => addLevel(result, { id, position }), plan),
     );
-    store.dispatch(levelActivated(newLevelIds.at(-1) ?? levelIds[levelIndex]));
+    store.dispatch(setActiveLevel(newLevelIds.at(-1) ?? levelIds[levelIndex]));
     showToast(`Now capturing on ${selectActiveLevel(store.getState()).name}`);
   };
 }

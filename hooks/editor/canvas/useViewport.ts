@@ -6,7 +6,7 @@ import type { Bounds } from '@/domain/geometry/bounds';
 import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
 
 export interface ViewportControls {
-  /** Follows the fingers on the UI thread. */
+  /** Follows the gesture on the UI thread. */
   liveViewport: SharedValue<Viewport>;
   /** A worklet. It causes a React render only when the rendered image has become stale. */
   moveViewport: (viewport: Viewport) => void;

@@ -1,8 +1,7 @@
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
 import { flushSaves } from '@/store/autosave';
 import { editPlan, undoEdit } from '@/store/editThunks';
-import { addPhoto } from '@/store/photoThunks';
-import { openProject } from '@/store/projectThunks';
+import { addPhoto, openProject } from '@/store/projectThunks';
 import {
   buildRoomPlan,
   createRenameEdit,

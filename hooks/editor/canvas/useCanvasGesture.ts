@@ -24,7 +24,7 @@ export function useCanvasGesture(
 ): ComposedGesture {
   const { handleMove, handleTap, cancelDrag } = handlers;
   const currentTouchId = useSharedValue(0);
-  // The touch that the tool does not drag with. Its answer can arrive during a later touch.
+  // The touch that the tool does not drag with. Its response can arrive during a later touch.
   const panningTouchId = useSharedValue<number | null>(null);
   const isMultiTouch = useSharedValue(false);
   const appliedTranslation = useSharedValue<Point>({ x: 0, y: 0 });
@@ -39,11 +39,11 @@ export function useCanvasGesture(
   };
 
   const handleRelease = (translation: Point): void => {
-    // A quick pan can end before the tool has answered.
+    // A quick pan can end before the tool has responded.
     if (!handlers.handleRelease()) showViewport(panViewport(liveViewport.get(), translation));
   };
 
-  const detectSecondFinger = (pointerCount: number): void => {
+  const detectMultiTouch = (pointerCount: number): void => {
     'worklet';
     if (pointerCount < 2 || isMultiTouch.get()) return;
     isMultiTouch.set(true);
@@ -65,15 +65,15 @@ export function useCanvasGesture(
       isMultiTouch.set(false);
       appliedTranslation.set({ x: 0, y: 0 });
       scheduleOnRN(handleTouchDown, convertToPlan(liveViewport.get(), event), currentTouchId.get());
-      detectSecondFinger(event.numberOfPointers);
+      detectMultiTouch(event.numberOfPointers);
     })
     .onTouchesDown((event) => {
       'worklet';
-      detectSecondFinger(event.numberOfTouches);
+      detectMultiTouch(event.numberOfTouches);
     })
     .onUpdate((event) => {
       'worklet';
-      detectSecondFinger(event.numberOfPointers);
+      detectMultiTouch(event.numberOfPointers);
       if (!isPanning()) {
         scheduleOnRN(handleMove, convertToPlan(liveViewport.get(), event));
         return;

@@ -4,13 +4,13 @@ import { flushSaves } from '@/store/autosave';
 import { useAppDispatch } from '@/store/hooks';
 
 /**
- * Calls commitEdit and saves at once when the app leaves the foreground, after which the system may kill
- * it. Android's photo picker is another app, so opening it counts.
+ * Calls commitEdit and saves at once when the app leaves the foreground, after which the system may
+ * kill it. Android's photo picker is another app, so opening it counts.
  */
-export function useSaveOnBackground(commitEdit: () => void): void {
+export function useSaveOnBackground(commitEdit?: () => void): void {
   const dispatch = useAppDispatch();
   const handleBackground = useEffectEvent(() => {
-    commitEdit();
+    commitEdit?.();
     void dispatch(flushSaves());
   });
 

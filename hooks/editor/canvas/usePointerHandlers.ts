@@ -5,9 +5,9 @@ import type { Drag, ToolContext, ToolRequest, ToolResult } from '@/domain/editor
 import { TOOLS } from '@/domain/editor/tools/tools';
 import type { Point } from '@/domain/geometry/point';
 import type { Plan } from '@/domain/plan/schema';
+import { applyToolResult } from '@/store/editThunks';
 import { useAppStore } from '@/store/hooks';
 import { selectActiveLevel, selectOpenPlan } from '@/store/openProjectSlice';
-import { applyToolResult } from '@/store/toolThunks';
 
 /** Points are in plan millimetres. A boolean result is true when the touch drags an element. */
 export interface PointerHandlers {
@@ -93,7 +93,7 @@ export function usePointerHandlers({
     if (!touchRef.current) return false;
     const { drag, plan, lastPoint } = touchRef.current;
     cancelDrag();
-    // Another finger can edit the plan through the panel during the drag.
+    // Another pointer can edit the plan through the panel during the drag.
     const isPlanUnchanged = plan === selectOpenPlan(store.getState());
     if (lastPoint && isPlanUnchanged) applyResult(drag.getStep(lastPoint));
     return true;

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { getFocusBounds, getLevelBounds } from '@/domain/editor/contentBounds';
 import { isPointInBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Room } from '@/domain/plan/schema';
+import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { clearFocusRequest } from '@/store/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useActiveLevel, useOpenPlan } from '../useOpenPlan';
 
 interface AutoFitOptions {
   /** The level is fitted again whenever this changes. */
@@ -20,7 +20,7 @@ function getAddedRooms(rooms: Room[], previousRooms: Room[]): Room[] {
   return rooms.filter(({ id }) => !previousIds.has(id));
 }
 
-/** Fits after a level change, a first capture or a room added off screen; serves focus requests. */
+/** Fits the viewport to a new level, a first capture, a room added off screen or a focus request. */
 export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptions): void {
   const dispatch = useAppDispatch();
   const plan = useOpenPlan();
@@ -43,10 +43,10 @@ export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptio
   }, [plan.rooms]);
 
   // This effect is last, so that a focus request overrides the fit of a level change.
-  const serveFocusRequest = useEffectEvent(() => {
+  const handleFocusRequest = useEffectEvent(() => {
     if (!focusRequest) return;
     fitBounds(getFocusBounds(plan, levelId, focusRequest));
     dispatch(clearFocusRequest());
   });
-  useEffect(() => serveFocusRequest(), [focusRequest]);
+  useEffect(() => handleFocusRequest(), [focusRequest]);
 }
