@@ -13,7 +13,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 
 export function AppContent(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { colors, isDark } = useAppTheme();
+  const { colors, isDark, statusBarStyle } = useAppTheme();
   const { isReady } = useAppLifecycle();
   if (!isReady) return null;
 
@@ -25,7 +25,7 @@ export function AppContent(): ReactElement | null {
   };
   return (
     <>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={statusBarStyle} />
       <ErrorBoundary onError={saveProjects}>
         <NavigationContainer theme={navigationTheme} onStateChange={saveProjects}>
           <OverlayHost>

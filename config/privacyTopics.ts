@@ -1,4 +1,4 @@
-import type { Topic } from './topic';
+import type { Topic } from './Topic';
 
 export const PRIVACY_TOPICS: Topic[] = [
   {

@@ -65,6 +65,15 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40
 
 export const RADIUS = { tile: 10, control: 16, card: 24, full: 999 } as const;
 
+export const CARD_TOP_RADII = {
+  borderTopLeftRadius: RADIUS.card,
+  borderTopRightRadius: RADIUS.card,
+};
+export const CARD_BOTTOM_RADII = {
+  borderBottomLeftRadius: RADIUS.card,
+  borderBottomRightRadius: RADIUS.card,
+};
+
 export const TYPOGRAPHY = {
   display: { fontSize: 34, fontWeight: '800', lineHeight: 42 },
   heading: { fontSize: 28, fontWeight: '700', lineHeight: 36 },
@@ -92,6 +101,7 @@ export const SHADOWS = {
 
 export const DISABLED_OPACITY = 0.45;
 export const MIN_TOUCH_SIZE_PT = 44;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 export const CONTROL_HEIGHT_PT = 56;
 export const MAX_CONTENT_WIDTH_PT = 720;
 

@@ -1,15 +1,28 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/config/theme';
+import { DARK_SCREEN_STYLE, LIGHT_SCREEN_STYLE, type DrawingStyle } from '@/domain/drawing/styles';
 import { useAppSelector } from '@/store/hooks';
 
 interface Theme {
   colors: Colors;
   isDark: boolean;
+  drawingStyle: DrawingStyle;
+  statusBarStyle: 'light' | 'dark';
 }
 
-const LIGHT_THEME: Theme = { colors: LIGHT_COLORS, isDark: false };
-const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
+const LIGHT_THEME: Theme = {
+  colors: LIGHT_COLORS,
+  isDark: false,
+  drawingStyle: LIGHT_SCREEN_STYLE,
+  statusBarStyle: 'dark',
+};
+const DARK_THEME: Theme = {
+  colors: DARK_COLORS,
+  isDark: true,
+  drawingStyle: DARK_SCREEN_STYLE,
+  statusBarStyle: 'light',
+};
 
 const ThemeContext = createContext(LIGHT_THEME);
 

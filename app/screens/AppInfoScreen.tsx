@@ -21,11 +21,9 @@ function AppInfoHeader(): ReactElement {
         <Typography color="secondaryForeground" isCentered>
           {APP_TAGLINE}
         </Typography>
-        <Typography variant="caption" color="secondaryForeground">
-          Version {APP_VERSION}
-        </Typography>
+        <Typography variant="caption">Version {APP_VERSION}</Typography>
       </Card>
-      <Typography role="heading" variant="fieldLabel" color="secondaryForeground">
+      <Typography role="heading" variant="fieldLabel">
         Open-source licences
       </Typography>
     </View>

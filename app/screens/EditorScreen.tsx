@@ -5,7 +5,7 @@ import { PlanCanvas } from '@/components/editor/canvas/PlanCanvas';
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { EditorPanel } from '@/components/editor/EditorPanel';
 import { EditorSheet } from '@/components/editor/sheets/EditorSheet';
-import type { SheetRequest } from '@/components/editor/sheets/SheetRequest';
+import type { EditorSheetRequest } from '@/components/editor/sheets/EditorSheetRequest';
 import { CompactTextScale } from '@/components/ui/CompactTextScale';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useCaptureDraftRecovery } from '@/hooks/capture/useCaptureDraftRecovery';
@@ -15,7 +15,7 @@ export function EditorScreen(): ReactElement {
   const { colors } = useAppTheme();
   const { isWide } = useScreenLayout();
   const insets = useSafeAreaInsets();
-  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const [sheetRequest, setSheetRequest] = useState<EditorSheetRequest | null>(null);
   const [panelHeightPt, setPanelHeightPt] = useState(0);
   useCaptureDraftRecovery();
 
@@ -35,7 +35,7 @@ export function EditorScreen(): ReactElement {
       </CompactTextScale>
       <View style={styles.body}>
         <PlanCanvas
-          bottomInset={isWide ? 0 : panelHeightPt}
+          bottomInsetPt={isWide ? 0 : panelHeightPt}
           onEditLength={(wall) => setSheetRequest({ kind: 'wallLength', wall })}
           onOpenProperties={setSheetRequest}
           onCreateNote={(position) => setSheetRequest({ kind: 'newNote', position })}

@@ -24,7 +24,7 @@ export function ProjectsScreen(): ReactElement {
   const allEntries = useAppSelector(selectProjectEntries);
   const isLoaded = useAppSelector(selectIsListLoaded);
   const [query, setQuery] = useState<string | null>(null);
-  const [sheet, setSheet] = useState<ProjectSheetRequest | null>(null);
+  const [sheetRequest, setSheetRequest] = useState<ProjectSheetRequest | null>(null);
   const { state: importState, startImport, dismissImport } = useBackupImport();
   const entries = filterProjects(allEntries, query ?? '');
   const isSearching = query !== null;
@@ -32,7 +32,7 @@ export function ProjectsScreen(): ReactElement {
   useScreenBackHandler(isSearching, cancelSearch);
   const selection = useProjectSelection(entries);
   const isSelecting = selection.selectedIds !== null;
-  const openNewProjectSheet = (): void => setSheet({ kind: 'new' });
+  const openNewProjectSheet = (): void => setSheetRequest({ kind: 'new' });
 
   return (
     <Screen>
@@ -44,7 +44,7 @@ export function ProjectsScreen(): ReactElement {
         <BrandHeader
           canSearch={allEntries.length > 0}
           onSearch={() => setQuery('')}
-          onOpenMenu={() => setSheet({ kind: 'menu' })}
+          onOpenMenu={() => setSheetRequest({ kind: 'menu' })}
         />
       )}
       {isLoaded && entries.length > 0 ? (
@@ -60,7 +60,7 @@ export function ProjectsScreen(): ReactElement {
             </>
           }
           footer={isSearching || isSelecting ? null : <TipCard />}
-          onOpenActions={(entry) => setSheet({ kind: 'actions', entry })}
+          onOpenActions={(entry) => setSheetRequest({ kind: 'actions', entry })}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.placeholder}>
@@ -74,16 +74,11 @@ export function ProjectsScreen(): ReactElement {
       {isSelecting && (
         <SelectionActions
           selection={selection}
-          onBackUp={() => setSheet({ kind: 'backup', entries: selection.selectedEntries })}
+          onBackUp={() => setSheetRequest({ kind: 'backup', entries: selection.selectedEntries })}
         />
       )}
-      {sheet && (
-        <ProjectSheet
-          request={sheet}
-          onImport={startImport}
-          onOpenSheet={setSheet}
-          onClose={() => setSheet(null)}
-        />
+      {sheetRequest && (
+        <ProjectSheet request={sheetRequest} onImport={startImport} onChange={setSheetRequest} />
       )}
       {importState && (
         <ImportSheet state={importState} onRetry={startImport} onClose={dismissImport} />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { formatProjectTotal } from '@/components/editor/labels';
 import { RoomList } from '@/components/editor/roomList/RoomList';
 import { EditorSheet } from '@/components/editor/sheets/EditorSheet';
-import type { SheetRequest } from '@/components/editor/sheets/SheetRequest';
+import type { EditorSheetRequest } from '@/components/editor/sheets/EditorSheetRequest';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,7 +19,7 @@ export function RoomsScreen(): ReactElement {
   const plan = useOpenPlan();
   const canUndo = useAppSelector(selectCanUndo);
   const dispatch = useAppDispatch();
-  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const [sheetRequest, setSheetRequest] = useState<EditorSheetRequest | null>(null);
   const isEmpty = plan.rooms.length === 0;
   const openAddRoomSheet = (): void => setSheetRequest({ kind: 'addRoom' });
 

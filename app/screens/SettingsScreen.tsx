@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NewProjectDefaults } from '@/components/settings/NewProjectDefaults';
 import { Card } from '@/components/ui/Card';
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';

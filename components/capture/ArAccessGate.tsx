@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
+import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import { Screen } from '@/components/ui/Screen';
-import { useAppTheme } from '@/contexts/ThemeContext';
 import { useArAccess } from '@/hooks/capture/useArAccess';
 import type { ArAccess } from '@/services/capture/arAccess';
 
@@ -59,7 +59,6 @@ export function ArAccessGate({
   onStartManualDrawing,
   children,
 }: ArAccessGateProps): ReactElement {
-  const { colors } = useAppTheme();
   const { access, retryAccess, openSettings } = useArAccess();
   if (access === 'granted') return children;
 
@@ -67,12 +66,7 @@ export function ArAccessGate({
     return (
       <Screen>
         {header}
-        <ActivityIndicator
-          aria-label="Starting the camera"
-          size="large"
-          color={colors.brand}
-          style={styles.content}
-        />
+        <LoadingIndicator label="Starting the camera" />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
+import { CARD_TOP_RADII, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 interface ArPanelProps {
@@ -33,8 +33,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: SPACING.sm,
     paddingTop: SPACING.md,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    ...CARD_TOP_RADII,
     boxShadow: SHADOWS.high,
   },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },

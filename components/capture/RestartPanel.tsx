@@ -36,9 +36,7 @@ export function RestartPanel({
       <Typography role="heading" variant="headline">
         {"The camera can't track the room"}
       </Typography>
-      <Typography variant="caption" color="secondaryForeground">
-        {message}
-      </Typography>
+      <Typography variant="caption">{message}</Typography>
     </ArPanel>
   );
 }

@@ -5,8 +5,8 @@ import { DrawingPaths, type DrawingPathsProps } from './DrawingPaths';
 import { DrawingText } from './DrawingText';
 
 interface DrawingViewProps extends DrawingPathsProps {
-  width: number;
-  height: number;
+  widthPt: number;
+  heightPt: number;
 }
 
 /**
@@ -17,8 +17,8 @@ export function DrawingView({
   primitives,
   origin,
   unitsPerPt,
-  width,
-  height,
+  widthPt,
+  heightPt,
 }: DrawingViewProps): ReactElement {
   const texts = primitives.filter((primitive) => primitive.kind === 'text');
   // One view applies origin to all texts, so that a pan updates none of them.
@@ -27,8 +27,8 @@ export function DrawingView({
     { translateY: -origin.y / unitsPerPt },
   ];
   return (
-    <View style={[styles.frame, { width, height }]}>
-      <Svg width={width} height={height}>
+    <View style={[styles.frame, { width: widthPt, height: heightPt }]}>
+      <Svg width={widthPt} height={heightPt}>
         <DrawingPaths primitives={primitives} origin={origin} unitsPerPt={unitsPerPt} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, { transform }]}>

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '@/components/ui/BackButton';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { DETAIL_SEPARATOR } from '@/components/ui/joinDetails';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { MIN_TOUCH_SIZE_PT, SHADOWS, SPACING } from '@/config/theme';
@@ -11,8 +12,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { getLevelTotals } from '@/domain/plan/adjacency/levelTotals';
 import { formatArea } from '@/domain/units/formatQuantity';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
-import { SEPARATOR } from './labels';
-import type { OpenSheet } from './sheets/SheetRequest';
+import type { OpenSheet } from './sheets/EditorSheetRequest';
 
 /** In a narrower window the area would truncate the level's name. */
 const MIN_WIDTH_WITH_AREA_PT = 360;
@@ -20,7 +20,6 @@ const MIN_WIDTH_WITH_AREA_PT = 360;
 export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElement {
   const plan = useOpenPlan();
   const level = useActiveLevel();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { colors } = useAppTheme();
   const { width } = useWindowDimensions();
@@ -35,15 +34,10 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
         { backgroundColor: colors.cardBackground, paddingTop: insets.top + SPACING.sm },
       ]}
     >
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        variant="tinted"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <Touchable
         aria-label={`${plan.project.name}, ${level.name}, ${area}. Switch level`}
-        pressedScale={0.98}
+        isLarge
         onPress={() => onOpenSheet({ kind: 'levels' })}
         style={styles.titles}
       >
@@ -51,24 +45,13 @@ export function EditorHeader({ onOpenSheet }: { onOpenSheet: OpenSheet }): React
           {plan.project.name}
         </Typography>
         <View style={styles.levelRow}>
-          <Typography
-            numberOfLines={1}
-            variant="caption"
-            color="secondaryForeground"
-            style={styles.levelName}
-          >
+          <Typography numberOfLines={1} variant="caption" style={styles.levelName}>
             {level.name}
           </Typography>
           <Icon name="caret-down" sizePt={12} />
           {isAreaVisible && (
-            <Typography
-              numberOfLines={1}
-              variant="caption"
-              color="secondaryForeground"
-              isMeasurement
-              style={styles.area}
-            >
-              {SEPARATOR.trimStart() + area}
+            <Typography numberOfLines={1} variant="caption" isMeasurement style={styles.area}>
+              {DETAIL_SEPARATOR.trimStart() + area}
             </Typography>
           )}
         </View>

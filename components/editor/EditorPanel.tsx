@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
+import { CARD_TOP_RADII, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useMeasurePrompt } from '@/hooks/editor/useMeasurePrompt';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
@@ -11,7 +11,7 @@ import { InfoPanel } from './panel/InfoPanel';
 import { LevelRoomList } from './panel/LevelRoomList';
 import { MeasurePrompt } from './panel/MeasurePrompt';
 import { PlanSummary } from './panel/PlanSummary';
-import type { OpenSheet } from './sheets/SheetRequest';
+import type { OpenSheet } from './sheets/EditorSheetRequest';
 import { Toolbar } from './Toolbar';
 
 interface EditorPanelProps extends Pick<ViewProps, 'onLayout'> {
@@ -72,8 +72,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     maxHeight: '60%',
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    ...CARD_TOP_RADII,
     boxShadow: SHADOWS.high,
   },
   sidePanel: {

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { ElementRef } from '@/domain/plan/elementRef';
 import { useDeleteElement } from '@/hooks/editor/useDeleteElement';
-import type { OpenSheet } from './sheets/SheetRequest';
+import type { OpenSheet } from './sheets/EditorSheetRequest';
 
 interface ElementActionsProps {
   element: ElementRef;

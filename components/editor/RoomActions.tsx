@@ -8,7 +8,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
 import { ElementActions } from './ElementActions';
-import type { OpenSheet } from './sheets/SheetRequest';
+import type { OpenSheet } from './sheets/EditorSheetRequest';
 
 interface RoomActionsProps {
   roomId: string;

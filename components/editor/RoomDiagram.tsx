@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getFloorColor } from '@/domain/drawing/colors';
-import { DARK_SCREEN_STYLE, LIGHT_SCREEN_STYLE } from '@/domain/drawing/styles';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { getRoomGeometry, hasFloor } from '@/domain/plan/adjacency/roomGeometry';
@@ -25,8 +24,7 @@ export function RoomDiagram({
   highlightedCorner,
   sizePt = 40,
 }: RoomDiagramProps): ReactElement {
-  const { colors, isDark } = useAppTheme();
-  const style = isDark ? DARK_SCREEN_STYLE : LIGHT_SCREEN_STYLE;
+  const { colors, drawingStyle } = useAppTheme();
   const { bounds, edges } = getRoomGeometry(room);
   const center = getBoundsCenter(bounds);
   const extentMm = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
@@ -43,7 +41,7 @@ export function RoomDiagram({
       <Svg width={sizePt} height={sizePt}>
         <Outline
           points={room.corners.map(formatPoint).join(' ')}
-          fill={hasFloor(room) ? getFloorColor(room.fillColor, style) : 'none'}
+          fill={hasFloor(room) ? getFloorColor(room.fillColor, drawingStyle) : 'none'}
           stroke={colors.disabledForeground}
           strokeWidth={1.5}
           strokeLinejoin="round"

@@ -28,7 +28,7 @@ export function RoomRow({
     <Touchable
       aria-label={`${room.name}, ${size}${isSelected ? ', selected' : ''}`}
       aria-expanded={isExpanded}
-      pressedScale={0.98}
+      isLarge
       onPress={onPress}
       style={styles.row}
     >
@@ -41,7 +41,7 @@ export function RoomRow({
         >
           {room.name}
         </Typography>
-        <Typography variant="caption" color="secondaryForeground" isMeasurement>
+        <Typography variant="caption" isMeasurement>
           {size}
         </Typography>
       </View>

@@ -7,7 +7,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import type { ToolId } from '@/domain/editor/toolState';
 import { useSelectTool } from '@/hooks/editor/useSelectTool';
 import { useAppSelector } from '@/store/hooks';
-import type { OpenSheet } from './sheets/SheetRequest';
+import type { OpenSheet } from './sheets/EditorSheetRequest';
 
 const TOOLS: { toolId: ToolId; label: string; icon: IconName; activeIcon: IconName }[] = [
   { toolId: 'select', label: 'Select', icon: 'navigate-outline', activeIcon: 'navigate' },

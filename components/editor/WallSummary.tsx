@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/theme';
 import type { Room } from '@/domain/plan/schema';
-import { formatWallName, SEPARATOR } from './labels';
+import { formatWallName } from './labels';
 import { RoomDiagram } from './RoomDiagram';
 
 interface WallSummaryProps {
@@ -19,11 +20,9 @@ export function WallSummary({ room, edgeIndex, description }: WallSummaryProps):
       <RoomDiagram room={room} highlightedEdgeIndex={edgeIndex} sizePt={56} />
       <View style={styles.texts}>
         <Typography variant="label" numberOfLines={1}>
-          {formatWallName(edgeIndex) + SEPARATOR + room.name}
+          {joinDetails([formatWallName(edgeIndex), room.name])}
         </Typography>
-        <Typography variant="caption" color="secondaryForeground">
-          {description}
-        </Typography>
+        <Typography variant="caption">{description}</Typography>
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { joinDetails } from '@/components/ui/joinDetails';
 import { getProjectTotals, type AreaTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getDistanceFromLeftMm } from '@/domain/plan/edits/openingPosition';
 import type { Opening, Plan, Project, Room } from '@/domain/plan/schema';
@@ -6,8 +7,6 @@ import { formatLength } from '@/domain/units/formatLength';
 import { formatArea } from '@/domain/units/formatQuantity';
 import { formatExactLength } from '@/domain/units/numericInput';
 import type { Units } from '@/domain/units/units';
-
-export const SEPARATOR = ' · ';
 
 export const OPENING_KIND_LABELS: Record<Opening['kind'], string> = {
   door: 'Door',
@@ -21,8 +20,8 @@ const AREA_PREFIXES: Record<Room['kind'], string> = {
 };
 
 /** No-break spaces let the result wrap only between its parts. */
-function joinParts(parts: string[]): string {
-  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(SEPARATOR);
+function joinUnbreakableParts(parts: string[]): string {
+  return joinDetails(parts.map((part) => part.replaceAll(' ', '\u00a0')));
 }
 
 export function formatCornerName(cornerIndex: number): string {
@@ -35,9 +34,9 @@ export function formatWallName(edgeIndex: number): string {
 
 export function formatRoomSize(room: Room, { units, roundingIncrementMm }: Project): string {
   const length = formatLength(room.perimeterMm, units, roundingIncrementMm);
-  if (!room.closed) return joinParts(['Area —', `Length ${length}`]);
+  if (!room.closed) return joinUnbreakableParts(['Area —', `Length ${length}`]);
   const area = AREA_PREFIXES[room.kind] + formatArea(room.areaMm2, units);
-  return joinParts([area, `Perimeter ${length}`]);
+  return joinUnbreakableParts([area, `Perimeter ${length}`]);
 }
 
 export function formatOpeningSize(opening: Opening, room: Room, project: Project): string {
@@ -46,7 +45,7 @@ export function formatOpeningSize(opening: Opening, room: Room, project: Project
     opening.heightMm,
     getDistanceFromLeftMm(opening, room),
   ].map((lengthMm) => formatLength(lengthMm, project.units, project.roundingIncrementMm));
-  return joinParts([`${width} × ${height}`, `${distance} from left`]);
+  return joinUnbreakableParts([`${width} × ${height}`, `${distance} from left`]);
 }
 
 export function formatProjectTotal(plan: Plan): string {
@@ -68,7 +67,7 @@ export function formatTotals(totals: AreaTotals, units: Units): string {
   if (totals.buildingOutlineAreaMm2 > 0) {
     parts.push(AREA_PREFIXES.buildingOutline + formatArea(totals.buildingOutlineAreaMm2, units));
   }
-  return parts.length > 0 ? joinParts(parts) : 'No rooms';
+  return parts.length > 0 ? joinUnbreakableParts(parts) : 'No rooms';
 }
 
 interface WallAccuracy {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/CompactTextScale';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { SPACING, type ColorName } from '@/config/theme';
+import { DISABLED_OPACITY, SPACING, type ColorName } from '@/config/theme';
 
 interface DestinationTileProps {
   label: string;
@@ -29,7 +30,7 @@ export function DestinationTile({
       style={[styles.tile, isDisabled && styles.disabled]}
     >
       <IconTile icon={icon} color={color} isLarge />
-      <Typography variant="label" maxFontSizeMultiplier={1.3}>
+      <Typography variant="label" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </Typography>
     </Touchable>
@@ -38,5 +39,5 @@ export function DestinationTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

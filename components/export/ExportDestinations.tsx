@@ -6,35 +6,33 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/theme';
 import type { ExportFile } from '@/domain/export/exportFile';
-import {
-  useExportDestinations,
-  type ExportFileFactory,
-  type PrintJob,
-} from '@/hooks/export/useExportDestinations';
+import type { PaperOptions } from '@/domain/export/exportOptions';
+import { useExportDestinations } from '@/hooks/export/useExportDestinations';
 import { DestinationTile } from './DestinationTile';
 
-interface ExportDestinationsProps {
+interface ExportDestinationsProps<Source> {
+  /** The data that the files are created from. Null disables every destination. */
+  source: Source | null;
   /** Called for Save to Files, E-mail and Share. */
-  createFile: ExportFileFactory;
+  createFile: (source: Source) => ExportFile;
   mailSubject: string;
   /** Adds Print. */
-  printJob?: PrintJob;
+  printJob?: PaperOptions & { createPdf: (source: Source) => ExportFile };
   /** Adds Photos. */
-  createImages?: () => ExportFile[];
-  isDisabled?: boolean;
+  createImages?: (source: Source) => ExportFile[];
 }
 
-export function ExportDestinations({
+export function ExportDestinations<Source extends object>({
+  source,
   createFile,
   mailSubject,
   printJob,
   createImages,
-  isDisabled = false,
-}: ExportDestinationsProps): ReactElement {
+}: ExportDestinationsProps<Source>): ReactElement {
   const destinations = useExportDestinations();
   const { progress, canSendMail, hasPaperMismatch } = destinations;
   const isBusy = progress !== null;
-  const areTilesDisabled = isDisabled || isBusy;
+  const areTilesDisabled = !source || isBusy;
   return (
     <View style={styles.container}>
       {hasPaperMismatch && printJob && (
@@ -51,7 +49,9 @@ export function ExportDestinations({
             icon="print"
             color="purple"
             isDisabled={areTilesDisabled}
-            onPress={() => destinations.printPdf(printJob)}
+            onPress={() =>
+              source && destinations.printPdf(() => printJob.createPdf(source), printJob)
+            }
           />
         )}
         {createImages && (
@@ -60,7 +60,7 @@ export function ExportDestinations({
             icon="image"
             color="orange"
             isDisabled={areTilesDisabled}
-            onPress={() => destinations.saveToPhotos(createImages())}
+            onPress={() => source && destinations.saveToPhotos(createImages(source))}
           />
         )}
         {canSendMail && (
@@ -69,7 +69,7 @@ export function ExportDestinations({
             icon="mail"
             color="statusOk"
             isDisabled={areTilesDisabled}
-            onPress={() => destinations.mailFile(createFile, mailSubject)}
+            onPress={() => source && destinations.mailFile(() => createFile(source), mailSubject)}
           />
         )}
         <DestinationTile
@@ -77,20 +77,20 @@ export function ExportDestinations({
           icon="share"
           color="brand"
           isDisabled={areTilesDisabled}
-          onPress={() => destinations.shareFile(createFile)}
+          onPress={() => source && destinations.shareFile(() => createFile(source))}
         />
       </View>
       {canSendMail === false && (
-        <Typography variant="caption" color="secondaryForeground" isCentered>
+        <Typography variant="caption" isCentered>
           No mail account is set up. Use Share to send the file.
         </Typography>
       )}
       <View>
         <Button
           label="Save to Files"
-          isDisabled={isDisabled}
+          isDisabled={!source}
           isBusy={isBusy}
-          onPress={() => destinations.saveToFiles(createFile)}
+          onPress={() => source && destinations.saveToFiles(() => createFile(source))}
         />
         {isBusy && (
           <View style={styles.progress}>

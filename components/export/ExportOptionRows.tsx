@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import {
-  getScaleChoices,
-  ORIENTATION_CHOICES,
-  PAPER_CHOICES,
-} from '@/components/ui/projectChoices';
+import { getScaleChoices, ORIENTATION_CHOICES, PAPER_CHOICES } from '@/components/ui/planChoices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedField } from '@/components/ui/SegmentedField';
+import { SheetRow } from '@/components/ui/SheetRow';
 import type { ExportOptions } from '@/domain/export/exportOptions';
 import type { Project } from '@/domain/plan/schema';
 import { IncludeRow } from './IncludeRow';
 import { LevelsRow } from './LevelsRow';
-import { SheetRow } from './SheetRow';
 
 interface ExportOptionRowsProps {
   project: Project;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,14 +6,15 @@ import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { createPlanFile } from '@/domain/export/createPlanFile';
-import { createPngFiles, type PngRenderer } from '@/domain/export/createPngFiles';
+import { createPngFiles } from '@/domain/export/createPngFiles';
 import {
   EXPORT_FORMATS,
   getDefaultExportOptions,
   type ExportOptions,
 } from '@/domain/export/exportOptions';
-import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { usePlanDocument } from '@/hooks/export/usePlanDocument';
+import { usePngRenderer } from '@/hooks/export/usePngRenderer';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { useSettings } from '@/hooks/useSettings';
 import { ExportDestinations } from './ExportDestinations';
 import { ExportOptionRows } from './ExportOptionRows';
@@ -27,16 +28,12 @@ const FORMAT_CHOICES = EXPORT_FORMATS.map((format) => ({
   label: format.toUpperCase(),
 }));
 
-interface ExportSheetProps {
-  onClose: () => void;
-}
-
-export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
+export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
   const plan = useOpenPlan();
   const { settings, changeSettings } = useSettings();
   const [options, setOptions] = useState(() => getDefaultExportOptions(plan));
   const [isTilingAccepted, setIsTilingAccepted] = useState(false);
-  const rasterizer = useRef<{ renderPng: PngRenderer }>(null);
+  const { request: pngRequest, renderPng } = usePngRenderer();
 
   const format = settings.lastExportFormat;
   const hasPaper = format !== 'dxf';
@@ -67,7 +64,7 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
     <Sheet title="Export" onClose={onClose}>
       {status !== 'failed' && !fitAlternatives && (
         <View>
-          <PageRasterizer ref={rasterizer} />
+          {pngRequest && <PageRasterizer request={pngRequest} />}
           <PagePreview document={document} isLoading={status === 'loading'} />
         </View>
       )}
@@ -103,14 +100,14 @@ export function ExportSheet({ onClose }: ExportSheetProps): ReactElement {
       </View>
       <ExportDestinations
         mailSubject={`Floor plan: ${plan.project.name}`}
-        isDisabled={status !== 'ready' || Boolean(fitAlternatives)}
-        createFile={() => createPlanFile(document!, format)}
+        source={status === 'ready' && !fitAlternatives ? document : null}
+        createFile={(source) => createPlanFile(source, format)}
         printJob={
-          hasPaper ? { ...options, createPdf: () => createPlanFile(document!, 'pdf') } : undefined
+          hasPaper
+            ? { ...options, createPdf: (source) => createPlanFile(source, 'pdf') }
+            : undefined
         }
-        createImages={
-          hasPaper ? () => createPngFiles(document!, rasterizer.current!.renderPng) : undefined
-        }
+        createImages={hasPaper ? (source) => createPngFiles(source, renderPng) : undefined}
       />
     </Sheet>
   );

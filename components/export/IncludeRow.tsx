@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ExportContent } from '@/domain/export/exportOptions';
-import { SheetRow } from './SheetRow';
 
 interface ContentItem {
   key: keyof ExportContent;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Level } from '@/domain/plan/schema';
 import { useShowToast } from '@/hooks/useShowToast';
-import { SheetRow } from './SheetRow';
 
 interface LevelsRowProps {
   levels: Level[];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 
-const MAX_LISTED_COUNT = 40;
+const MAX_LISTED_CHARACTER_COUNT = 40;
 
 export function MissingCharactersNotice({
   characters,
@@ -9,8 +9,8 @@ export function MissingCharactersNotice({
   characters: string[];
 }): ReactElement | null {
   if (characters.length === 0) return null;
-  const list = characters.slice(0, MAX_LISTED_COUNT).join(' ');
-  const unlistedCount = characters.length - MAX_LISTED_COUNT;
+  const list = characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
+  const unlistedCount = characters.length - MAX_LISTED_CHARACTER_COUNT;
   return (
     <Notice
       severity="warning"

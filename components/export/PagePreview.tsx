@@ -21,7 +21,7 @@ interface PagePreviewProps {
 
 export function PagePreview({ document, isLoading }: PagePreviewProps): ReactElement {
   const { colors } = useAppTheme();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [pageArea, setPageArea] = useState({ width: 0, height: 0 });
 
@@ -30,7 +30,7 @@ export function PagePreview({ document, isLoading }: PagePreviewProps): ReactEle
   const page = document?.pages[pageIndex];
   const zoom = page ? Math.min(pageArea.width / page.widthPt, pageArea.height / page.heightPt) : 0;
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
-  const height = clampValue(window.height - CONTROLS_HEIGHT_PT, MIN_HEIGHT_PT, MAX_HEIGHT_PT);
+  const height = clampValue(windowSize.height - CONTROLS_HEIGHT_PT, MIN_HEIGHT_PT, MAX_HEIGHT_PT);
 
   return (
     <View style={[styles.card, { height, backgroundColor: colors.controlBackground }]}>
@@ -73,7 +73,7 @@ export function PagePreview({ document, isLoading }: PagePreviewProps): ReactEle
         )}
       </View>
       {pageCount > 1 && (
-        <Typography aria-live="polite" variant="caption" color="secondaryForeground" isCentered>
+        <Typography aria-live="polite" variant="caption" isCentered>
           {pageLabel}
         </Typography>
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
-import type { ChoiceProps } from '@/components/ui/Choice';
+import { getChoiceLabel, type ChoiceProps } from '@/components/ui/choices';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 
 interface FilterChipProps<Value> extends ChoiceProps<Value | null> {
@@ -15,7 +15,7 @@ export function FilterChip<Value>({
   onChange,
 }: FilterChipProps<Value>): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectedLabel = choices.find((choice) => choice.value === value)?.label;
+  const selectedLabel = getChoiceLabel(choices, value);
   return (
     <>
       <Chip

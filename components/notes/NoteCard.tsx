@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { getTint, MIN_TOUCH_SIZE_PT, RADIUS, SPACING } from '@/config/theme';
@@ -19,11 +20,11 @@ interface NoteCardProps {
 }
 
 /** The first photo with the note's marker in its corner, or the marker alone. */
-function NotePicture({ note }: { note: Note }): ReactElement {
+function NoteThumbnail({ note }: { note: Note }): ReactElement {
   const { color } = NOTE_CATEGORY_STYLES[note.category];
   const photoFileName = note.photoFileNames.at(0);
   return (
-    <View style={[styles.picture, { backgroundColor: getTint(color) }]}>
+    <View style={[styles.thumbnail, { backgroundColor: getTint(color) }]}>
       {photoFileName && (
         <NotePhoto
           projectId={note.projectId}
@@ -57,17 +58,17 @@ export function NoteCard({ note, detail, onPress, onToggleStatus }: NoteCardProp
       <Touchable
         aria-label={[`Note ${note.noteNumber}`, title, ...details].join(', ')}
         accessibilityHint="Shows the note on the plan"
-        pressedScale={0.98}
+        isLarge
         onPress={onPress}
         style={styles.content}
       >
-        <NotePicture note={note} />
+        <NoteThumbnail note={note} />
         <View style={styles.texts}>
           <Typography color={isDone ? 'secondaryForeground' : 'foreground'} numberOfLines={3}>
             {title}
           </Typography>
-          <Typography variant="caption" color="secondaryForeground" numberOfLines={2}>
-            {details.join(' · ')}
+          <Typography variant="caption" numberOfLines={2}>
+            {joinDetails(details)}
           </Typography>
         </View>
       </Touchable>
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  picture: {
+  thumbnail: {
     width: 64,
     height: 64,
     borderRadius: RADIUS.control,

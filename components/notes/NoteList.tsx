@@ -11,7 +11,7 @@ import { useContentPadding } from '@/hooks/useContentPadding';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { NoteCard } from './NoteCard';
 
-/** A group stands for its title. */
+/** A NoteGroup item is rendered as its title. */
 type ListItem = NoteGroup | NoteEntry;
 
 interface NoteListProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/config/theme';
 import { listAssignees } from '@/domain/plan/notes/noteFilter';

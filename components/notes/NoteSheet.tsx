@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatNoteLocation, getNoteLocation } from '@/domain/plan/notes/noteEntries';
@@ -26,7 +27,10 @@ export function NoteSheet({ target, onClose }: NoteSheetProps): ReactElement {
   return (
     <Sheet
       title={isNew ? 'New note' : `Note ${note.noteNumber}`}
-      subtitle={`${formatNoteLocation(plan, getNoteLocation(plan, note))} · ${formatDate(note.createdAt)}`}
+      subtitle={joinDetails([
+        formatNoteLocation(plan, getNoteLocation(plan, note)),
+        formatDate(note.createdAt),
+      ])}
       hasUnsavedChanges={form.hasUnsavedChanges || photoSources.isBusy}
       onClose={form.discardChanges}
       footer={<Button label="Save" isDisabled={photoSources.isBusy} onPress={form.saveNote} />}

@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH } from '@/domain/plan/limits';
 
 const DICTATION_HINT =
   'Tap the microphone key on your keyboard and speak. No such key? Typing works too.';
-const COUNTER_THRESHOLD = MAX_NOTE_LENGTH - 100;
+const MIN_LENGTH_WITH_COUNTER = MAX_NOTE_LENGTH - 100;
 
 interface NoteTextFieldProps {
   text: string;
@@ -33,7 +33,7 @@ export function NoteTextField({ text, error, onChangeText }: NoteTextFieldProps)
       multiline
       maxLength={MAX_NOTE_LENGTH}
       hint={
-        text.length >= COUNTER_THRESHOLD
+        text.length >= MIN_LENGTH_WITH_COUNTER
           ? `${text.length} of ${MAX_NOTE_LENGTH} characters`
           : dictationHint
       }

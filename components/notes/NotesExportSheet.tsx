@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ExportDestinations } from '@/components/export/ExportDestinations';
 import { MissingCharactersNotice } from '@/components/export/MissingCharactersNotice';
 import { PagePreview } from '@/components/export/PagePreview';
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,7 +13,7 @@ import { writeNotesCsv } from '@/domain/export/csv/writeNotesCsv';
 import type { ExportFile } from '@/domain/export/exportFile';
 import { createPdfFile } from '@/domain/export/writers/pdf/createPdfFile';
 import { formatNoteFilter } from '@/domain/plan/notes/noteFilter';
-import { listNoteGroups } from '@/domain/plan/notes/noteGroups';
+import { listNoteGroups, type NoteGroup } from '@/domain/plan/notes/noteGroups';
 import { useReport } from '@/hooks/notes/useReport';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { useAppSelector } from '@/store/hooks';
@@ -38,7 +38,6 @@ function ReportExport(): ReactElement {
     );
   }
 
-  const createPdf = (): ExportFile => createPdfFile(report!);
   return (
     <>
       <PagePreview document={report} isLoading={status === 'loading'} />
@@ -52,9 +51,9 @@ function ReportExport(): ReactElement {
       )}
       <ExportDestinations
         mailSubject={`Site report: ${name}`}
-        isDisabled={status !== 'ready'}
-        createFile={createPdf}
-        printJob={{ paperSize, orientation, createPdf }}
+        source={status === 'ready' ? report : null}
+        createFile={createPdfFile}
+        printJob={{ paperSize, orientation, createPdf: createPdfFile }}
       />
     </>
   );
@@ -65,8 +64,8 @@ function CsvExport(): ReactElement {
   const plan = useOpenPlan();
   const { system } = useServices();
 
-  function createFile(): ExportFile {
-    const entries = listNoteGroups(plan, filter, grouping).flatMap((group) => group.entries);
+  function createFile(groups: NoteGroup[]): ExportFile {
+    const entries = groups.flatMap((group) => group.entries);
     return createCsvFile(
       `${plan.project.name} notes`,
       writeNotesCsv(entries, system.getDecimalSeparator()),
@@ -78,7 +77,11 @@ function CsvExport(): ReactElement {
       <Typography color="secondaryForeground">
         One row for each note, for Excel and other spreadsheets. Photos are not included.
       </Typography>
-      <ExportDestinations mailSubject={`Notes: ${plan.project.name}`} createFile={createFile} />
+      <ExportDestinations
+        mailSubject={`Notes: ${plan.project.name}`}
+        source={listNoteGroups(plan, filter, grouping)}
+        createFile={createFile}
+      />
     </>
   );
 }

@@ -11,7 +11,7 @@ interface PhotoOverlayProps {
   onClose: () => void;
   /** The button opposite Close. */
   headerAction?: ReactNode;
-  /** The button below the picture. */
+  /** The button below the image. */
   action?: ReactNode;
   children: ReactNode;
 }
@@ -33,7 +33,7 @@ export function PhotoOverlay({
           <IconButton icon="close" label="Close" variant="floating" onPress={onClose} />
           {headerAction}
         </View>
-        <View style={styles.picture}>{children}</View>
+        <View style={styles.image}>{children}</View>
         <View style={styles.action}>{action}</View>
       </View>
     </Overlay>
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  picture: { flex: 1 },
+  image: { flex: 1 },
   action: { alignSelf: 'center', width: '100%', maxWidth: 420, padding: SPACING.lg },
 });

@@ -1,4 +1,4 @@
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import { NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteEntries';
 import { NOTE_CATEGORIES, type Note } from '@/domain/plan/schema';

@@ -6,9 +6,9 @@ import { Typography } from '@/components/ui/Typography';
 import { isReadable } from '@/services/projects/projectSummary';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsListLoaded, selectProjectEntries } from '@/store/projectListSlice';
-import type { ProjectSheetProps } from './ProjectSheetRequest';
+import type { ProjectMenuProps } from './ProjectSheetRequest';
 
-interface BackupMenuSheetProps extends ProjectSheetProps {
+interface BackupMenuSheetProps extends ProjectMenuProps {
   onImport: () => void;
 }
 

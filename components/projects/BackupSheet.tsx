@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ExportDestinations } from '@/components/export/ExportDestinations';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
+import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAppTheme } from '@/contexts/ThemeContext';
 import { formatCount } from '@/domain/units/formatCount';
 import { usePreparedBackup } from '@/hooks/projects/usePreparedBackup';
 import { BYTES_PER_MB } from '@/services/backup/backupFormat';
@@ -22,12 +22,11 @@ function describeBackup({ photoCount, byteCount }: PreparedBackup, projectCount:
     byteCount < BYTES_PER_MB
       ? `${Math.ceil(byteCount / 1000)} kB`
       : `${(byteCount / BYTES_PER_MB).toFixed(1)} MB`;
-  const photoParts = photoCount > 0 ? [formatCount(photoCount, 'photo')] : [];
-  return [formatCount(projectCount, 'project'), ...photoParts, size].join(' · ');
+  const photos = photoCount > 0 && formatCount(photoCount, 'photo');
+  return joinDetails([formatCount(projectCount, 'project'), photos, size]);
 }
 
 export function BackupSheet({ entries, onClose }: BackupSheetProps): ReactElement {
-  const { colors } = useAppTheme();
   const projectIds = entries.filter(isReadable).map(({ id }) => id);
   const unreadableCount = entries.length - projectIds.length;
   const backup = usePreparedBackup(projectIds);
@@ -39,9 +38,7 @@ export function BackupSheet({ entries, onClose }: BackupSheetProps): ReactElemen
           title={`${formatCount(unreadableCount, 'project')} can't be opened and won't be included`}
         />
       )}
-      {backup === null && (
-        <ActivityIndicator aria-label="Preparing backup" size="large" color={colors.brand} />
-      )}
+      {backup === null && <LoadingIndicator label="Preparing backup" />}
       {backup !== null && 'error' in backup && (
         <Notice
           severity="error"
@@ -60,7 +57,11 @@ export function BackupSheet({ entries, onClose }: BackupSheetProps): ReactElemen
             icon="archive"
             iconColor="green"
           />
-          <ExportDestinations createFile={() => backup.file} mailSubject={backup.file.fileName} />
+          <ExportDestinations
+            source={backup}
+            createFile={({ file }) => file}
+            mailSubject={backup.file.fileName}
+          />
         </>
       )}
     </Sheet>

@@ -33,7 +33,7 @@ export function BrandHeader({ canSearch, onSearch, onOpenMenu }: BrandHeaderProp
           {APP_NAME}
         </Typography>
         {!isCompact && (
-          <Typography variant="caption" color="secondaryForeground" allowFontScaling={false}>
+          <Typography variant="caption" allowFontScaling={false}>
             {APP_TAGLINE}
           </Typography>
         )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { loadProjectList } from '@/store/loadThunks';
 
@@ -20,17 +20,9 @@ export function ListPlaceholder({
 }: ListPlaceholderProps): ReactElement {
   const status = useAppSelector((state) => state.projectList.status);
   const dispatch = useAppDispatch();
-  const { colors } = useAppTheme();
 
   if (status === 'loading') {
-    return (
-      <ActivityIndicator
-        aria-label="Loading projects"
-        size="large"
-        color={colors.brand}
-        style={styles.indicator}
-      />
-    );
+    return <LoadingIndicator label="Loading projects" />;
   }
   if (status === 'failed') {
     return (
@@ -66,5 +58,3 @@ export function ListPlaceholder({
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ indicator: { flexGrow: 1 } });

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { SPACING } from '@/config/theme';
+import { DISABLED_OPACITY, SPACING } from '@/config/theme';
 
 interface NewProjectCardProps {
   isDisabled: boolean;
@@ -14,14 +14,12 @@ interface NewProjectCardProps {
 
 export function NewProjectCard({ isDisabled, onPress }: NewProjectCardProps): ReactElement {
   return (
-    <Touchable aria-label="New Project" disabled={isDisabled} onPress={onPress} pressedScale={0.98}>
+    <Touchable aria-label="New Project" disabled={isDisabled} onPress={onPress} isLarge>
       <Card style={[styles.card, isDisabled && styles.disabled]}>
         <IconTile icon="add" isLarge />
         <View style={styles.texts}>
           <Typography variant="headline">New Project</Typography>
-          <Typography variant="caption" color="secondaryForeground">
-            Capture or draw a room
-          </Typography>
+          <Typography variant="caption">Capture or draw a room</Typography>
         </View>
         <Icon name="chevron-forward" color="disabledForeground" sizePt={20} />
       </Card>
@@ -31,6 +29,6 @@ export function NewProjectCard({ isDisabled, onPress }: NewProjectCardProps): Re
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.lg },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   texts: { flex: 1 },
 });

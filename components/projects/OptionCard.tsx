@@ -32,7 +32,7 @@ export function OptionCard({
       aria-checked={isSelected}
       accessibilityHint={description}
       onPress={onSelect}
-      pressedScale={0.98}
+      isLarge
       style={[styles.card, { borderColor: isSelected ? colors.brand : colors.separator }]}
     >
       <View style={styles.icons}>
@@ -40,9 +40,7 @@ export function OptionCard({
         {isSelected && <Icon name="checkmark-circle" color="brand" />}
       </View>
       <Typography variant="headline">{title}</Typography>
-      <Typography variant="caption" color="secondaryForeground">
-        {description}
-      </Typography>
+      <Typography variant="caption">{description}</Typography>
     </Touchable>
   );
 }

@@ -6,9 +6,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
 import { isReadable, type ProjectListEntry } from '@/services/projects/projectSummary';
 import { UNREADABLE_MESSAGES } from '@/store/errorMessages';
-import type { ProjectSheetProps } from './ProjectSheetRequest';
+import type { ProjectMenuProps } from './ProjectSheetRequest';
 
-interface ProjectActionsSheetProps extends ProjectSheetProps {
+interface ProjectActionsSheetProps extends ProjectMenuProps {
   entry: ProjectListEntry;
 }
 

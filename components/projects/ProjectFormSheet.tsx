@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { getScaleChoices, PAPER_CHOICES, UNITS_CHOICES } from '@/components/ui/projectChoices';
+import { NameField } from '@/components/ui/NameField';
+import { getScaleChoices, PAPER_CHOICES, UNITS_CHOICES } from '@/components/ui/planChoices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
-import { MAX_NAME_LENGTH } from '@/domain/plan/limits';
+import type { TextFieldHandle } from '@/components/ui/TextField';
 import { getNearestScaleDenominator } from '@/domain/units/counterparts';
 import type { Units } from '@/domain/units/units';
 import type { ProjectFields } from '@/hooks/projects/useProjectActions';
@@ -57,15 +57,13 @@ export function ProjectFormSheet({
       footer={<Button label="Save" onPress={submitForm} />}
       onClose={onClose}
     >
-      <TextField
+      <NameField
         ref={nameFieldRef}
-        label="Name"
         placeholder="Address or job name"
-        initialText={initialFields.name}
-        onChangeText={(text) => setFields({ name: text.trim() })}
-        error={wasSubmitted && fields.name === '' ? 'Name required' : undefined}
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
+        name={fields.name}
+        onChange={(name) => setFields({ name })}
+        isErrorVisible={wasSubmitted}
+        selectTextOnFocus={false}
       />
       <SegmentedField
         label="Units"

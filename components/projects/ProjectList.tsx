@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADIUS, SHADOWS, SPACING } from '@/config/theme';
+import { CARD_BOTTOM_RADII, CARD_TOP_RADII, RADIUS, SHADOWS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useProjectOpener } from '@/hooks/projects/useProjectOpener';
 import type { ProjectSelection } from '@/hooks/projects/useProjectSelection';
@@ -11,8 +11,8 @@ import type { ProjectListEntry } from '@/services/projects/projectSummary';
 import { ProjectRow } from './ProjectRow';
 
 const MIN_COLUMN_WIDTH_PT = 350;
-const ROW_PICTURE_SIZE_PT = 64;
-const GRID_PICTURE_SIZE_PT = 104;
+const ROW_THUMBNAIL_SIZE_PT = 64;
+const GRID_THUMBNAIL_SIZE_PT = 104;
 /** Half of the gap between grid columns. Every cell has it on both sides. */
 const CELL_PADDING_PT = SPACING.sm;
 
@@ -50,8 +50,8 @@ export function ProjectList({
 
   function renderItem({ item: entry, index }: ListRenderItemInfo<ProjectListEntry>): ReactElement {
     const groupedStyle = [
-      index === 0 ? styles.firstRow : styles.laterRow,
-      index === entries.length - 1 && styles.lastRow,
+      index === 0 ? CARD_TOP_RADII : styles.laterRow,
+      index === entries.length - 1 && CARD_BOTTOM_RADII,
     ];
     return (
       <View
@@ -64,7 +64,7 @@ export function ProjectList({
         <ProjectRow
           entry={entry}
           nowMs={nowMs}
-          pictureSizePt={isWide ? GRID_PICTURE_SIZE_PT : ROW_PICTURE_SIZE_PT}
+          thumbnailSizePt={isWide ? GRID_THUMBNAIL_SIZE_PT : ROW_THUMBNAIL_SIZE_PT}
           isSelected={selection.selectedIds?.has(entry.id)}
           isOpening={entry.id === openingId}
           onOpen={openEditor}
@@ -106,7 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: SHADOWS.low,
   },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   laterRow: { borderTopWidth: StyleSheet.hairlineWidth },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

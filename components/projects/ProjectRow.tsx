@@ -8,12 +8,12 @@ import { MIN_TOUCH_SIZE_PT, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { ProjectListEntry } from '@/services/projects/projectSummary';
 import { describeProject } from './describeProject';
-import { ProjectPicture } from './ProjectPicture';
+import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectRowProps {
   entry: ProjectListEntry;
   nowMs: number;
-  pictureSizePt: number;
+  thumbnailSizePt: number;
   /** Undefined outside Select mode. */
   isSelected: boolean | undefined;
   isOpening: boolean;
@@ -25,7 +25,7 @@ interface ProjectRowProps {
 export function ProjectRow({
   entry,
   nowMs,
-  pictureSizePt,
+  thumbnailSizePt,
   isSelected,
   isOpening,
   onOpen,
@@ -45,22 +45,18 @@ export function ProjectRow({
         aria-busy={isOpening}
         onPress={() => (isSelectMode ? onToggle(entry) : onOpen(entry.id))}
         onLongPress={() => onToggle(entry)}
-        pressedScale={0.98}
+        isLarge
         style={styles.content}
       >
-        <ProjectPicture entry={entry} sizePt={pictureSizePt} />
+        <ProjectThumbnail entry={entry} sizePt={thumbnailSizePt} />
         <View style={styles.texts}>
           <Typography variant="headline" numberOfLines={2}>
             {entry.name}
           </Typography>
-          <Typography variant="caption" color="secondaryForeground" isMeasurement>
+          <Typography variant="caption" isMeasurement>
             {lines[0]}
           </Typography>
-          {lines.length > 1 && (
-            <Typography variant="caption" color="secondaryForeground">
-              {lines[1]}
-            </Typography>
-          )}
+          {lines.length > 1 && <Typography variant="caption">{lines[1]}</Typography>}
         </View>
         {isSelectMode && (
           <View style={styles.accessory}>

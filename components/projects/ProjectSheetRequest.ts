@@ -7,7 +7,7 @@ export type ProjectSheetRequest =
   | { kind: 'edit'; project: ProjectSummary }
   | { kind: 'backup'; entries: ProjectListEntry[] };
 
-export interface ProjectSheetProps {
+export interface ProjectMenuProps {
   /** Replaces the open sheet. */
   onOpenSheet: (request: ProjectSheetRequest) => void;
   onClose: () => void;

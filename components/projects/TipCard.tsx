@@ -15,7 +15,7 @@ export function TipCard(): ReactElement | null {
       <IconTile icon="bulb-outline" />
       <View style={styles.texts}>
         <Typography variant="headline">Tip</Typography>
-        <Typography variant="caption" color="secondaryForeground">
+        <Typography variant="caption">
           Measure one wall with a tape and type it in. The other walls adjust to match.
         </Typography>
       </View>

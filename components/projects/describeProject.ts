@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { formatCount } from '@/domain/units/formatCount';
+import { formatDate } from '@/domain/units/formatDate';
 import { formatArea } from '@/domain/units/formatQuantity';
 import { isReadable, type ProjectListEntry } from '@/services/projects/projectSummary';
 import { UNREADABLE_MESSAGES } from '@/store/errorMessages';
@@ -13,7 +14,7 @@ const CLOCK_TOLERANCE_MINUTES = 5;
 function formatEditTime(updatedAt: string, nowMs: number): string {
   const ageMinutes = differenceInMinutes(nowMs, updatedAt);
   const ageDays = differenceInCalendarDays(nowMs, updatedAt);
-  if (ageMinutes < -CLOCK_TOLERANCE_MINUTES || ageDays > 1) return format(updatedAt, 'd MMM yyyy');
+  if (ageMinutes < -CLOCK_TOLERANCE_MINUTES || ageDays > 1) return formatDate(updatedAt);
   if (ageMinutes < 1) return 'just now';
   if (ageDays === 1 && ageMinutes >= 60) return 'yesterday';
   return formatDistanceStrict(updatedAt, nowMs, { addSuffix: true, roundingMethod: 'floor' });
@@ -25,6 +26,6 @@ export function describeProject(entry: ProjectListEntry, nowMs: number): string[
   const contents =
     entry.roomCount === 0
       ? 'No rooms yet'
-      : `${formatArea(entry.areaMm2, entry.units)} · ${formatCount(entry.roomCount, 'room')}`;
+      : joinDetails([formatArea(entry.areaMm2, entry.units), formatCount(entry.roomCount, 'room')]);
   return [contents, `Edited ${formatEditTime(entry.updatedAt, nowMs)}`];
 }

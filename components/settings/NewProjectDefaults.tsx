@@ -7,7 +7,7 @@ import {
   getRoundingChoices,
   PAPER_CHOICES,
   UNITS_CHOICES,
-} from '@/components/ui/projectChoices';
+} from '@/components/ui/planChoices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/theme';
-import type { Topic } from '@/config/topic';
+import type { Topic } from '@/config/Topic';
 import { LinkRow } from './LinkRow';
 
 interface TopicPageProps {

@@ -19,8 +19,9 @@ export function TakeoffExportSheet({ onClose }: { onClose: () => void }): ReactE
       </Typography>
       <ExportDestinations
         mailSubject={`Takeoff: ${name}`}
-        createFile={() =>
-          createCsvFile(`${name} takeoff`, writeTakeoffCsv(plan, system.getDecimalSeparator()))
+        source={plan}
+        createFile={(source) =>
+          createCsvFile(`${name} takeoff`, writeTakeoffCsv(source, system.getDecimalSeparator()))
         }
       />
     </Sheet>

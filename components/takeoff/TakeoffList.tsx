@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { SPACING } from '@/config/theme';
 import type { Takeoff } from '@/domain/takeoff/computeTakeoff';
 import { TAKEOFF_COLUMNS } from '@/domain/takeoff/takeoffColumns';
@@ -24,7 +25,7 @@ export function TakeoffList({ takeoff }: { takeoff: Takeoff }): ReactElement {
     const roomCards = rooms.map(({ room, ceilingHeightMm, quantities }) => ({
       id: room.id,
       title: room.name,
-      subtitle: `${level.name} · ${formatLength(ceilingHeightMm)} high`,
+      subtitle: joinDetails([level.name, `${formatLength(ceilingHeightMm)} high`]),
       quantities,
     }));
     return takeoff.levels.length > 1 ? [levelCard, ...roomCards] : roomCards;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { INPUT_RANGES } from '@/components/editor/sheets/inputRanges';
 import { Button } from '@/components/ui/Button';
 import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { applyChanges } from '@/domain/plan/edits/recordLists';
 import { updateProject } from '@/domain/plan/edits/updateProject';
 import { formatCoverageUnit } from '@/domain/takeoff/formatAssumptions';

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OverlapNotice } from '@/components/editor/OverlapNotice';
 import { Card } from '@/components/ui/Card';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Typography } from '@/components/ui/Typography';
@@ -22,7 +23,6 @@ import {
   type TakeoffColumn,
 } from '@/domain/takeoff/takeoffColumns';
 import { formatCount } from '@/domain/units/formatCount';
-import { formatArea } from '@/domain/units/formatQuantity';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { QuantityCard } from './QuantityCard';
 import { TakeoffSettingsSheet } from './TakeoffSettingsSheet';
@@ -35,17 +35,14 @@ export function TakeoffSummary({ total }: { total: Quantities }): ReactElement {
   const { interiorRoomCount, overlapAreaMm2 } = getProjectTotals(plan);
   const openSettings = (): void => setIsSettingsOpen(true);
   const formatMaterial = (column: TakeoffColumn): string =>
-    `${column.label} · ${formatColumnValueWithUnit(column, total, project.units)}`;
+    joinDetails([column.label, formatColumnValueWithUnit(column, total, project.units)]);
 
   return (
     <View style={styles.column}>
-      {overlapAreaMm2 > 0 && (
-        <Notice
-          severity="warning"
-          title={`Rooms overlap by ${formatArea(overlapAreaMm2, project.units)}`}
-          message="The totals count that floor once, and the walls of every room."
-        />
-      )}
+      <OverlapNotice
+        areaMm2={overlapAreaMm2}
+        message="The totals count that floor once, and the walls of every room."
+      />
       <QuantityCard
         title="Project total"
         subtitle={formatCount(interiorRoomCount, 'room')}
@@ -78,9 +75,7 @@ export function TakeoffSummary({ total }: { total: Quantities }): ReactElement {
             />
           </RowGroup>
         </Card>
-        <Typography variant="caption" color="secondaryForeground">
-          {DEDUCTION_RULES.join(' ')}
-        </Typography>
+        <Typography variant="caption">{DEDUCTION_RULES.join(' ')}</Typography>
       </Section>
       {isSettingsOpen && <TakeoffSettingsSheet onClose={() => setIsSettingsOpen(false)} />}
     </View>

@@ -45,7 +45,7 @@ export function Chip({
         {label}
       </Typography>
       {detail !== undefined && (
-        <Typography variant="caption" color="secondaryForeground" isMeasurement>
+        <Typography variant="caption" isMeasurement>
           {detail}
         </Typography>
       )}

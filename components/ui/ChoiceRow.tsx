@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { ChoiceProps } from './Choice';
+import { getChoiceLabel, type ChoiceProps } from './choices';
 import { ChoiceSheet } from './ChoiceSheet';
 import { ListRow, type RowLabelProps } from './ListRow';
 
@@ -15,7 +15,7 @@ export function ChoiceRow<Value>({
     <>
       <ListRow
         {...labelProps}
-        value={choices.find((choice) => choice.value === value)?.label}
+        value={getChoiceLabel(choices, value)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

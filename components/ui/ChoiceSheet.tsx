@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ChoiceProps } from './Choice';
+import type { ChoiceProps } from './choices';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
@@ -35,7 +35,7 @@ export function ChoiceSheet<Value>({
               role="radio"
               aria-label={choice.label}
               aria-checked={choice.value === value}
-              pressedScale={0.98}
+              isLarge
               onPress={() => selectValue(choice.value)}
             >
               <ListRow

@@ -18,7 +18,6 @@ export function HeaderTitle({ title, subtitle, titleRef }: HeaderTitleProps): Re
       {subtitle !== undefined && (
         <Typography
           variant="caption"
-          color="secondaryForeground"
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >

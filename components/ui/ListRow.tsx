@@ -40,11 +40,7 @@ export function ListRow({
           <Typography color={isDestructive ? 'statusError' : 'foreground'} numberOfLines={3}>
             {title}
           </Typography>
-          {subtitle !== undefined && (
-            <Typography variant="caption" color="secondaryForeground">
-              {subtitle}
-            </Typography>
-          )}
+          {subtitle !== undefined && <Typography variant="caption">{subtitle}</Typography>}
         </View>
         {value !== undefined && (
           <Typography
@@ -66,7 +62,7 @@ export function ListRow({
         <Touchable
           aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
           onPress={onPress}
-          pressedScale={0.98}
+          isLarge
           style={styles.content}
         >
           {content}

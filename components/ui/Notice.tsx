@@ -34,11 +34,7 @@ export function Notice({ severity = 'info', title, message, children }: NoticePr
         <Icon name={icon} color={color} sizePt={20} />
         <View style={styles.texts}>
           <Typography variant="label">{title}</Typography>
-          {message !== undefined && (
-            <Typography variant="caption" color="secondaryForeground">
-              {message}
-            </Typography>
-          )}
+          {message !== undefined && <Typography variant="caption">{message}</Typography>}
         </View>
       </View>
       {children}

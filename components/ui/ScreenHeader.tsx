@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/config/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { BackButton } from './BackButton';
 import { HeaderTitle } from './HeaderTitle';
-import { IconButton } from './IconButton';
 
 interface ScreenHeaderProps {
   title: string;
@@ -15,16 +14,10 @@ interface ScreenHeaderProps {
 
 /** The header of a stack screen, with its Back button. */
 export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): ReactElement {
-  const navigation = useNavigation();
   const { paddingHorizontal } = useContentPadding();
   return (
     <View style={[styles.header, { paddingHorizontal }]}>
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        variant="tinted"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <HeaderTitle title={title} subtitle={subtitle} />
       {children}
     </View>

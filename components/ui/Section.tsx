@@ -12,9 +12,7 @@ interface SectionProps {
 export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <Typography variant="fieldLabel" color="secondaryForeground">
-        {title}
-      </Typography>
+      <Typography variant="fieldLabel">{title}</Typography>
       {children}
     </View>
   );

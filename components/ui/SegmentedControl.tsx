@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE_PT, RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import type { ChoiceProps } from './Choice';
+import type { ChoiceProps } from './choices';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 

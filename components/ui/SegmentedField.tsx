@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ChoiceProps } from './Choice';
+import type { ChoiceProps } from './choices';
 import { Section } from './Section';
 import { SegmentedControl } from './SegmentedControl';
 

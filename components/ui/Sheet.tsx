@@ -7,9 +7,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '@/config/theme';
+import { CARD_TOP_RADII, SPACING } from '@/config/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { Confirmation } from '@/services/system/SystemService';
@@ -43,7 +43,7 @@ interface SheetProps {
 /** Replaces the library's background, which screen readers announce as an adjustable control. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const { colors } = useAppTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.cardBackground }]} />;
+  return <View style={[style, CARD_TOP_RADII, { backgroundColor: colors.cardBackground }]} />;
 }
 
 /** Open while mounted. It is as tall as its content, and scrolls beyond the window's height. */
@@ -100,7 +100,3 @@ export function Sheet({
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-});

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Ignores the second tap of a double tap on the control that opened the sheet. */
 export function SheetBackdrop({ onPress }: { onPress: () => void }): ReactElement {

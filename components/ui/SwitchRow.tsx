@@ -25,7 +25,7 @@ export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps): R
       aria-label={labelProps.title}
       aria-checked={value}
       accessibilityHint={labelProps.subtitle}
-      pressedScale={0.98}
+      isLarge
       onPress={() => onChange(!value)}
     >
       <ListRow

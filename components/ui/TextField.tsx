@@ -70,7 +70,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <Typography aria-hidden variant="fieldLabel" color="secondaryForeground">
+        <Typography aria-hidden variant="fieldLabel">
           {label}
         </Typography>
       )}
@@ -116,7 +116,7 @@ export function TextField({
         </Typography>
       )}
       {error === undefined && hint !== undefined && (
-        <Typography aria-live="polite" variant="caption" color="secondaryForeground" isMeasurement>
+        <Typography aria-live="polite" variant="caption" isMeasurement>
           {hint}
         </Typography>
       )}

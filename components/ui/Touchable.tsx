@@ -8,7 +8,8 @@ const SPRING_CONFIG = { duration: 150, dampingRatio: 0.8 };
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
-  pressedScale?: number;
+  /** A row or a card, which scales less when pressed than a button does. */
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -16,11 +17,12 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'chi
 /** The base of every control. withSpring skips the animation under Reduce Motion. */
 export function Touchable({
   onPress,
-  pressedScale = 0.96,
+  isLarge = false,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { system } = useServices();
+  const pressedScale = isLarge ? 0.98 : 0.96;
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 

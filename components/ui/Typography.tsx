@@ -10,6 +10,7 @@ const LARGE_FONT_MAX_SCALE = 1.5;
 interface TypographyProps extends TextProps {
   ref?: Ref<Text>;
   variant?: keyof typeof TYPOGRAPHY;
+  /** Defaults to secondaryForeground for a caption or a fieldLabel, and otherwise to foreground. */
   color?: ColorName;
   /** Uses tabular figures. */
   isMeasurement?: boolean;
@@ -18,7 +19,7 @@ interface TypographyProps extends TextProps {
 
 export function Typography({
   variant = 'body',
-  color = 'foreground',
+  color = variant === 'caption' || variant === 'fieldLabel' ? 'secondaryForeground' : 'foreground',
   isMeasurement = false,
   isCentered = false,
   style,

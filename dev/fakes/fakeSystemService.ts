@@ -1,6 +1,6 @@
 import type { SystemService } from '@/services/system/SystemService';
 
-/** Confirms every question, reports a British locale and has no other effect. */
+/** Accepts every confirmation, reports a British locale and has no other effect. */
 export const fakeSystemService: SystemService = {
   requestConfirmation: async () => true,
   playHaptic: () => {},

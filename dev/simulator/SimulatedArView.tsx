@@ -13,8 +13,8 @@ import { convertToWorldPoint } from '@/domain/capture/worldSpace';
 import type { ArViewProps } from '@/services/ar/ArService';
 import { createCameraRay } from './aimAssist';
 import { createAnchorSession } from './anchorSession';
+import { CameraImage } from './CameraImage';
 import { FLAT_ROOMS } from './flat';
-import { RoomPicture } from './RoomPicture';
 import { simulateFrame } from './simulatedFrame';
 import { SimulatorButtons } from './SimulatorButtons';
 import {
@@ -97,7 +97,7 @@ export function SimulatedArView(props: SimulatedArViewProps): ReactElement {
       <GestureDetector gesture={dragGesture}>
         <View accessible role="img" aria-label="Simulated camera" style={StyleSheet.absoluteFill}>
           {viewSize && (
-            <RoomPicture
+            <CameraImage
               room={FLAT_ROOMS[roomIndex]}
               orientation={orientation}
               viewSize={viewSize}

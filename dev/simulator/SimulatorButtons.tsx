@@ -8,8 +8,8 @@ import { changeSettings, enterRoom, turnToCorner, type SimulatorStore } from './
 /** Enough frames to outlast the app's aim filter and its double-tap timeout. */
 const STEADY_FRAME_COUNT = 10;
 /** Clears the app's top bar. */
-const MENU_TOP_OFFSET = 96;
-const WALK_TOP_OFFSET = 148;
+const MENU_TOP_OFFSET_PT = 96;
+const WALK_TOP_OFFSET_PT = 148;
 
 interface SimulatorButtonsProps {
   store: SimulatorStore;
@@ -28,7 +28,7 @@ export function SimulatorButtons({ store }: SimulatorButtonsProps): ReactElement
       <Pressable
         role="button"
         aria-label="Simulator"
-        style={[styles.button, styles.menu, { top: insets.top + MENU_TOP_OFFSET }]}
+        style={[styles.button, styles.menu, { top: insets.top + MENU_TOP_OFFSET_PT }]}
         onPress={() => store.dispatch(changeSettings({ isPanelOpen: true }))}
       >
         <Ionicons name="options" size={18} color="#FFFFFF" />
@@ -40,7 +40,7 @@ export function SimulatorButtons({ store }: SimulatorButtonsProps): ReactElement
       <Pressable
         role="button"
         aria-label={`Walk to ${FLAT_ROOMS[nextRoomIndex].name}`}
-        style={[styles.button, styles.menu, { top: insets.top + WALK_TOP_OFFSET }]}
+        style={[styles.button, styles.menu, { top: insets.top + WALK_TOP_OFFSET_PT }]}
         onPress={() => store.dispatch(enterRoom(nextRoomIndex))}
       >
         <Ionicons name="walk" size={18} color="#FFFFFF" />

@@ -21,10 +21,10 @@ export interface ScriptedAr {
   cameraPermission: CameraPermission;
   setAvailability(availability: ArAvailability): void;
   setInstallStatus(installStatus: ArInstallStatus): void;
-  /** promptResult is the user's answer when status is `undetermined`. */
+  /** promptResult is the user's response when status is `undetermined`. */
   setPermission(status: CameraPermissionStatus, promptResult?: CameraPermissionStatus): void;
   /** Emits steady frames aimed at target, which is given as if shiftWorld had not been called. */
-  aimAt(target: Vector3, fields?: Partial<ArFrame>): void;
+  aimCamera(target: Vector3, fields?: Partial<ArFrame>): void;
   /** Simulates a tracking correction: the camera, planes, hits and anchors all move by offset. */
   shiftWorld(offset: Vector3): void;
   /** Keeps every addAnchor call pending until the returned function is called. */
@@ -103,7 +103,7 @@ export function createScriptedAr(): ScriptedAr {
       permissionStatus = status;
       permissionPromptResult = promptResult;
     },
-    aimAt(target, fields = {}) {
+    aimCamera(target, fields = {}) {
       for (let index = 0; index < STEADY_FRAME_COUNT; index++) emitFrame(target, fields);
     },
     shiftWorld(offset) {

@@ -51,7 +51,7 @@ export function simulateFrame(input: FrameInput): ArFrame {
     planeAlignment,
     cameraPosition: trackedRay.cameraPosition,
     cameraDirection: tracker.trackDirection(jitteredRay.cameraDirection),
-    // The picture is drawn without jitter, so the overlay is projected without it too.
+    // The image is drawn without jitter, so the overlay is projected without it too.
     viewProjectionMatrix: createViewProjectionMatrix(trackedRay, aspectRatio),
     planes,
     anchors,

@@ -13,7 +13,7 @@ import type { Orientation } from './camera';
 import { FLAT_ROOMS } from './flat';
 import type { TrackingCondition } from './simulatedFrame';
 
-export const DRAG_RAD_PER_POINT = convertToRadians(0.3);
+export const DRAG_RAD_PER_PT = convertToRadians(0.3);
 const TURN_RAD_PER_MS = convertToRadians(0.45);
 const MAX_PITCH_RAD = convertToRadians(85);
 
@@ -69,11 +69,11 @@ const simulatorSlice = createSlice({
       Object.assign(state, createPose(roomIndex));
     },
     dragView(state, { payload: change }: PayloadAction<Point>) {
-      const pitchRad = state.orientation.pitchRad + change.y * DRAG_RAD_PER_POINT;
+      const pitchRad = state.orientation.pitchRad + change.y * DRAG_RAD_PER_PT;
       state.target = null;
       state.steadyFrameCount = 0;
       state.orientation = {
-        yawRad: state.orientation.yawRad - change.x * DRAG_RAD_PER_POINT,
+        yawRad: state.orientation.yawRad - change.x * DRAG_RAD_PER_PT,
         pitchRad: clampValue(pitchRad, -MAX_PITCH_RAD, MAX_PITCH_RAD),
       };
     },

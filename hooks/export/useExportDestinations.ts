@@ -16,11 +16,7 @@ const PHOTO_ACCESS_CONFIRMATION: Confirmation = {
   confirmLabel: 'Open Settings',
 };
 
-export type ExportFileFactory = () => ExportFile | Promise<ExportFile>;
-
-export interface PrintJob extends PaperOptions {
-  createPdf: ExportFileFactory;
-}
+type ExportFileFactory = () => ExportFile;
 
 interface ExportDestinations {
   /** From 0 to 1 during an export, and otherwise null. */
@@ -32,7 +28,7 @@ interface ExportDestinations {
   saveToFiles: (createFile: ExportFileFactory) => void;
   shareFile: (createFile: ExportFileFactory) => void;
   mailFile: (createFile: ExportFileFactory, subject: string) => void;
-  printPdf: (job: PrintJob) => void;
+  printPdf: (createPdf: ExportFileFactory, options: PaperOptions) => void;
   saveToPhotos: (images: ExportFile[]) => void;
 }
 
@@ -62,32 +58,33 @@ export function useExportDestinations(): ExportDestinations {
 
   function saveToFiles(createFile: ExportFileFactory): void {
     runTask("Couldn't save file — try again or share instead", async (writeFiles) => {
-      const [file] = await writeFiles([await createFile()]);
+      const [file] = await writeFiles([createFile()]);
       if ((await transfer.saveToFiles(file)) === 'saved') showToast('File saved');
     });
   }
 
   function shareFile(createFile: ExportFileFactory): void {
     runTask("Couldn't share file — try again", async (writeFiles) => {
-      const [file] = await writeFiles([await createFile()]);
+      const [file] = await writeFiles([createFile()]);
       await transfer.shareFile(file);
     });
   }
 
   function mailFile(createFile: ExportFileFactory, subject: string): void {
     runTask("Couldn't start the e-mail — try again or share instead", async (writeFiles) => {
-      const [file] = await writeFiles([await createFile()]);
+      const [file] = await writeFiles([createFile()]);
       await transfer.composeMail(subject, file);
     });
   }
 
-  function printPdf(job: PrintJob): void {
+  function printPdf(createPdf: ExportFileFactory, options: PaperOptions): void {
     runTask("Couldn't print — try again or share instead", async (writeFiles) => {
       setHasPaperMismatch(false);
       const needsReminder = Platform.OS === 'android';
-      if (needsReminder && !(await system.requestConfirmation(createPaperReminder(job)))) return;
-      const [file] = await writeFiles([await job.createPdf()]);
-      const paper = getPaperDimensions(job.paperSize, job.orientation);
+      if (needsReminder && !(await system.requestConfirmation(createPaperReminder(options))))
+        return;
+      const [file] = await writeFiles([createPdf()]);
+      const paper = getPaperDimensions(options.paperSize, options.orientation);
       const result = await transfer.printPdf(file, paper);
       if (result.status === 'printed' && result.paper) {
         setHasPaperMismatch(!isSamePaper(result.paper, paper));

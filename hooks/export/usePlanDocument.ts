@@ -7,7 +7,7 @@ import {
   type PlanDocument,
 } from '@/domain/export/planDocument';
 import type { Plan } from '@/domain/plan/schema';
-import { useAsyncResult, type AsyncResult } from '../useAsyncResult';
+import { useAsyncResult, type AsyncResult } from '@/hooks/useAsyncResult';
 
 /** Lays the document out again whenever the identity of an argument changes. */
 export function usePlanDocument(

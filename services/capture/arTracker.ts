@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/config/theme';
 import type { ArFrame } from '@/domain/capture/arFrame';
 import { getMedianSample } from '@/domain/capture/tracking/aimFilter';
 import type { AnchoredPoint } from '@/domain/capture/tracking/anchoredPoint';
@@ -8,9 +9,6 @@ import {
   type TrackedWorld,
 } from '@/domain/capture/tracking/trackedWorld';
 import type { ArSession } from '@/services/ar/ArService';
-
-/** Hand jitter would otherwise turn the second tap of a double tap into a separate point. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Receives a session's frames outside React and Redux, and manages its anchors. */
 export interface ArTracker {
@@ -65,6 +63,7 @@ export function createArTracker(): ArTracker {
     async anchorAim() {
       if (!session || !world) return null;
       const sample = getMedianSample(world.aimSamples);
+      // Hand jitter would otherwise turn the second tap of a double tap into a separate point.
       if (!sample || world.frame.timestampMs - tapTimestampMs < DOUBLE_TAP_TIMEOUT_MS) return null;
       tapTimestampMs = world.frame.timestampMs;
 

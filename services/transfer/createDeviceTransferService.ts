@@ -2,7 +2,7 @@ import * as MailComposer from 'expo-mail-composer';
 import * as MediaLibrary from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
-import type { FileStore } from '../files/FileStore';
+import type { FileStore } from '@/services/files/FileStore';
 import { pickDocument, saveDocument } from './documentPicker';
 import { printPdf } from './printPdf';
 import type { TransferService } from './TransferService';

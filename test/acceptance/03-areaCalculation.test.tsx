@@ -1,13 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
-import { pressButton, pressControl, renderEditor } from '@/test/support/renderApp';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { selectDrawTool } from '@/test/support/editorActions';
+import { pressButton } from '@/test/support/renderApp';
 
 beforeEach(async () => {
-  await renderEditor(buildPlan([]));
-  await layoutCanvas();
-  await pressControl('tab', 'Add Room');
-  await pressButton(/^Draw/);
+  await renderCanvas(buildPlan([]));
+  await selectDrawTool();
   for (const cornerMm of getRectangleCorners(0, 0, 4000, 3000)) await tapPlan(cornerMm);
   await pressButton('Close shape');
 });

@@ -1,13 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { dragPlan, layoutCanvas } from '@/test/support/canvasGestures';
-import { readSavedPlan, renderEditor } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
+import { dragPlan, renderCanvas } from '@/test/support/canvasGestures';
+import { readSavedPlan } from '@/test/support/renderApp';
 
 async function dragCorner() {
-  const services = await renderEditor(
-    buildPlan([{ cornersMm: getRectangleCorners(0, 0, 4000, 3000) }]),
-  );
-  await layoutCanvas();
+  const services = await renderCanvas(buildRectanglePlan());
   await dragPlan([4000, 0], [5030, -20]);
   return services;
 }

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { dragPlan, layoutCanvas } from '@/test/support/canvasGestures';
-import { readSavedPlan, renderEditor } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
+import { dragPlan, renderCanvas } from '@/test/support/canvasGestures';
+import { readSavedPlan } from '@/test/support/renderApp';
 
 it('returns a corner whose edges would cross, with a message', async () => {
-  const services = await renderEditor(
-    buildPlan([{ cornersMm: getRectangleCorners(0, 0, 4000, 3000) }]),
-  );
-  await layoutCanvas();
+  const services = await renderCanvas(buildRectanglePlan());
 
   await dragPlan([4000, 0], [-500, 1500]);
 

@@ -1,19 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
-import {
-  pressButton,
-  pressControl,
-  readSavedPlan,
-  renderEditor,
-  typeText,
-} from '@/test/support/renderApp';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { pressButton, pressControl, readSavedPlan, typeText } from '@/test/support/renderApp';
 
 async function addDoorToShortEdge() {
-  const services = await renderEditor(
+  const services = await renderCanvas(
     buildPlan([{ cornersMm: getRectangleCorners(0, 0, 600, 2000) }]),
   );
-  await layoutCanvas();
   await pressControl('tab', 'Door');
   await tapPlan([300, 0]);
   return services;

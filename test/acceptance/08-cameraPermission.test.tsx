@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderCapture } from '@/test/support/captureRoom';
+import { renderCapture } from '@/test/support/captureActions';
 import { createAppServices, pressButton, setAppState } from '@/test/support/renderApp';
 
 function renderDeniedCapture() {

@@ -1,14 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { exportFile } from '@/test/support/exportActions';
 import { buildRoomPlan } from '@/test/support/exportSamples';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
-import { exportTo } from '@/test/support/exportActions';
 import { readPdf } from '@/test/support/readPdf';
-import { pressButton, pressControl, renderEditor, typeText } from '@/test/support/renderApp';
+import { pressButton, pressControl, typeText } from '@/test/support/renderApp';
 
 /** Keyboard dictation reaches the app as an ordinary text change. */
 async function dictateNote(text) {
-  const services = await renderEditor(buildRoomPlan());
-  await layoutCanvas();
+  const services = await renderCanvas(buildRoomPlan());
   await pressControl('tab', 'Note');
   await tapPlan([2000, 700]);
   await pressButton('Dictate');
@@ -29,7 +28,7 @@ it('includes a dictated note in the PDF', async () => {
   const services = await dictateNote('Crack in plaster');
 
   await pressButton('Export');
-  const { bytes } = await exportTo('Save to Files', services);
+  const { bytes } = await exportFile('Save to Files', services);
 
   expect(readPdf(bytes).pages[0].texts).toContain('Crack in plaster');
 });

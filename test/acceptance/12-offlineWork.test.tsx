@@ -1,6 +1,6 @@
 import { dragPlan, layoutCanvas } from '@/test/support/canvasGestures';
-import { captureRoom, renderCapture } from '@/test/support/captureRoom';
-import { exportTo } from '@/test/support/exportActions';
+import { captureRoom, renderCapture } from '@/test/support/captureActions';
+import { exportFile } from '@/test/support/exportActions';
 import { findContourSizesMm, readPdf } from '@/test/support/readPdf';
 import { pressButton } from '@/test/support/renderApp';
 
@@ -25,7 +25,7 @@ it('captures, edits and saves a PDF to Files with no network', async () => {
   await layoutCanvas();
   await dragPlan([4000, 0], [5000, 0]);
   await pressButton('Export');
-  const { bytes } = await exportTo('Save to Files', services);
+  const { bytes } = await exportFile('Save to Files', services);
 
   expect(findContourSizesMm(readPdf(bytes).pages[0])).toContain('100.00 × 60.00');
   expect(requestNetwork).not.toHaveBeenCalled();

@@ -1,5 +1,6 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { FLAT_ROOMS } from '@/dev/simulator/flat';
+import { getProjectButtonName } from '@/test/support/getProjectButtonName';
 import {
   expect,
   fillField,
@@ -9,6 +10,7 @@ import {
   tapControl,
   test,
 } from './support/fixtures';
+import { openMenuItem } from './support/openMenuItem';
 import {
   addCorners,
   chooseSimulatorSetting,
@@ -16,7 +18,6 @@ import {
   turnToCorner,
   waitForAim,
 } from './support/simulator';
-import { getProjectButtonName } from '@/test/support/getProjectButtonName';
 
 async function openCapture(page) {
   await openEditor(page, buildPlan([]));
@@ -98,8 +99,7 @@ test('saves a quick measurement when no project exists', async ({ page }) => {
 
   await tapControl(page, 'tab', 'Projects');
   await tapButton(page, getProjectButtonName('Home'));
-  await tapButton(page, 'Menu');
-  await tapButton(page, /^Measurements/);
+  await openMenuItem(page, /^Measurements/);
   await expect(page.getByRole('dialog', { name: 'Measurements' })).toContainText(
     /Window wall.*4\.00 m/,
   );

@@ -2,9 +2,7 @@ import { findContourSizesMm, readPdf } from '@/test/support/readPdf';
 import { expect, fillField, openApp, tapAndDownload, tapButton, test } from './support/fixtures';
 import { captureRoom } from './support/simulator';
 
-test('a captured room exports at true scale and is still there after a restart', async ({
-  page,
-}) => {
+test('a captured room exports at true scale and persists after a restart', async ({ page }) => {
   await openApp(page);
   await tapButton(page, 'New Project');
   await fillField(page, 'Name', 'Unit 4B');

@@ -4,7 +4,7 @@ import { expect, openEditor, test } from './support/fixtures';
 
 test('keeps the plan in position when a selection enlarges the panel', async ({ page }) => {
   await openEditor(page, buildRectanglePlan());
-  const getPanelHeight = async () => (await page.getByTestId('editor-panel').boundingBox())!.height;
+  const getPanelHeight = async () => (await page.getByTestId('editor-panel').boundingBox()).height;
   const initialPosition = await getScreenPosition(page, [4000, 3000]);
   const initialHeight = await getPanelHeight();
 

@@ -38,7 +38,7 @@ test('unmounts its controls before the next event can be dispatched', async ({ p
   expect(isMounted).toBe(false);
 });
 
-test('stays open when the second tap of a double tap lands on its backdrop', async ({ page }) => {
+test('stays open when the second tap of a double tap hits its backdrop', async ({ page }) => {
   await openEditor(page, buildPlan([]));
   const { x, y } = await page.getByRole('button', { name: 'Menu' }).boundingBox();
   await page.clock.setFixedTime(Date.now());

@@ -10,6 +10,7 @@ import {
   tapControl,
   test,
 } from './support/fixtures';
+import { openMenuItem } from './support/openMenuItem';
 
 const DEFECTS = [
   { positionMm: [600, 700], text: 'Crack above the skirting' },
@@ -33,8 +34,7 @@ test('an inspector turns five defects with photos into a report PDF', async ({ p
   await openEditor(page, createSampleFlat());
   for (const defect of DEFECTS) await recordDefect(page, defect);
 
-  await tapButton(page, 'Menu');
-  await tapButton(page, 'Notes');
+  await openMenuItem(page, 'Notes');
   await tapButton(page, 'Export notes');
   const { bytes } = await tapAndDownload(page, 'Save to Files');
 
@@ -48,8 +48,7 @@ test('an inspector turns five defects with photos into a report PDF', async ({ p
 
 test('a painter exports the takeoff of a three-room flat as CSV', async ({ page }) => {
   await openEditor(page, createSampleFlat());
-  await tapButton(page, 'Menu');
-  await tapButton(page, 'Takeoff');
+  await openMenuItem(page, 'Takeoff');
   await tapButton(page, /^Wall paint/);
   await fillField(page, 'Coats of paint', '3');
   await tapButton(page, 'Save');

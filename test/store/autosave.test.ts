@@ -6,14 +6,14 @@ import { createProject, deleteProjects, openProject } from '@/store/projectThunk
 import { selectHasSaveFailure } from '@/store/saveFailuresSlice';
 import { injectStorageFault } from '@/test/fakes/injectStorageFault';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createRenameEdit,
   createSeededServices,
   launchStore,
 } from '@/test/support/storage';
 
 async function openLoft() {
-  const services = await createSeededServices([buildRoomPlan('loft', 'Loft')]);
+  const services = await createSeededServices([buildNamedPlan('loft', 'Loft')]);
   const faults = injectStorageFault(services);
   const store = await launchStore(faults.services);
   await store.dispatch(openProject('loft'));

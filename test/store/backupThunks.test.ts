@@ -2,11 +2,12 @@ import { unzipSync } from 'fflate';
 import { createBackup, IMPORT_CACHE_PATH, importBackup } from '@/store/backupThunks';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createSeededServices,
   exportBackupBytes,
   getImportedFixture,
   importBackupBytes,
+  launchSeededStore,
   launchStore,
   readStoredProjects,
 } from '@/test/support/storage';
@@ -37,9 +38,7 @@ describe('createBackup', () => {
   });
 
   it('has a valid file name for a project name with reserved characters', async () => {
-    const store = await launchStore(
-      await createSeededServices([buildRoomPlan('loft', 'A/B: "C"')]),
-    );
+    const { store } = await launchSeededStore([buildNamedPlan('loft', 'A/B: "C"')]);
 
     const { file } = await store.dispatch(createBackup(['loft']));
 
@@ -60,7 +59,7 @@ describe('createBackup', () => {
     expect([...readCounts]).toEqual([0, 1, 2]);
   });
 
-  it('refuses more than 500 MB', async () => {
+  it('rejects more than 500 MB', async () => {
     const services = await createSeededServices();
     jest.spyOn(services.documentStore, 'getByteCount').mockResolvedValue(250_000_000);
 
@@ -79,14 +78,14 @@ describe('createBackup', () => {
 
 describe('importBackup', () => {
   it('restores every record and photo on another device', async () => {
-    const source = await createSeededServices([buildRoomPlan('loft', 'Loft')]);
+    const source = await createSeededServices([buildNamedPlan('loft', 'Loft')]);
     const destination = createTestServices();
 
     await importBackupBytes(destination, await exportBackupBytes(source, ['loft', 'format-1']));
 
     expect(await readStoredProjects(destination)).toEqual([
       getImportedFixture('id-2'),
-      { listedName: 'Loft', plan: buildRoomPlan('id-1', 'Loft'), photos: {} },
+      { listedName: 'Loft', plan: buildNamedPlan('id-1', 'Loft'), photos: {} },
     ]);
   });
 
@@ -113,7 +112,7 @@ describe('importBackup', () => {
   });
 
   describe('on a slow device', () => {
-    async function importSlowly(services, onProgress) {
+    async function runSlowImport(services, onProgress) {
       const store = await launchStore(services);
       await services.cacheStore.writeFile(
         IMPORT_CACHE_PATH,
@@ -127,7 +126,7 @@ describe('importBackup', () => {
     it('reports progress after each entry, up to 1', async () => {
       const onProgress = jest.fn();
 
-      await importSlowly(createTestServices(), onProgress);
+      await runSlowImport(createTestServices(), onProgress);
 
       expect(onProgress).toHaveBeenCalledTimes(5);
       expect(onProgress).toHaveBeenLastCalledWith(1);
@@ -139,7 +138,7 @@ describe('importBackup', () => {
         if (progress === 1) throw new Error('cancelled');
       }
 
-      await expect(importSlowly(services, cancelAtEnd)).rejects.toThrow('cancelled');
+      await expect(runSlowImport(services, cancelAtEnd)).rejects.toThrow('cancelled');
       expect(await services.documentStore.listDirectory('projects')).toEqual([]);
     });
   });

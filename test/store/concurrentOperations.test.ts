@@ -13,7 +13,7 @@ import {
   openProject,
 } from '@/store/projectThunks';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createRenameEdit,
   createSeededServices,
   launchStore,
@@ -83,7 +83,7 @@ const scenarioArbitrary = fc.record({
 
 /** Starts each step without waiting for the earlier ones, then flushes and restarts. */
 async function runScenario({ seed, steps }) {
-  const plans = [buildRoomPlan('loft', 'Loft'), buildRoomPlan('shed', 'Shed')];
+  const plans = [buildNamedPlan('loft', 'Loft'), buildNamedPlan('shed', 'Shed')];
   const services = await createSeededServices(plans);
   const store = await launchStore(addStorageDelays(services, seed));
   const pendingResults: unknown[] = [];

@@ -2,24 +2,15 @@ import { addQuickMeasurement } from '@/domain/plan/edits/quickMeasurements';
 import { flushSaves } from '@/store/autosave';
 import { editPlan, redoEdit, undoEdit } from '@/store/editThunks';
 import { setActiveLevel, selectActiveLevel, selectOpenPlan } from '@/store/openProjectSlice';
-import { openProject } from '@/store/projectThunks';
 import {
   createRenameEdit,
-  createSeededServices,
   FIXTURE_PLAN,
-  launchStore,
+  openFixtureProject,
   readStoredProjects,
 } from '@/test/support/storage';
 
 const addNanMeasurement = (plan) =>
   addQuickMeasurement(plan, { ...plan.quickMeasurements[0], id: 'nan', lengthMm: NaN });
-
-async function openFixture() {
-  const services = await createSeededServices();
-  const store = await launchStore(services);
-  await store.dispatch(openProject('format-1'));
-  return { services, store };
-}
 
 describe('editPlan', () => {
   it.each([
@@ -27,7 +18,7 @@ describe('editPlan', () => {
     ['a name of 81 characters', createRenameEdit('a'.repeat(81))],
     ['openings without their rooms', (plan) => ({ ...plan, rooms: [] })],
   ])('rejects an edit that results in %s', async (_, edit) => {
-    const { store } = await openFixture();
+    const { store } = await openFixtureProject();
 
     expect(store.dispatch(editPlan(edit))).toBe(false);
     expect(selectOpenPlan(store.getState())).toEqual(FIXTURE_PLAN);
@@ -37,7 +28,7 @@ describe('editPlan', () => {
   });
 
   it('saves the edits that follow an invalid one', async () => {
-    const { services, store } = await openFixture();
+    const { services, store } = await openFixtureProject();
     store.dispatch(editPlan(addNanMeasurement));
 
     store.dispatch(editPlan(createRenameEdit('Attic')));
@@ -47,7 +38,7 @@ describe('editPlan', () => {
   });
 
   it('accepts a name of 80 emoji', async () => {
-    const { store } = await openFixture();
+    const { store } = await openFixtureProject();
 
     expect(store.dispatch(editPlan(createRenameEdit('🏠'.repeat(80))))).toBe(true);
   });
@@ -55,7 +46,7 @@ describe('editPlan', () => {
 
 describe('after an edit on level-2', () => {
   async function editUpperLevel() {
-    const { store } = await openFixture();
+    const { store } = await openFixtureProject();
     store.dispatch(setActiveLevel('level-2'));
     store.dispatch(editPlan(createRenameEdit('Attic')));
     return store;

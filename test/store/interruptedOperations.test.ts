@@ -11,7 +11,7 @@ import {
 } from '@/store/projectThunks';
 import { FAULT_KINDS, injectStorageFault } from '@/test/fakes/injectStorageFault';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createRenameEdit,
   createSeededServices,
   exportBackupBytes,
@@ -19,7 +19,7 @@ import {
   readStoredProjects,
 } from '@/test/support/storage';
 
-const createServices = () => createSeededServices([buildRoomPlan('loft', 'Loft')]);
+const createServices = () => createSeededServices([buildNamedPlan('loft', 'Loft')]);
 
 /** Each resolves with true when the app reports success to the user. */
 const OPERATIONS = {
@@ -100,7 +100,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, runOperation) => {
       }
     });
 
-    it('leaves every project wholly old or wholly new', () => {
+    it('leaves every project in its complete old or new state', () => {
       const { oldProjects, projects: newProjects } = completeRun;
       expect(newProjects).not.toEqual(oldProjects);
 

@@ -2,12 +2,7 @@ import { deleteElement } from '@/domain/plan/edits/deleteElement';
 import { flushSaves } from '@/store/autosave';
 import { editPlan, undoEdit } from '@/store/editThunks';
 import { addPhoto, openProject } from '@/store/projectThunks';
-import {
-  buildRoomPlan,
-  createRenameEdit,
-  createSeededServices,
-  launchStore,
-} from '@/test/support/storage';
+import { buildNamedPlan, createRenameEdit, openFixtureProject } from '@/test/support/storage';
 
 const JPEG_BYTES = Uint8Array.of(255, 216, 255, 217);
 
@@ -20,14 +15,12 @@ function createAttachEdit(photoFileName) {
   });
 }
 
-async function openFixture() {
-  const services = await createSeededServices([buildRoomPlan('loft', 'Loft')]);
-  const store = await launchStore(services);
-  await store.dispatch(openProject('format-1'));
+async function setUpProject() {
+  const { store, documentStore } = await openFixtureProject([buildNamedPlan('loft', 'Loft')]);
   return {
     store,
-    documentStore: services.documentStore,
-    listPhotos: () => services.documentStore.listDirectory('projects/format-1/photos'),
+    documentStore,
+    listPhotos: () => documentStore.listDirectory('projects/format-1/photos'),
     async editAndSave(edit) {
       store.dispatch(editPlan(edit));
       await store.dispatch(flushSaves());
@@ -43,7 +36,7 @@ beforeEach(() => jest.useFakeTimers());
 
 describe('the lifetime of a photo file', () => {
   it('starts before addPhoto resolves', async () => {
-    const { store, documentStore } = await openFixture();
+    const { store, documentStore } = await setUpProject();
 
     const fileName = await store.dispatch(addPhoto(JPEG_BYTES));
 
@@ -53,7 +46,7 @@ describe('the lifetime of a photo file', () => {
   });
 
   it('covers saves while only a note form refers to it', async () => {
-    const { store, editAndSave, listPhotos } = await openFixture();
+    const { store, editAndSave, listPhotos } = await setUpProject();
     const fileName = await store.dispatch(addPhoto(JPEG_BYTES));
 
     for (const name of ['A', 'B', 'C']) await editAndSave(createRenameEdit(name));
@@ -62,7 +55,7 @@ describe('the lifetime of a photo file', () => {
   });
 
   it('covers saves while only a redo step refers to it', async () => {
-    const { store, editAndSave, listPhotos } = await openFixture();
+    const { store, editAndSave, listPhotos } = await setUpProject();
     const fileName = await store.dispatch(addPhoto(JPEG_BYTES));
     for (const edit of [createRenameEdit('A'), createRenameEdit('B'), createAttachEdit(fileName)])
       await editAndSave(edit);
@@ -76,7 +69,7 @@ describe('the lifetime of a photo file', () => {
   });
 
   it('covers reopening while only an unsaved note refers to it', async () => {
-    const { store, reopenProject, listPhotos } = await openFixture();
+    const { store, reopenProject, listPhotos } = await setUpProject();
     const fileName = await store.dispatch(addPhoto(JPEG_BYTES));
     store.dispatch(editPlan(createAttachEdit(fileName)));
 
@@ -86,7 +79,7 @@ describe('the lifetime of a photo file', () => {
   });
 
   it('covers reopening while only an older revision refers to it', async () => {
-    const { editAndSave, reopenProject, listPhotos } = await openFixture();
+    const { editAndSave, reopenProject, listPhotos } = await setUpProject();
     await editAndSave(deletePhotoNote);
 
     await reopenProject();
@@ -95,7 +88,7 @@ describe('the lifetime of a photo file', () => {
   });
 
   it('ends on reopening when no revision refers to it any more', async () => {
-    const { editAndSave, reopenProject, listPhotos } = await openFixture();
+    const { editAndSave, reopenProject, listPhotos } = await setUpProject();
     await editAndSave(deletePhotoNote);
     jest.advanceTimersByTime(60_000);
     await editAndSave(createRenameEdit('A'));
@@ -106,7 +99,7 @@ describe('the lifetime of a photo file', () => {
   });
 
   it('ends on reopening when its note form was discarded', async () => {
-    const { store, reopenProject, listPhotos } = await openFixture();
+    const { store, reopenProject, listPhotos } = await setUpProject();
     await store.dispatch(addPhoto(JPEG_BYTES));
 
     await reopenProject();

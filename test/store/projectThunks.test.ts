@@ -10,22 +10,17 @@ import { selectProjectEntries } from '@/store/projectListSlice';
 import { deleteProjects, duplicateProject, editProject, openProject } from '@/store/projectThunks';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createRenameEdit,
-  createSeededServices,
   FIXTURE_PHOTOS,
   FIXTURE_PLAN,
   getImportedFixture,
   getListedNames,
+  launchSeededStore,
   launchStore,
   readStoredProjects,
   seedFixtureProject,
 } from '@/test/support/storage';
-
-async function launchWithFixture() {
-  const services = await createSeededServices();
-  return { services, documentStore: services.documentStore, store: await launchStore(services) };
-}
 
 afterEach(() => jest.useRealTimers());
 
@@ -61,8 +56,8 @@ describe('startApp', () => {
 });
 
 describe('openProject', () => {
-  it('lists a project as unreadable when its file turns out to be damaged', async () => {
-    const { documentStore, store } = await launchWithFixture();
+  it('lists a project as unreadable when its file is damaged after indexing', async () => {
+    const { documentStore, store } = await launchSeededStore();
     await documentStore.writeFile('projects/format-1/1.json', '');
 
     expect(await store.dispatch(openProject('format-1'))).toBe(false);
@@ -72,7 +67,7 @@ describe('openProject', () => {
   });
 
   it('lists a project as readable again after a temporary read failure', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     jest.spyOn(documentStore, 'listDirectory').mockRejectedValueOnce(new Error('access denied'));
 
     await store.dispatch(openProject('format-1'));
@@ -82,7 +77,7 @@ describe('openProject', () => {
   });
 
   it('reports that a damaged revision was skipped', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     await documentStore.writeFile('projects/format-1/2.json', '');
 
     await store.dispatch(openProject('format-1'));
@@ -91,7 +86,7 @@ describe('openProject', () => {
   });
 
   it('shows no message for an intact project', async () => {
-    const { store } = await launchWithFixture();
+    const { store } = await launchSeededStore();
 
     await store.dispatch(openProject('format-1'));
 
@@ -101,7 +96,7 @@ describe('openProject', () => {
 
 describe('editProject', () => {
   it('does not replace a project that is opened while it loads', async () => {
-    const store = await launchStore(await createSeededServices([buildRoomPlan('loft', 'Loft')]));
+    const { store } = await launchSeededStore([buildNamedPlan('loft', 'Loft')]);
     await store.dispatch(openProject('loft'));
 
     await Promise.all([
@@ -113,7 +108,7 @@ describe('editProject', () => {
   });
 
   it('resolves with false when the project is unreadable', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     await documentStore.writeFile('projects/format-1/1.json', '');
 
     expect(await store.dispatch(editProject('format-1', createRenameEdit('Attic')))).toBe(false);
@@ -122,7 +117,7 @@ describe('editProject', () => {
 
 describe('duplicateProject', () => {
   it('copies every record and photo under a new id', async () => {
-    const { services, store } = await launchWithFixture();
+    const { services, store } = await launchSeededStore();
     const { project, ...records } = getImportedFixture().plan;
 
     await store.dispatch(duplicateProject('format-1'));
@@ -138,7 +133,7 @@ describe('duplicateProject', () => {
   });
 
   it('includes an unsaved edit', async () => {
-    const { store } = await launchWithFixture();
+    const { store } = await launchSeededStore();
     await store.dispatch(openProject('format-1'));
     store.dispatch(editPlan(createRenameEdit('Attic')));
 
@@ -148,7 +143,7 @@ describe('duplicateProject', () => {
   });
 
   it('shortens a name of 80 emoji to a valid one', async () => {
-    const { services, store } = await launchWithFixture();
+    const { services, store } = await launchSeededStore();
     await store.dispatch(editProject('format-1', createRenameEdit('🏠'.repeat(80))));
 
     await store.dispatch(duplicateProject('format-1'));
@@ -159,7 +154,7 @@ describe('duplicateProject', () => {
   });
 
   it('names the cause when the project is damaged', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     await documentStore.writeFile('projects/format-1/1.json', '');
 
     await store.dispatch(duplicateProject('format-1'));
@@ -168,7 +163,7 @@ describe('duplicateProject', () => {
   });
 
   it('does not copy a capture draft', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     await documentStore.writeFile('projects/format-1/capture.draft', '{}');
 
     await store.dispatch(duplicateProject('format-1'));
@@ -177,7 +172,7 @@ describe('duplicateProject', () => {
   });
 
   it('copies the other photos when one is missing', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     await documentStore.deleteEntry('projects/format-1/photos/photo-1.jpg');
 
     await store.dispatch(duplicateProject('format-1'));
@@ -186,7 +181,7 @@ describe('duplicateProject', () => {
   });
 
   it('frees the space of a partial copy, and reports the failure', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     jest.spyOn(documentStore, 'copyFile').mockRejectedValue(new Error('disk is full'));
 
     await store.dispatch(duplicateProject('format-1'));
@@ -198,7 +193,7 @@ describe('duplicateProject', () => {
 
 describe('deleteProjects', () => {
   it('discards an unsaved edit of the deleted project', async () => {
-    const { services, store } = await launchWithFixture();
+    const { services, store } = await launchSeededStore();
     await store.dispatch(openProject('format-1'));
     store.dispatch(editPlan(createRenameEdit('Attic')));
 
@@ -210,7 +205,7 @@ describe('deleteProjects', () => {
   });
 
   it('removes the index entry when the disk was full until the files were deleted', async () => {
-    const { services, store } = await launchWithFixture();
+    const { services, store } = await launchSeededStore();
     jest
       .spyOn(services.keyValueStore, 'removeItem')
       .mockRejectedValueOnce(new Error('disk is full'));
@@ -226,7 +221,7 @@ describe('deleteProjects', () => {
   ])(
     '%d minutes after an export, leaves %d cached copies of it',
     async (minuteCount, expectedCount) => {
-      const { services, store } = await launchWithFixture();
+      const { services, store } = await launchSeededStore();
       const { file } = await store.dispatch(createBackup(['format-1']));
       await writeToExportCache(file, services, () => {});
       jest.useFakeTimers({ now: Date.now() + minuteCount * 60_000 });
@@ -238,7 +233,7 @@ describe('deleteProjects', () => {
   );
 
   it('still lists a project that could not be deleted, and reports the failure', async () => {
-    const { documentStore, store } = await launchWithFixture();
+    const { documentStore, store } = await launchSeededStore();
     jest.spyOn(documentStore, 'moveEntry').mockRejectedValue(new Error('access denied'));
 
     await store.dispatch(deleteProjects(['format-1']));

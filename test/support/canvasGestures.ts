@@ -3,11 +3,18 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { OVERSCAN_PT, UNIT_ZOOM_PT_PER_MM } from '@/domain/editor/viewport';
+import { renderEditor } from './renderApp';
 
 /** Gives the canvas its size, because Jest performs no layout. */
 export async function layoutCanvas({ width = 390, height = 700 } = {}) {
   const layout = { x: 0, y: 0, width, height };
   await fireEvent(await screen.findByTestId('plan-canvas'), 'layout', { nativeEvent: { layout } });
+}
+
+export async function renderCanvas(plan) {
+  const services = await renderEditor(plan);
+  await layoutCanvas();
+  return services;
 }
 
 /** Converts plan millimetres to canvas points, by inverting the transform of the rendered plan. */

@@ -1,4 +1,4 @@
-import { pressButton } from './renderApp';
+import { pressButton, pressControl } from './renderApp';
 
 export async function openMenuItem(name) {
   await pressButton('Menu');
@@ -15,4 +15,9 @@ export async function expandRoom(roomName = 'Room 1') {
 export async function selectRoom(roomName = 'Room 1') {
   await expandRoom(roomName);
   await pressButton('Show on plan');
+}
+
+export async function selectDrawTool() {
+  await pressControl('tab', 'Add Room');
+  await pressButton(/^Draw/);
 }

@@ -8,7 +8,7 @@ export async function renderExportSheet(plan, options = {}) {
 }
 
 /** Presses a destination, waits for the export to end, and returns the last file sent. */
-export async function exportTo(destinationName, { transfer }) {
+export async function exportFile(destinationName, { transfer }) {
   await pressButton(destinationName);
   await waitFor(() => expect(screen.queryByLabelText('Export progress')).toBeNull());
   return transfer.sentFiles.at(-1);

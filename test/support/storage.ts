@@ -7,6 +7,7 @@ import { createProjectRepository } from '@/services/projects/projectRepository';
 import { createBackup, IMPORT_CACHE_PATH, importBackup } from '@/store/backupThunks';
 import { createAppStore } from '@/store/createAppStore';
 import { selectProjectEntries } from '@/store/projectListSlice';
+import { openProject } from '@/store/projectThunks';
 import { startApp } from '@/store/startApp';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import formatFixture from '@/test/fixtures/projectFormat1.json';
@@ -21,7 +22,7 @@ export const FIXTURE_PHOTOS = {
 };
 
 /** Returns a plan with one room of 4000 × 3000 mm. */
-export function buildRoomPlan(id: string, name: string, projectFields = {}) {
+export function buildNamedPlan(id: string, name: string, projectFields = {}) {
   return buildPlan([{ cornersMm: getRectangleCorners(0, 0, 4000, 3000) }], {
     id,
     name,
@@ -56,6 +57,17 @@ export async function launchStore(services) {
     store.dispatch(startApp());
   });
   return store;
+}
+
+export async function launchSeededStore(otherPlans: Plan[] = []) {
+  const services = await createSeededServices(otherPlans);
+  return { services, documentStore: services.documentStore, store: await launchStore(services) };
+}
+
+export async function openFixtureProject(otherPlans: Plan[] = []) {
+  const context = await launchSeededStore(otherPlans);
+  await context.store.dispatch(openProject('format-1'));
+  return context;
 }
 
 export function getListedNames(store) {

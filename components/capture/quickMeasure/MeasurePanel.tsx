@@ -2,20 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import type { Choice } from '@/components/ui/Choice';
 import { IconButton } from '@/components/ui/IconButton';
+import { MEASUREMENT_KIND_CHOICES } from '@/components/ui/planChoices';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { undoMeasurePoint, type MeasureMode } from '@/domain/capture/quickMeasure/measureState';
+import { undoMeasurePoint } from '@/domain/capture/quickMeasure/measureState';
 import type { QuickMeasureControls } from '@/hooks/capture/useQuickMeasure';
 import type { LabelledMeasurement } from '@/hooks/capture/useSaveMeasurement';
 import { ArPanel } from '../ArPanel';
 import { panelStyles } from '../panelStyles';
 import { MeasurementCards } from './MeasurementCards';
-
-const MODE_CHOICES: Choice<MeasureMode>[] = [
-  { value: 'line', label: 'Line' },
-  { value: 'wall', label: 'Wall' },
-];
 
 interface MeasurePanelProps {
   quickMeasure: QuickMeasureControls;
@@ -73,7 +68,7 @@ export function MeasurePanel({
         <View style={styles.modes}>
           <SegmentedControl
             label="Measuring mode"
-            choices={MODE_CHOICES}
+            choices={MEASUREMENT_KIND_CHOICES}
             value={mode}
             onChange={(nextMode) => changeState({ ...state, mode: nextMode, start: null })}
           />

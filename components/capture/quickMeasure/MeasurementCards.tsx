@@ -46,7 +46,7 @@ export function MeasurementCards({
         <Touchable
           key={measurement.label}
           aria-label={`${measurement.label}, ${formatLength(measurement.lengthMm)}, Save to project`}
-          pressedScale={0.98}
+          isLarge
           onPress={() => onSave(measurement)}
           style={[
             styles.card,
@@ -54,9 +54,7 @@ export function MeasurementCards({
           ]}
         >
           <View>
-            <Typography variant="caption" color="secondaryForeground">
-              {measurement.label}
-            </Typography>
+            <Typography variant="caption">{measurement.label}</Typography>
             <Typography variant="headline" isMeasurement>
               {formatLength(measurement.lengthMm)}
             </Typography>

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { getRecordChoices } from '@/components/ui/choices';
+import { NameField } from '@/components/ui/NameField';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
-import { MAX_NAME_LENGTH } from '@/domain/plan/limits';
 import type { Units } from '@/domain/units/units';
 import { useSaveMeasurement, type LabelledMeasurement } from '@/hooks/capture/useSaveMeasurement';
 import { useAppSelector } from '@/store/hooks';
@@ -32,10 +32,7 @@ export function SaveMeasurementSheet({
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const project = projects.find(({ id }) => id === projectId) ?? { name: newProjectName, units };
-  const projectChoices = [
-    { value: null, label: 'New project' },
-    ...projects.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const projectChoices = [{ value: null, label: 'New project' }, ...getRecordChoices(projects)];
 
   async function submitForm(): Promise<void> {
     setWasSubmitted(true);
@@ -55,14 +52,12 @@ export function SaveMeasurementSheet({
       <Typography variant="heading" isMeasurement>
         {lengthText}
       </Typography>
-      <TextField
+      <NameField
         label="Label"
-        initialText={label}
-        onChangeText={(text) => setLabel(text.trim())}
-        error={wasSubmitted && label === '' ? 'Label required' : undefined}
-        maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
-        selectTextOnFocus
+        name={label}
+        onChange={setLabel}
+        emptyError="Label required"
+        isErrorVisible={wasSubmitted}
       />
       {projects.length > 0 && (
         <ChoiceRow
@@ -73,13 +68,12 @@ export function SaveMeasurementSheet({
         />
       )}
       {projectId === null && (
-        <TextField
+        <NameField
           label="New project name"
-          initialText={newProjectName}
-          onChangeText={(text) => setNewProjectName(text.trim())}
-          error={wasSubmitted && newProjectName === '' ? 'Name required' : undefined}
-          maxLength={MAX_NAME_LENGTH}
-          returnKeyType="done"
+          name={newProjectName}
+          onChange={setNewProjectName}
+          isErrorVisible={wasSubmitted}
+          selectTextOnFocus={false}
         />
       )}
     </Sheet>

@@ -23,7 +23,7 @@ import { WallMarkPanel } from './WallMarkPanel';
 export function RoomCaptureView({ cancelButton }: { cancelButton: ReactNode }): ReactElement {
   const { system } = useServices();
   const levelId = useActiveLevel().id;
-  const { isDark } = useAppTheme();
+  const { statusBarStyle } = useAppTheme();
   const insets = useSafeAreaInsets();
   const formatLength = useLengthFormatter();
   const tracking = useArTracking();
@@ -110,7 +110,7 @@ export function RoomCaptureView({ cancelButton }: { cancelButton: ReactNode }): 
       {/* Pushing the Tutorial screen would detach the camera view and interrupt tracking. */}
       {isTutorialOpen && (
         <Overlay label="Tutorial" onRequestClose={closeTutorial}>
-          <StatusBar style={isDark ? 'light' : 'dark'} />
+          <StatusBar style={statusBarStyle} />
           <TutorialPager finishLabel="Back to capture" onFinish={closeTutorial} />
         </Overlay>
       )}

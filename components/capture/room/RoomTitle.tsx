@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getChoiceLabel } from '@/components/ui/choices';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { Icon } from '@/components/ui/Icon';
+import { ROOM_KIND_CHOICES } from '@/components/ui/planChoices';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { ROOM_KIND_CHOICES } from '@/config/roomKinds';
 import { MIN_TOUCH_SIZE_PT, SPACING } from '@/config/theme';
 import type { RoomCaptureControls } from '@/hooks/capture/useRoomCapture';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
@@ -18,7 +19,7 @@ interface RoomTitleProps {
 export function RoomTitle({ capture, summary }: RoomTitleProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const roomNumber = useOpenPlan().rooms.filter((room) => room.closed).length + 1;
-  const kindLabel = ROOM_KIND_CHOICES.find(({ value }) => value === capture.kind)?.label;
+  const kindLabel = getChoiceLabel(ROOM_KIND_CHOICES, capture.kind);
   const title = capture.kind === 'interior' ? `${kindLabel} ${roomNumber}` : kindLabel;
 
   return (
@@ -34,7 +35,7 @@ export function RoomTitle({ capture, summary }: RoomTitleProps): ReactElement {
           </Typography>
           <Icon name="chevron-down" sizePt={16} />
         </View>
-        <Typography variant="caption" color="secondaryForeground" isMeasurement>
+        <Typography variant="caption" isMeasurement>
           {summary}
         </Typography>
       </Touchable>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
 import { IconButton } from '@/components/ui/IconButton';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { undoCaptureStep } from '@/domain/capture/room/captureState';
 import {
@@ -30,7 +31,7 @@ function summarizeMarks(marks: WallMark[], formatLength: (lengthMm: number) => s
   });
   const ceilingHeightMm = getCeilingHeightMm(marks);
   if (ceilingHeightMm !== null) parts.push(`${formatLength(ceilingHeightMm)} high`);
-  return parts.length > 0 ? parts.join(' · ') : 'Marking is optional';
+  return parts.length > 0 ? joinDetails(parts) : 'Marking is optional';
 }
 
 /** The controls of a closed shape. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/CompactTextScale';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { MIN_TOUCH_SIZE_PT, RADIUS, SHADOWS } from '@/config/theme';
@@ -39,7 +40,7 @@ export function AngleLockButton(): ReactElement {
       <Typography
         variant="label"
         color={isLocked ? 'onFill' : 'secondaryForeground'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {isLocked ? `${angleLockDeg}°` : 'Free'}
       </Typography>

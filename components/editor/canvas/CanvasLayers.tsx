@@ -27,13 +27,13 @@ import { ZoomButtons } from './ZoomButtons';
 interface CanvasLayersProps {
   /** The whole canvas, in points from its top left. */
   canvasBounds: Bounds;
-  bottomInset: number;
+  bottomInsetPt: number;
   onRequest: (request: ToolRequest) => void;
 }
 
 export function CanvasLayers({
   canvasBounds,
-  bottomInset,
+  bottomInsetPt,
   onRequest,
 }: CanvasLayersProps): ReactElement {
   const style = useAppTheme().isDark ? DARK_CANVAS_STYLE : LIGHT_CANVAS_STYLE;
@@ -42,7 +42,7 @@ export function CanvasLayers({
   const selection = useAppSelector((state) => state.editor.selection);
   const [session, setSession] = useState<DragSession | null>(null);
 
-  const coveredHeightPt = Math.max(bottomInset, useSafeAreaInsets().bottom);
+  const coveredHeightPt = Math.max(bottomInsetPt, useSafeAreaInsets().bottom);
   const uncoveredBounds = { ...canvasBounds, maxY: canvasBounds.maxY - coveredHeightPt };
   const [viewport, controls] = useViewport(
     () => fitBetweenControls(getLevelBounds(plan, levelId), uncoveredBounds),
@@ -60,7 +60,7 @@ export function CanvasLayers({
   }
 
   // Only the first measurement of the panel fits again; later changes of height move nothing.
-  const layoutKey = `${canvasBounds.maxX} ${bottomInset > 0}`;
+  const layoutKey = `${canvasBounds.maxX} ${bottomInsetPt > 0}`;
   useAutoFit({ layoutKey, visibleBounds: touchScene.visibleBounds, fitBounds });
 
   const scene = createScene(levelId, style, viewport, expandBounds(canvasBounds, OVERSCAN_PT));
@@ -95,7 +95,7 @@ export function CanvasLayers({
         onRequest={onRequest}
       />
       {hasSpaceForZoomButtons(uncoveredBounds) && (
-        <ZoomButtons bottomInset={coveredHeightPt} onZoom={zoomAboutCenter} />
+        <ZoomButtons bottomInsetPt={coveredHeightPt} onZoom={zoomAboutCenter} />
       )}
       <CanvasButtons
         isHidden={session !== null}

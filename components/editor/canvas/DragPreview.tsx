@@ -39,7 +39,7 @@ export function DragPreview({ scene, viewport, session, pointer }: DragPreviewPr
         <SceneView {...content} />
       </View>
       {magnifiedView && (
-        <Magnifier view={magnifiedView} fingerPosition={convertToScreen(viewport, pointer)} />
+        <Magnifier view={magnifiedView} pointerPosition={convertToScreen(viewport, pointer)} />
       )}
     </View>
   );

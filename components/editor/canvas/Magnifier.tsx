@@ -9,23 +9,23 @@ import { SCALE_BAR_HEIGHT_PT } from './canvasLayout';
 import { SceneView } from './SceneView';
 
 const CROSSHAIR_SIZE_PT = 18;
-/** The magnifier leaves the top left while the finger is this near to both sides of the canvas. */
+/** The magnifier leaves the top left while the pointer is this near to both sides of the canvas. */
 const CLEARANCE_PT = MAGNIFIER_SIZE_PT + 64;
 
 interface MagnifierProps {
   view: SceneContent;
-  /** The position of the finger on the canvas, in points. */
-  fingerPosition: Point;
+  /** The position of the pointer on the canvas, in points. */
+  pointerPosition: Point;
 }
 
-export function Magnifier({ view, fingerPosition }: MagnifierProps): ReactElement {
+export function Magnifier({ view, pointerPosition }: MagnifierProps): ReactElement {
   const { colors } = useAppTheme();
-  const isUnderFinger = fingerPosition.x < CLEARANCE_PT && fingerPosition.y < CLEARANCE_PT;
+  const isUnderPointer = pointerPosition.x < CLEARANCE_PT && pointerPosition.y < CLEARANCE_PT;
   return (
     <View
       aria-hidden
       testID="magnifier"
-      style={[styles.frame, isUnderFinger ? styles.right : styles.left]}
+      style={[styles.frame, isUnderPointer ? styles.right : styles.left]}
     >
       <View style={[styles.lens, { backgroundColor: colors.canvasBackground }]}>
         <SceneView {...view} />

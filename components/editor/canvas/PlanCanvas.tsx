@@ -11,7 +11,7 @@ import { CanvasLayers } from './CanvasLayers';
 
 interface PlanCanvasProps {
   /** The height, in points, of the lower part of the canvas that a panel covers. */
-  bottomInset: number;
+  bottomInsetPt: number;
   onEditLength: (edge: { roomId: string; edgeIndex: number }) => void;
   onOpenProperties: (element: ElementRef) => void;
   onCreateNote: (position: Point) => void;
@@ -19,7 +19,7 @@ interface PlanCanvasProps {
 
 /** The active level of the open plan, edited by touch with the active tool. */
 export function PlanCanvas({
-  bottomInset,
+  bottomInsetPt,
   onEditLength,
   onOpenProperties,
   onCreateNote,
@@ -59,7 +59,7 @@ export function PlanCanvas({
       {canvasBounds && (
         <CanvasLayers
           canvasBounds={canvasBounds}
-          bottomInset={bottomInset}
+          bottomInsetPt={bottomInsetPt}
           onRequest={handleRequest}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/CompactTextScale';
 import { Typography } from '@/components/ui/Typography';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -28,12 +29,7 @@ export function ScaleBar({ units, renderedViewport, liveViewport }: ScaleBarProp
       style={[styles.frame, { backgroundColor: colors.canvasBackground }]}
     >
       <Animated.View style={[styles.bar, { borderColor: colors.foreground }, widthStyle]} />
-      <Typography
-        variant="caption"
-        color="secondaryForeground"
-        isMeasurement
-        maxFontSizeMultiplier={1.3}
-      >
+      <Typography variant="caption" isMeasurement maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {`${label} · ${zoomPercent}%`}
       </Typography>
     </View>

@@ -12,8 +12,8 @@ export function SceneView({ scene, primitives }: SceneContent): ReactElement {
         primitives={primitives}
         origin={{ x: minX, y: minY }}
         unitsPerPt={scene.mmPerPt}
-        width={Math.round((maxX - minX) / scene.mmPerPt)}
-        height={Math.round((maxY - minY) / scene.mmPerPt)}
+        widthPt={Math.round((maxX - minX) / scene.mmPerPt)}
+        heightPt={Math.round((maxY - minY) / scene.mmPerPt)}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { DIMENSION_STYLE_CHOICES } from '@/components/ui/projectChoices';
+import { DIMENSION_STYLE_CHOICES } from '@/components/ui/planChoices';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/theme';
@@ -53,7 +53,7 @@ export function ToolPanel(): ReactElement | null {
           <Typography variant="headline" role="heading">
             {title}
           </Typography>
-          <Typography variant="caption" color="secondaryForeground" aria-live="polite">
+          <Typography variant="caption" aria-live="polite">
             {hints[Math.min(draft.points.length, hints.length - 1)]}
           </Typography>
         </View>

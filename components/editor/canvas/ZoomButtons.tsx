@@ -6,14 +6,14 @@ import { SPACING } from '@/config/theme';
 const ZOOM_STEP_FACTOR = 1.6;
 
 interface ZoomButtonsProps {
-  bottomInset: number;
+  bottomInsetPt: number;
   onZoom: (factor: number) => void;
 }
 
 /** The one-handed alternative to a pinch. */
-export function ZoomButtons({ bottomInset, onZoom }: ZoomButtonsProps): ReactElement {
+export function ZoomButtons({ bottomInsetPt, onZoom }: ZoomButtonsProps): ReactElement {
   return (
-    <View style={[styles.row, { bottom: bottomInset + SPACING.sm }]}>
+    <View style={[styles.row, { bottom: bottomInsetPt + SPACING.sm }]}>
       <IconButton
         icon="remove"
         label="Zoom out"

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { Notice } from '@/components/ui/Notice';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import { followWall, isDimensionStale } from '@/domain/plan/edits/dimensions';
 import type { Dimension } from '@/domain/plan/schema';
 import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { ElementActions } from '../ElementActions';
-import { SEPARATOR } from '../labels';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { PanelHeading } from './PanelHeading';
 
 interface DimensionInfoProps {
@@ -25,7 +25,7 @@ export function DimensionInfo({ dimension, onOpenSheet }: DimensionInfoProps): R
     <>
       <PanelHeading
         title="Dimension"
-        details={[formatLength(getSegmentLength(dimension)) + SEPARATOR + behavior]}
+        details={[joinDetails([formatLength(getSegmentLength(dimension)), behavior])]}
       >
         <ElementActions
           element={{ kind: 'dimension', id: dimension.id }}

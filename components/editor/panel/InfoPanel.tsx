@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useAppSelector } from '@/store/hooks';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { DimensionInfo } from './DimensionInfo';
 import { NoteInfo } from './NoteInfo';
 import { OpeningInfo } from './OpeningInfo';
@@ -18,7 +18,7 @@ export function InfoPanel({ fallback, onOpenSheet }: InfoPanelProps): ReactEleme
   const level = useActiveLevel();
   const selection = useAppSelector((state) => state.editor.selection);
 
-  function findOnLevel<T extends { id: string; levelId: string }>(
+  function findLevelRecord<T extends { id: string; levelId: string }>(
     records: T[],
     id?: string,
   ): T | undefined {
@@ -29,7 +29,7 @@ export function InfoPanel({ fallback, onOpenSheet }: InfoPanelProps): ReactEleme
     case 'room':
     case 'corner':
     case 'edge': {
-      const room = findOnLevel(plan.rooms, selection.id);
+      const room = findLevelRecord(plan.rooms, selection.id);
       return room ? (
         <RoomInfo key={room.id} room={room} selection={selection} onOpenSheet={onOpenSheet} />
       ) : (
@@ -38,7 +38,7 @@ export function InfoPanel({ fallback, onOpenSheet }: InfoPanelProps): ReactEleme
     }
     case 'opening': {
       const opening = plan.openings.find(({ id }) => id === selection.id);
-      const room = findOnLevel(plan.rooms, opening?.roomId);
+      const room = findLevelRecord(plan.rooms, opening?.roomId);
       return opening && room ? (
         <OpeningInfo opening={opening} room={room} onOpenSheet={onOpenSheet} />
       ) : (
@@ -46,7 +46,7 @@ export function InfoPanel({ fallback, onOpenSheet }: InfoPanelProps): ReactEleme
       );
     }
     case 'dimension': {
-      const dimension = findOnLevel(plan.dimensions, selection.id);
+      const dimension = findLevelRecord(plan.dimensions, selection.id);
       return dimension ? (
         <DimensionInfo dimension={dimension} onOpenSheet={onOpenSheet} />
       ) : (
@@ -54,7 +54,7 @@ export function InfoPanel({ fallback, onOpenSheet }: InfoPanelProps): ReactEleme
       );
     }
     case 'note': {
-      const note = findOnLevel(plan.notes, selection.id);
+      const note = findLevelRecord(plan.notes, selection.id);
       return note ? <NoteInfo note={note} onOpenSheet={onOpenSheet} /> : fallback;
     }
     case undefined:

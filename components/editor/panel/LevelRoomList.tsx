@@ -21,12 +21,7 @@ export function LevelRoomList(): ReactElement {
   return (
     <View style={[styles.list, { borderColor: colors.separator }]}>
       {rooms.length > 0 && (
-        <Typography
-          role="heading"
-          variant="fieldLabel"
-          color="secondaryForeground"
-          style={styles.heading}
-        >
+        <Typography role="heading" variant="fieldLabel" style={styles.heading}>
           Rooms
         </Typography>
       )}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MeasurePromptState } from '@/hooks/editor/useMeasurePrompt';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { WallSummary } from '../WallSummary';
-import type { OpenSheet } from '../sheets/SheetRequest';
 import { PanelHeading } from './PanelHeading';
 
 interface MeasurePromptProps extends MeasurePromptState {

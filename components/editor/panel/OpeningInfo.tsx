@@ -5,7 +5,7 @@ import type { Opening, Room } from '@/domain/plan/schema';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { ElementActions } from '../ElementActions';
 import { formatOpeningSize, OPENING_KIND_LABELS } from '../labels';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { PanelHeading } from './PanelHeading';
 
 interface OpeningInfoProps {

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Room } from '@/domain/plan/schema';
 import { useCornerActions } from '@/hooks/editor/useCornerActions';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 
 interface CornerActionsProps {
   room: Room;

@@ -25,7 +25,6 @@ export function PanelHeading({ title, details, children }: PanelHeadingProps): R
           <Typography
             key={index}
             variant="caption"
-            color="secondaryForeground"
             isMeasurement
             numberOfLines={2}
             style={styles.detail}

@@ -5,7 +5,7 @@ import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { formatTotals } from '../labels';
 import { OverlapNotice } from '../OverlapNotice';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { PanelHeading } from './PanelHeading';
 
 /** The content of the info panel while nothing is selected. */

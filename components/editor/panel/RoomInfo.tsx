@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { joinDetails } from '@/components/ui/joinDetails';
 import type { Selection } from '@/domain/editor/selection';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 import { useContinueChain } from '@/hooks/editor/useSelectTool';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
-import {
-  formatCornerName,
-  formatProjectTotal,
-  formatRoomSize,
-  formatWallName,
-  SEPARATOR,
-} from '../labels';
+import { formatCornerName, formatProjectTotal, formatRoomSize, formatWallName } from '../labels';
 import { RoomActions } from '../RoomActions';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { CornerActions, WallActions } from './OutlineActions';
 import { PanelHeading } from './PanelHeading';
 import { WallChips } from './WallChips';
@@ -36,7 +31,7 @@ function RoomHeading({ room, selection, onOpenSheet }: RoomInfoProps): ReactElem
   if (selection.kind === 'corner' && selection.cornerIndex < room.corners.length) {
     return (
       <PanelHeading
-        title={formatCornerName(selection.cornerIndex) + SEPARATOR + room.name}
+        title={joinDetails([formatCornerName(selection.cornerIndex), room.name])}
         details={details}
       >
         <CornerActions room={room} cornerIndex={selection.cornerIndex} onOpenSheet={onOpenSheet} />

@@ -8,7 +8,7 @@ import type { Room } from '@/domain/plan/schema';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { formatWallName, getWallAccuracy } from '../labels';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 
 /** More chips than this are virtualized in one scrolling row, also in the side panel. */
 const MAX_WRAPPED_CHIP_COUNT = 12;

@@ -5,7 +5,7 @@ import { SPACING } from '@/config/theme';
 import type { Room } from '@/domain/plan/schema';
 import { useShowRoom } from '@/hooks/editor/useShowRoom';
 import { RoomActions } from '../RoomActions';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 
 interface ActionsRowProps {
   room: Room;

@@ -17,7 +17,7 @@ export function LevelHeading({ level }: { level: Level }): ReactElement {
         <Typography role="heading" variant="headline">
           {level.name}
         </Typography>
-        <Typography variant="caption" color="secondaryForeground" isMeasurement>
+        <Typography variant="caption" isMeasurement>
           {formatTotals(totals, plan.project.units)}
         </Typography>
       </View>

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useDeleteElement } from '@/hooks/editor/useDeleteElement';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { formatOpeningSize, formatWallName, OPENING_KIND_LABELS } from '../labels';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import type { WallOpening } from './roomListItems';
 
 interface OpeningRowProps {

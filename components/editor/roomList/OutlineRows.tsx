@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/config/theme';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
@@ -9,9 +10,9 @@ import type { Room } from '@/domain/plan/schema';
 import { useCornerActions } from '@/hooks/editor/useCornerActions';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useShowToast } from '@/hooks/useShowToast';
-import { formatCornerName, formatWallName, getWallAccuracy, SEPARATOR } from '../labels';
+import { formatCornerName, formatWallName, getWallAccuracy } from '../labels';
 import { RoomDiagram } from '../RoomDiagram';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { describeCorner, formatWallSide } from './outlineLabels';
 
 interface RowProps {
@@ -43,8 +44,8 @@ export function WallRow({
       <RoomDiagram room={room} highlightedEdgeIndex={edgeIndex} sizePt={32} />
       <View style={styles.content}>
         <ListRow
-          title={name + SEPARATOR + formatLength(lengthMm)}
-          subtitle={details.filter(Boolean).join(SEPARATOR) || undefined}
+          title={joinDetails([name, formatLength(lengthMm)])}
+          subtitle={joinDetails(details) || undefined}
           onPress={() => onOpenSheet({ kind: 'wallLength', wall })}
           accessory={
             <IconButton
@@ -73,7 +74,7 @@ export function CornerRow({
     if (splitEdge(cornerIndex)) showToast(`${formatCornerName(cornerIndex + 1)} added`);
   }
 
-  function deleteThisCorner(): void {
+  function deleteCorner(): void {
     if (removeCorner(cornerIndex)) showToast(`${name} deleted`);
   }
 
@@ -91,7 +92,7 @@ export function CornerRow({
                 icon="trash-outline"
                 label={`Delete ${name}`}
                 variant="plain"
-                onPress={deleteThisCorner}
+                onPress={deleteCorner}
               />
               {hasNextEdge && (
                 <IconButton icon="add" label={`Add corner after ${name}`} onPress={addNextCorner} />

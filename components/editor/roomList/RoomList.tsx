@@ -1,12 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '@/config/theme';
+import { CARD_BOTTOM_RADII, CARD_TOP_RADII, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { RoomRow } from '../RoomRow';
-import type { OpenSheet } from '../sheets/SheetRequest';
+import type { OpenSheet } from '../sheets/EditorSheetRequest';
 import { ActionsRow } from './ActionsRow';
 import { LevelHeading } from './LevelHeading';
 import { OpeningRow } from './OpeningRow';
@@ -57,8 +57,8 @@ export function RoomList({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElem
         style={[
           styles.row,
           { backgroundColor: colors.cardBackground, borderColor: colors.separator },
-          isFirst ? styles.firstRow : item.type === 'room' && styles.separatedRow,
-          isLast && styles.lastRow,
+          isFirst ? CARD_TOP_RADII : item.type === 'room' && styles.separatedRow,
+          isLast && CARD_BOTTOM_RADII,
         ]}
       >
         {renderContent(item)}
@@ -79,7 +79,5 @@ export function RoomList({ onOpenSheet }: { onOpenSheet: OpenSheet }): ReactElem
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   separatedRow: { borderTopWidth: StyleSheet.hairlineWidth },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

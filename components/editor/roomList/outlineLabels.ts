@@ -1,8 +1,8 @@
+import { joinDetails } from '@/components/ui/joinDetails';
 import { getDotProduct, type Point } from '@/domain/geometry/point';
 import { convertToDegrees } from '@/domain/geometry/scalar';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
-import { SEPARATOR } from '../labels';
 
 /** In steps of 45°, clockwise on the plan from the x axis. */
 const SIDE_LABELS = [
@@ -34,5 +34,5 @@ export function describeCorner(room: Room, cornerIndex: number): string {
     getDotProduct(nextDirection, direction),
   );
   const angleDeg = Math.round(180 + convertToDegrees(outwardTurnRad));
-  return `Walls ${previousIndex + 1}, ${cornerIndex + 1}${SEPARATOR}${angleDeg}°`;
+  return joinDetails([`Walls ${previousIndex + 1}, ${cornerIndex + 1}`, `${angleDeg}°`]);
 }

@@ -8,7 +8,7 @@ import { useSelectTool } from '@/hooks/editor/useSelectTool';
 import { useActiveLevel } from '@/hooks/useOpenPlan';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
-import type { OpenSheet } from './SheetRequest';
+import type { OpenSheet } from './EditorSheetRequest';
 
 interface AddRoomSheetProps {
   onOpenSheet: OpenSheet;

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ColorField } from '@/components/ui/ColorField';
 import { NumericField } from '@/components/ui/NumericField';
-import { DIMENSION_STYLE_CHOICES } from '@/components/ui/projectChoices';
+import { DIMENSION_STYLE_CHOICES } from '@/components/ui/planChoices';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { getDrawnOffsetMm } from '@/domain/drawing/dimensions/getDrawnOffset';
 import { combineEdits } from '@/domain/plan/edits/combineEdits';
 import { followWall, restyleDimensions, updateDimension } from '@/domain/plan/edits/dimensions';
@@ -13,8 +15,6 @@ import { DEFAULT_DIMENSION_COLOR } from '@/domain/plan/records';
 import { useFormFields } from '@/hooks/useFormFields';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
-import { ColorField } from './ColorField';
-import { INPUT_RANGES } from './inputRanges';
 
 const LINE_SWATCHES = [
   { color: DEFAULT_DIMENSION_COLOR, label: 'Slate' },

@@ -3,6 +3,7 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { NoteSheet } from '@/components/notes/NoteSheet';
 import { AddRoomSheet } from './AddRoomSheet';
 import { DimensionSheet } from './DimensionSheet';
+import type { EditorSheetRequest } from './EditorSheetRequest';
 import { LevelsSheet } from './LevelsSheet';
 import { MeasurementsSheet } from './MeasurementsSheet';
 import { MenuSheet } from './MenuSheet';
@@ -12,13 +13,12 @@ import { EditOpeningSheet, NewOpeningSheet } from './OpeningSheets';
 import { ProjectPropertiesSheet } from './ProjectPropertiesSheet';
 import { RectangleSheet } from './RectangleSheet';
 import { RoomSheet } from './RoomSheet';
-import type { SheetRequest } from './SheetRequest';
 import { WallLengthSheet } from './WallLengthSheet';
 
 interface EditorSheetProps {
-  request: SheetRequest;
+  request: EditorSheetRequest;
   /** Called with the sheet that replaces this one, or with null to close it. */
-  onChange: (request: SheetRequest | null) => void;
+  onChange: (request: EditorSheetRequest | null) => void;
 }
 
 export function EditorSheet({ request, onChange }: EditorSheetProps): ReactElement {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -15,7 +16,6 @@ import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useAppDispatch } from '@/store/hooks';
 import { setActiveLevel } from '@/store/openProjectSlice';
 import { formatTotals } from '../labels';
-import { FieldRow } from './FieldRow';
 import { LevelActionsSheet } from './LevelActionsSheet';
 
 export function LevelsSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -53,7 +53,7 @@ export function LevelsSheet({ onClose }: { onClose: () => void }): ReactElement 
                   role="radio"
                   aria-label={`${level.name}, ${totals}`}
                   aria-checked={isActive}
-                  pressedScale={0.98}
+                  isLarge
                   onPress={() => activateLevel(level.id)}
                   style={styles.level}
                 >

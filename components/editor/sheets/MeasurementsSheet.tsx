@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { getChoiceLabel } from '@/components/ui/choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
+import { MEASUREMENT_KIND_CHOICES } from '@/components/ui/planChoices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/contexts/ServicesContext';
@@ -11,10 +14,7 @@ import {
 } from '@/domain/plan/edits/quickMeasurements';
 import type { QuickMeasurement } from '@/domain/plan/schema';
 import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
-import { SEPARATOR } from '../labels';
 import { RenameSheet } from './RenameSheet';
-
-const KIND_LABELS: Record<QuickMeasurement['kind'], string> = { line: 'Line', wall: 'Wall' };
 
 export function MeasurementsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { quickMeasurements } = useOpenPlan();
@@ -48,9 +48,10 @@ export function MeasurementsSheet({ onClose }: { onClose: () => void }): ReactEl
               <ListRow
                 key={measurement.id}
                 title={measurement.label}
-                subtitle={
-                  formatLength(measurement.lengthMm) + SEPARATOR + KIND_LABELS[measurement.kind]
-                }
+                subtitle={joinDetails([
+                  formatLength(measurement.lengthMm),
+                  getChoiceLabel(MEASUREMENT_KIND_CHOICES, measurement.kind),
+                ])}
                 accessory={
                   <>
                     <IconButton

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
-import type { OpenSheet } from './SheetRequest';
+import type { OpenSheet } from './EditorSheetRequest';
 
 interface MenuSheetProps {
   onOpenSheet: OpenSheet;

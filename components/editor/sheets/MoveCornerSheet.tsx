@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { Sheet } from '@/components/ui/Sheet';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { addPoints } from '@/domain/geometry/point';
 import { moveCorner } from '@/domain/plan/edits/corners';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { useTranslationInput } from '@/hooks/editor/useTranslationInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
-import { formatCornerName, SEPARATOR } from '../labels';
-import { INPUT_RANGES } from './inputRanges';
+import { formatCornerName } from '../labels';
 import { TranslationFields } from './TranslationFields';
 
 interface MoveCornerSheetProps {
@@ -23,23 +24,25 @@ export function MoveCornerSheet({
 }: MoveCornerSheetProps): ReactElement {
   const room = getRecord(useOpenPlan().rooms, roomId);
   const editPlan = useEditPlan();
-  const shift = useTranslationInput(INPUT_RANGES.distance);
+  const translationInput = useTranslationInput(INPUT_RANGES.distance);
 
   function savePosition(): void {
-    if (shift.value === null) return;
-    const position = addPoints(room.corners[cornerIndex], shift.value);
+    if (translationInput.value === null) return;
+    const position = addPoints(room.corners[cornerIndex], translationInput.value);
     if (editPlan((plan) => moveCorner(plan, { roomId, cornerIndex, position }))) onClose();
   }
 
   return (
     <Sheet
       title="Move corner"
-      subtitle={formatCornerName(cornerIndex) + SEPARATOR + room.name}
+      subtitle={joinDetails([formatCornerName(cornerIndex), room.name])}
       onClose={onClose}
-      hasUnsavedChanges={shift.isEdited}
-      footer={<Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />}
+      hasUnsavedChanges={translationInput.isEdited}
+      footer={
+        <Button label="Save" isDisabled={translationInput.value === null} onPress={savePosition} />
+      }
     >
-      <TranslationFields input={shift} />
+      <TranslationFields input={translationInput} />
     </Sheet>
   );
 }

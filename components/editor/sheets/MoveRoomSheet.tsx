@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import type { Choice } from '@/components/ui/Choice';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { getRecordChoices, type Choice } from '@/components/ui/choices';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { getWallThicknessMm } from '@/domain/editor/snapping/wallFaces';
 import { addPoints, type Point } from '@/domain/geometry/point';
 import { hasFloor } from '@/domain/plan/adjacency/roomGeometry';
@@ -13,7 +14,6 @@ import { getRecord } from '@/domain/plan/edits/recordLists';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
 import { useTranslationInput } from '@/hooks/editor/useTranslationInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
-import { INPUT_RANGES } from './inputRanges';
 import { TranslationFields } from './TranslationFields';
 
 const SIDE_CHOICES: Choice<Side>[] = [
@@ -33,11 +33,11 @@ export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactEle
   const editPlan = useEditPlan();
   const [neighborId, setNeighborId] = useState<string | null>(null);
   const [side, setSide] = useState<Side>('right');
-  const shift = useTranslationInput(INPUT_RANGES.distance);
+  const translationInput = useTranslationInput(INPUT_RANGES.distance);
   const room = getRecord(openPlan.rooms, roomId);
-  const neighborChoices = getLevelRooms(openPlan, room.levelId)
-    .filter((other) => other !== room && hasFloor(other))
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const otherRooms = getLevelRooms(openPlan, room.levelId).filter(
+    (other) => other !== room && hasFloor(other),
+  );
 
   function getTranslationToNeighbor(): Point {
     if (neighborId === null) return { x: 0, y: 0 };
@@ -47,8 +47,8 @@ export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactEle
   }
 
   function savePosition(): void {
-    if (shift.value === null) return;
-    const translation = addPoints(getTranslationToNeighbor(), shift.value);
+    if (translationInput.value === null) return;
+    const translation = addPoints(getTranslationToNeighbor(), translationInput.value);
     if (editPlan((plan) => transformRoom(plan, { roomId, translation }))) onClose();
   }
 
@@ -57,13 +57,15 @@ export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactEle
       title="Move room"
       subtitle={room.name}
       onClose={onClose}
-      hasUnsavedChanges={neighborId !== null || shift.isEdited}
-      footer={<Button label="Save" isDisabled={shift.value === null} onPress={savePosition} />}
+      hasUnsavedChanges={neighborId !== null || translationInput.isEdited}
+      footer={
+        <Button label="Save" isDisabled={translationInput.value === null} onPress={savePosition} />
+      }
     >
-      {neighborChoices.length > 0 && (
+      {otherRooms.length > 0 && (
         <ChoiceRow
           title="Next to"
-          choices={[{ value: null, label: 'None' }, ...neighborChoices]}
+          choices={[{ value: null, label: 'None' }, ...getRecordChoices(otherRooms)]}
           value={neighborId}
           onChange={setNeighborId}
         />
@@ -71,7 +73,7 @@ export function MoveRoomSheet({ roomId, onClose }: MoveRoomSheetProps): ReactEle
       {neighborId !== null && (
         <SegmentedField label="Side" choices={SIDE_CHOICES} value={side} onChange={setSide} />
       )}
-      <TranslationFields input={shift} />
+      <TranslationFields input={translationInput} />
     </Sheet>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { getDistanceFromLeftMm, setDistanceFromLeft } from '@/domain/plan/edits/openingPosition';
 import { getRecord } from '@/domain/plan/edits/recordLists';
@@ -15,8 +17,6 @@ import { useLengthInput } from '@/hooks/useNumericInput';
 import { useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { OPENING_KIND_LABELS } from '../labels';
 import { WallSummary } from '../WallSummary';
-import { FieldRow } from './FieldRow';
-import { INPUT_RANGES } from './inputRanges';
 import { OpeningNotice } from './OpeningNotice';
 
 const KIND_CHOICES: Choice<Opening['kind']>[] = [

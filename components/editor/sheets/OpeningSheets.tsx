@@ -11,8 +11,8 @@ import { getRecord } from '@/domain/plan/edits/recordLists';
 import { createOpening, DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { OPENING_KIND_LABELS } from '../labels';
+import type { WallRef } from './EditorSheetRequest';
 import { OpeningForm } from './OpeningForm';
-import type { WallRef } from './SheetRequest';
 
 const UNSAVED_ID = 'unsaved';
 

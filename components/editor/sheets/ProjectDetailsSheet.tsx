@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { NameField } from '@/components/ui/NameField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { updateProject } from '@/domain/plan/edits/updateProject';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '@/domain/plan/limits';
 import { useFormFields } from '@/hooks/useFormFields';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
-import { NameField } from './NameField';
 
 const OPTIONAL_FIELDS = [
   { key: 'address', label: 'Address', maxLength: MAX_ADDRESS_LENGTH },

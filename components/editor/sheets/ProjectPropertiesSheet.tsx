@@ -8,15 +8,15 @@ import {
   ORIENTATION_CHOICES,
   PAPER_CHOICES,
   UNITS_CHOICES,
-} from '@/components/ui/projectChoices';
+} from '@/components/ui/planChoices';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { updateProject, type ProjectChanges } from '@/domain/plan/edits/updateProject';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
-import { INPUT_RANGES } from './inputRanges';
 import { LengthRow } from './LengthRow';
 import { ProjectDetailsSheet } from './ProjectDetailsSheet';
 

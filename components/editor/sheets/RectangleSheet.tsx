@@ -1,16 +1,16 @@
 import { useRef, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
 import type { TextFieldHandle } from '@/components/ui/TextField';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { useServices } from '@/contexts/ServicesContext';
 import { addRectangleRoom } from '@/domain/plan/edits/addRoom';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useActiveLevel, useEditPlan } from '@/hooks/useOpenPlan';
 import { setSelection } from '@/store/editorSlice';
 import { useAppDispatch } from '@/store/hooks';
-import { FieldRow } from './FieldRow';
-import { INPUT_RANGES } from './inputRanges';
 
 export function RectangleSheet({ onClose }: { onClose: () => void }): ReactElement {
   const level = useActiveLevel();

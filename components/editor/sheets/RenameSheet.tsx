@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { NameField } from '@/components/ui/NameField';
 import { Sheet } from '@/components/ui/Sheet';
-import { NameField } from './NameField';
 
 interface RenameSheetProps {
   title: string;

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { getRecordChoices } from '@/components/ui/choices';
+import { ColorField } from '@/components/ui/ColorField';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { NameField } from '@/components/ui/NameField';
 import { NumericField } from '@/components/ui/NumericField';
+import { ROOM_KIND_CHOICES } from '@/components/ui/planChoices';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { ROOM_KIND_CHOICES } from '@/config/roomKinds';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { useServices } from '@/contexts/ServicesContext';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import type { PlanEdit } from '@/domain/plan/edit';
@@ -21,10 +26,6 @@ import { useFormFields } from '@/hooks/useFormFields';
 import { useLengthInput, useNumberInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { useShowToast } from '@/hooks/useShowToast';
-import { ColorField } from './ColorField';
-import { FieldRow } from './FieldRow';
-import { INPUT_RANGES } from './inputRanges';
-import { NameField } from './NameField';
 
 interface RoomSheetProps {
   roomId: string;
@@ -114,7 +115,7 @@ export function RoomSheet({ roomId, onClose }: RoomSheetProps): ReactElement {
       {levels.length > 1 && (
         <ChoiceRow
           title="Level"
-          choices={levels.map(({ id, name }) => ({ value: id, label: name }))}
+          choices={getRecordChoices(levels)}
           value={fields.levelId}
           onChange={(levelId) => setFields({ levelId })}
         />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Choice } from '@/components/ui/Choice';
+import type { Choice } from '@/components/ui/choices';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { SegmentedField } from '@/components/ui/SegmentedField';
 import type { AxisInput, TranslationInput } from '@/hooks/editor/useTranslationInput';
-import { FieldRow } from './FieldRow';
 
 interface AxisFieldsProps {
   label: string;

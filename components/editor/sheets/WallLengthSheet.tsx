@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -13,9 +14,8 @@ import { formatCount } from '@/domain/units/formatCount';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { getWallAccuracy } from '../labels';
-import { FieldRow } from './FieldRow';
-import type { WallRef } from './SheetRequest';
 import { WallSummary } from '../WallSummary';
+import type { WallRef } from './EditorSheetRequest';
 
 interface WallLengthSheetProps {
   wall: WallRef;

@@ -9,12 +9,12 @@ import {
   restartApp,
   typeText,
 } from '@/test/support/renderApp';
-import { buildRoomPlan } from '@/test/support/storage';
+import { buildNamedPlan } from '@/test/support/storage';
 
 const plans = [
-  buildRoomPlan('loft', 'Loft', { updatedAt: new Date('2025-03-01T12:00').toISOString() }),
-  buildRoomPlan('cafe', 'Café Zürich', { updatedAt: new Date('2025-06-01T12:00').toISOString() }),
-  buildRoomPlan('shed', 'Shed', { updatedAt: new Date('2024-12-12T12:00').toISOString() }),
+  buildNamedPlan('loft', 'Loft', { updatedAt: new Date('2025-03-01T12:00').toISOString() }),
+  buildNamedPlan('cafe', 'Café Zürich', { updatedAt: new Date('2025-06-01T12:00').toISOString() }),
+  buildNamedPlan('shed', 'Shed', { updatedAt: new Date('2024-12-12T12:00').toISOString() }),
 ];
 
 describe('the list', () => {
@@ -116,7 +116,7 @@ describe('search', () => {
     expect(getRowNames()).toEqual(['Café Zürich']);
   });
 
-  it('says when nothing matches', async () => {
+  it('shows the no-match state', async () => {
     await searchProjects('garage');
 
     expect(screen.getByText('No matching projects')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
-import { aimAt } from '@/test/support/captureRoom';
+import { aimCamera } from '@/test/support/captureActions';
 import {
   createAppServices,
   pressButton,
@@ -22,7 +22,7 @@ async function renderQuickMeasure(options = {}) {
 
 async function setPoints(services, points) {
   for (const point of points) {
-    await aimAt(services, point);
+    await aimCamera(services, point);
     await pressButton(/^Set (start|end)$/);
   }
 }
@@ -37,7 +37,7 @@ it('shows the live 3D length from the start point', async () => {
   const services = await renderQuickMeasure();
   await setPoints(services, [TABLE_FOOT]);
 
-  await aimAt(services, TABLE_TOP);
+  await aimCamera(services, TABLE_TOP);
 
   expect(screen.getByText('0.76 m')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom, openMenuItem } from '@/test/support/editorActions';
+import { buildTwoLevelPlan } from '@/test/support/exportSamples';
 import { pressButton, readSavedPlan, renderEditor, typeText } from '@/test/support/renderApp';
 
 it('adds a typed rectangle to an empty plan', async () => {
@@ -51,16 +52,7 @@ it('undoes the deletion of a room', async () => {
 });
 
 it('switches to the level of the room that it shows on the plan', async () => {
-  const levels = [
-    { id: 'level-1', name: 'Ground floor' },
-    { id: 'level-2', name: 'Attic' },
-  ];
-  const cornersMm: [number, number][] = [
-    [0, 0],
-    [2000, 0],
-    [0, 2000],
-  ];
-  await renderEditor(buildPlan([{ cornersMm }, { cornersMm, levelId: 'level-2' }], { levels }));
+  await renderEditor(buildTwoLevelPlan());
   await expandRoom('Room 2');
 
   await pressButton('Show on plan');

@@ -11,7 +11,7 @@ async function renderTakeoff(rooms = [ROOM], projectFields = {}) {
   return services;
 }
 
-it('says what to do when there is no room', async () => {
+it('shows the empty state for a plan without rooms', async () => {
   await renderTakeoff([]);
 
   expect(screen.getByText('Nothing to count yet')).toBeOnTheScreen();
@@ -42,6 +42,12 @@ it('warns when rooms overlap', async () => {
   await renderTakeoff([ROOM, { cornersMm: getRectangleCorners(0, 0, 2000, 3000) }]);
 
   expect(screen.getByText('Rooms overlap by 6.00 m²')).toBeOnTheScreen();
+});
+
+it('shows no warning for an overlap that rounds to 0.00 m²', async () => {
+  await renderTakeoff([ROOM, { cornersMm: getRectangleCorners(3940, 2940, 2000, 2000) }]);
+
+  expect(screen.queryByText(/^Rooms overlap/)).toBeNull();
 });
 
 it("writes the CSV with the device's decimal separator", async () => {

@@ -19,8 +19,8 @@ function createView(origin, mmPerPt, plan = PLAN) {
       primitives={primitives}
       origin={origin}
       unitsPerPt={mmPerPt}
-      width={390}
-      height={600}
+      widthPt={390}
+      heightPt={600}
     />
   );
 }

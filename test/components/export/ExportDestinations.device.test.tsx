@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { NativeModules, Platform } from 'react-native';
+import { exportFile, renderExportSheet } from '@/test/support/exportActions';
 import { buildRoomPlan } from '@/test/support/exportSamples';
-import { exportTo, renderExportSheet } from '@/test/support/exportActions';
 import { readPdf } from '@/test/support/readPdf';
 import { createAppServices, pressButton, restartApp } from '@/test/support/renderApp';
 
@@ -21,7 +21,7 @@ describe('Save to Files', () => {
     const services = await renderExportSheet(buildRoomPlan());
     services.transfer.saveToFiles.mockResolvedValue('cancelled');
 
-    await exportTo('Save to Files', services);
+    await exportFile('Save to Files', services);
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -30,7 +30,7 @@ describe('Save to Files', () => {
     const services = await renderExportSheet(buildRoomPlan());
     services.transfer.saveToFiles.mockRejectedValue(new Error('EIO'));
 
-    await exportTo('Save to Files', services);
+    await exportFile('Save to Files', services);
 
     expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
   });
@@ -39,7 +39,7 @@ describe('Save to Files', () => {
     const services = await renderExportSheet(buildRoomPlan());
     jest.spyOn(services.cacheStore, 'appendBytes').mockRejectedValue(new Error('ENOSPC'));
 
-    await exportTo('Save to Files', services);
+    await exportFile('Save to Files', services);
 
     expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(services.transfer.saveToFiles).not.toHaveBeenCalled();
@@ -68,7 +68,7 @@ describe('Save to Files', () => {
 
   it('keeps the temporary file until the next launch', async () => {
     const services = await renderExportSheet(buildRoomPlan());
-    await exportTo('Save to Files', services);
+    await exportFile('Save to Files', services);
     expect(await services.cacheStore.listDirectory('exports')).toHaveLength(1);
 
     await restartApp(services);
@@ -81,7 +81,7 @@ describe('E-mail', () => {
   it('attaches the PDF', async () => {
     const services = await renderExportSheet(buildRoomPlan());
 
-    const mail = await exportTo('E-mail', services);
+    const mail = await exportFile('E-mail', services);
 
     expect(mail).toMatchObject({
       destination: 'mail',
@@ -91,7 +91,7 @@ describe('E-mail', () => {
     expect(readPdf(mail.bytes).title).toBe('Unit 4B');
   });
 
-  it('is replaced by a pointer to Share when there is no account', async () => {
+  it('is replaced by a hint to use Share when there is no account', async () => {
     const services = createAppServices();
     services.transfer.canSendMail.mockResolvedValue(false);
 
@@ -109,7 +109,7 @@ describe('Print', () => {
   it('names the paper to choose on Android only', async () => {
     const services = await renderExportSheet(buildRoomPlan());
 
-    await exportTo('Print', services);
+    await exportFile('Print', services);
 
     const reminder = expect.objectContaining({ title: 'Print on A4 paper' });
     expect(services.system.requestConfirmation.mock.calls).toEqual(
@@ -124,7 +124,7 @@ describe('Print', () => {
     const services = await renderExportSheet(buildRoomPlan());
     services.transfer.printPdf.mockResolvedValue({ status: 'printed', paper });
 
-    await exportTo('Print', services);
+    await exportFile('Print', services);
 
     expect(screen.queryAllByText("The printer's paper wasn't A4")).toHaveLength(
       expectedWarningCount,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
+import { exportFile, renderExportSheet } from '@/test/support/exportActions';
 import { addNotes, buildRoomPlan, buildTwoLevelPlan } from '@/test/support/exportSamples';
-import { exportTo, renderExportSheet } from '@/test/support/exportActions';
 import { getProjectButtonName } from '@/test/support/getProjectButtonName';
 import { readPdf } from '@/test/support/readPdf';
 import {
@@ -13,7 +13,9 @@ import {
 } from '@/test/support/renderApp';
 
 async function savePageTexts(services) {
-  return readPdf((await exportTo('Save to Files', services)).bytes).pages.map((page) => page.texts);
+  return readPdf((await exportFile('Save to Files', services)).bytes).pages.map(
+    (page) => page.texts,
+  );
 }
 
 describe('format', () => {
@@ -27,7 +29,7 @@ describe('format', () => {
 
     await pressControl('radio', format);
 
-    expect(await exportTo('Save to Files', services)).toMatchObject({ fileName, mimeType });
+    expect(await exportFile('Save to Files', services)).toMatchObject({ fileName, mimeType });
   });
 
   it('is remembered after a restart', async () => {
@@ -38,7 +40,7 @@ describe('format', () => {
     await pressButton(getProjectButtonName('Unit 4B'));
     await pressButton('Export');
 
-    expect((await exportTo('Share', services)).fileName).toBe('Unit 4B.eps');
+    expect((await exportFile('Share', services)).fileName).toBe('Unit 4B.eps');
   });
 });
 
@@ -119,7 +121,7 @@ it('offers a retry when a font fails to load', async () => {
 
   await pressButton('Try again');
 
-  expect((await exportTo('Share', services)).fileName).toBe('Unit 4B.pdf');
+  expect((await exportFile('Share', services)).fileName).toBe('Unit 4B.pdf');
 });
 
 it('offers no blank page for an empty project', async () => {

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { getPhotoPath } from '@/services/projects/projectPaths';
 import { PHOTO_BYTES } from '@/test/fakes/createFakePhotos';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
 import {
   pressAndroidBack,
   pressButton,
   pressControl,
   readSavedPlan,
-  renderEditor,
   restartApp,
   setAppState,
   typeText,
@@ -20,8 +19,7 @@ async function startNote() {
 }
 
 async function renderNewNote() {
-  const services = await renderEditor(createSampleFlat());
-  await layoutCanvas();
+  const services = await renderCanvas(createSampleFlat());
   await startNote();
   return services;
 }
@@ -55,7 +53,7 @@ it('saves every field of the form', async () => {
   ]);
 });
 
-it('refuses a note with neither text nor a photo', async () => {
+it('rejects a note with neither text nor a photo', async () => {
   await renderNewNote();
 
   await saveNoteText('  ');

@@ -6,7 +6,7 @@ import {
   renderApp,
   typeText,
 } from '@/test/support/renderApp';
-import { buildRoomPlan } from '@/test/support/storage';
+import { buildNamedPlan } from '@/test/support/storage';
 
 describe('New Project', () => {
   async function typeProjectName(name) {
@@ -34,7 +34,7 @@ describe('New Project', () => {
     });
   });
 
-  it('refuses a name of only spaces', async () => {
+  it('rejects a name of only spaces', async () => {
     await typeProjectName('   ');
 
     await pressButton('Save');
@@ -72,7 +72,7 @@ describe('New Project', () => {
 
 describe('Edit Project', () => {
   async function openEditSheet() {
-    const services = await renderApp({ plans: [buildRoomPlan('loft', 'Loft')] });
+    const services = await renderApp({ plans: [buildNamedPlan('loft', 'Loft')] });
     await pressButton('Actions for Loft');
     await pressButton('Rename or edit');
     return services;

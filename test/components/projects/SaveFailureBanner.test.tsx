@@ -9,12 +9,12 @@ import {
   renderEditor,
   setAppState,
 } from '@/test/support/renderApp';
-import { buildRoomPlan } from '@/test/support/storage';
+import { buildNamedPlan } from '@/test/support/storage';
 
 async function openLoft() {
   const services = createAppServices();
   const faults = injectStorageFault(services);
-  await renderEditor(buildRoomPlan('loft', 'Loft'), { services: faults.services });
+  await renderEditor(buildNamedPlan('loft', 'Loft'), { services: faults.services });
   const readSavedUnits = async () =>
     (await createProjectRepository(services).loadProject('loft')).project.units;
   return { faults, readSavedUnits };
@@ -82,7 +82,7 @@ describe('a write that fails halfway', () => {
     expect(screen.queryByText("Couldn't save changes")).toBeNull();
   });
 
-  it('says what to do when Retry fails too', async () => {
+  it('advises freeing storage when Retry fails too', async () => {
     await failSave();
 
     await pressButton('Retry');

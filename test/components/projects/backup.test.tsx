@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getRowNames } from '@/test/support/projectRows';
 import { createAppServices, pressButton, pressControl, renderApp } from '@/test/support/renderApp';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createSeededServices,
   exportBackupBytes,
   seedFixtureProject,
@@ -12,7 +12,7 @@ async function renderProjects(services = createAppServices()) {
   await seedFixtureProject(services.documentStore);
   return renderApp({
     services,
-    plans: [buildRoomPlan('loft', 'Loft'), buildRoomPlan('shed', 'Shed')],
+    plans: [buildNamedPlan('loft', 'Loft'), buildNamedPlan('shed', 'Shed')],
   });
 }
 
@@ -41,7 +41,7 @@ describe('Back up', () => {
     expect(getRowNames()).toEqual(['Café Zürich', 'Shed']);
   });
 
-  it('says that an unreadable project is left out', async () => {
+  it('warns that an unreadable project is omitted', async () => {
     const services = createAppServices();
     await services.documentStore.writeFile('projects/other/1.json', '');
     await renderProjects(services);
@@ -81,7 +81,7 @@ describe('Back up', () => {
 });
 
 describe('Import backup', () => {
-  it('names the cause of a refusal', async () => {
+  it('names the cause of a rejection', async () => {
     const services = await renderApp();
     services.transfer.setPickedFile(new TextEncoder().encode('%PDF-1.7'));
 
@@ -90,7 +90,7 @@ describe('Import backup', () => {
     expect(await screen.findByText(/^This file isn't a Cornerwise backup/)).toBeOnTheScreen();
   });
 
-  it('points to storage when the disk is full', async () => {
+  it('names storage as the cause when the disk is full', async () => {
     const services = await renderApp();
     services.transfer.setPickedFile(await exportBackupBytes(await createSeededServices()));
     jest.spyOn(services.documentStore, 'appendBytes').mockRejectedValue(new Error('disk is full'));

@@ -1,12 +1,12 @@
 import { describeProject } from '@/components/projects/describeProject';
 import { summarizeProject } from '@/services/projects/projectSummary';
-import { buildRoomPlan } from '@/test/support/storage';
+import { buildNamedPlan } from '@/test/support/storage';
 
 /** Times without an offset are local, so the test does not depend on the time zone. */
 const NOW_MS = new Date('2027-01-07T12:00').getTime();
 
 function describeRoomPlan(projectFields) {
-  return describeProject(summarizeProject(buildRoomPlan('loft', 'Loft', projectFields)), NOW_MS);
+  return describeProject(summarizeProject(buildNamedPlan('loft', 'Loft', projectFields)), NOW_MS);
 }
 
 describe('describeProject', () => {

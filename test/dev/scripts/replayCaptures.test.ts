@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { captureOutline, matchNumbers, RECTANGLE } from '../../domain/capture/fit/fixtures';
+import { captureOutline, matchNumbers, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
 
 const directory = mkdtempSync(join(tmpdir(), 'captures-'));
 const capture = { id: 'kitchen', ...captureOutline(RECTANGLE) };

@@ -1,5 +1,5 @@
 import { getOrientationInRoom, getRotationBetween } from '@/dev/simulator/aimAssist';
-import { DRAG_RAD_PER_POINT } from '@/dev/simulator/simulatorStore';
+import { DRAG_RAD_PER_PT } from '@/dev/simulator/simulatorStore';
 import { tapButton, tapControl } from './fixtures';
 import { dragFingers } from './touch';
 
@@ -41,8 +41,8 @@ export async function dragAim(page, room, startMm, endMm) {
   const { yawRad, pitchRad } = getRotationBetween(start, end);
   const { width, height } = page.viewportSize();
   const getTouchPoint = (fraction) => ({
-    x: width / 2 - (yawRad / DRAG_RAD_PER_POINT) * fraction,
-    y: height * 0.45 + (pitchRad / DRAG_RAD_PER_POINT) * fraction,
+    x: width / 2 - (yawRad / DRAG_RAD_PER_PT) * fraction,
+    y: height * 0.45 + (pitchRad / DRAG_RAD_PER_PT) * fraction,
   });
   await dragFingers(page, [getTouchPoint(-0.5)], [getTouchPoint(0.5)]);
 }

@@ -6,7 +6,7 @@ jest.mock('@/modules/ar-session', () => ({ ArSessionView: 'ArSessionView' }));
 async function renderArView() {
   const handlers = { onFrame: jest.fn(), onError: jest.fn() };
   await render(<deviceArService.ArView ref={null} isRunning {...handlers} />);
-  return { ...handlers, nativeProps: screen.root!.props };
+  return { ...handlers, nativeProps: screen.root.props };
 }
 
 it('unwraps the frame from the native event', async () => {

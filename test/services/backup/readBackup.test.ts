@@ -36,7 +36,7 @@ function setDeclaredSize(archiveBytes, entryName, byteCount) {
   return buffer;
 }
 
-/** Resolves with the stored projects or the reason of a refusal, which must leave no file. */
+/** Resolves with the stored projects or the reason of a rejection, which must leave no file. */
 async function importArchive(bytes, services = createTestServices()) {
   try {
     await importBackupBytes(services, bytes);
@@ -119,7 +119,7 @@ describe('an archive that was zipped again', () => {
   });
 });
 
-describe('a refused archive', () => {
+describe('a rejected archive', () => {
   it.each([
     ['an empty file', 'notBackup', new Uint8Array()],
     ['a PDF', 'notBackup', strToU8('%PDF-1.7'.repeat(10))],
@@ -199,7 +199,7 @@ describe.each(['version1.zip', 'infoZip64.zip', 'jar.zip'])('random damage to %s
   const archiveBytes = readArchive(`readable/${fileName}`);
   const offsetArbitrary = fc.noBias(fc.nat(archiveBytes.length - 1));
 
-  it('is refused or changes nothing that is imported', async () => {
+  it('is rejected or changes nothing that is imported', async () => {
     const property = fc.asyncProperty(
       offsetArbitrary,
       fc.integer({ min: 1, max: 4 }),
@@ -216,7 +216,7 @@ describe.each(['version1.zip', 'infoZip64.zip', 'jar.zip'])('random damage to %s
     await fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
-  it('is refused when it truncates the file', async () => {
+  it('is rejected when it truncates the file', async () => {
     const property = fc.asyncProperty(offsetArbitrary, async (length) => {
       expect(await importArchive(archiveBytes.subarray(0, length))).toMatch(
         /^(damaged|notBackup)$/,

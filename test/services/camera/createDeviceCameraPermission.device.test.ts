@@ -21,7 +21,7 @@ it.each([
   expect(await createDeviceCameraPermission().getStatus()).toBe(testCase.expected);
 });
 
-it('reports denied after a refusal, although Android could prompt again', async () => {
+it('reports denied after a denial, although Android could prompt again', async () => {
   const permission = createDeviceCameraPermission();
   setSystemResponse({ granted: false, canAskAgain: true });
 
@@ -30,7 +30,7 @@ it('reports denied after a refusal, although Android could prompt again', async 
   expect(await permission.getStatus()).toBe('denied');
 });
 
-it('reports a grant made in Settings after a refusal', async () => {
+it('reports a grant made in Settings after a denial', async () => {
   const permission = createDeviceCameraPermission();
   setSystemResponse({ granted: false, canAskAgain: false });
   await permission.requestAccess();

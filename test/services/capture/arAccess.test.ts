@@ -54,7 +54,7 @@ it('times out when the availability stays unknown', async () => {
   expect(await createDevice({ availability: 'unknown' }).requestAccess()).toBe('checkFailed');
 });
 
-it('times out when the availability check never answers', async () => {
+it('times out when the availability check never resolves', async () => {
   const device = createDevice();
   device.ar.getAvailability.mockReturnValue(new Promise(() => {}));
 

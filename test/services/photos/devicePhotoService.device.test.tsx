@@ -112,5 +112,5 @@ it('re-encodes a photo from the camera', async () => {
   const camera = createRef<PhotoCamera>();
   await render(<PhotoCameraView ref={camera} onReady={jest.fn()} />);
 
-  expect(decodeText(await camera.current!.takePhoto())).toBe('jpeg of 3000x4000');
+  expect(decodeText(await camera.current.takePhoto())).toBe('jpeg of 3000x4000');
 });

@@ -3,7 +3,7 @@ import { createProjectIndex } from '@/services/projects/projectIndex';
 import { createProjectRepository } from '@/services/projects/projectRepository';
 import { summarizeProject } from '@/services/projects/projectSummary';
 import {
-  buildRoomPlan,
+  buildNamedPlan,
   createRenameEdit,
   createSeededServices,
   FIXTURE_PLAN,
@@ -51,7 +51,7 @@ describe('the project index', () => {
     expect(await listProjects(services)).toMatchObject([FIXTURE_SUMMARY]);
   });
 
-  it('does not list a project whose files are gone', async () => {
+  it('does not list a project whose files were deleted', async () => {
     const services = await createIndexedServices();
     await services.documentStore.deleteEntry('projects/format-1');
 
@@ -78,7 +78,7 @@ describe('the project index', () => {
   });
 
   it("writes only the saved project's entry", async () => {
-    const services = await createIndexedServices([buildRoomPlan('loft', 'Loft')]);
+    const services = await createIndexedServices([buildNamedPlan('loft', 'Loft')]);
     const setItem = jest.spyOn(services.keyValueStore, 'setItem');
 
     await createProjectRepository(services).saveAndIndexProject(FIXTURE_PLAN);

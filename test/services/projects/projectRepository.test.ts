@@ -71,7 +71,7 @@ describe('loading', () => {
     expect((await repository.loadProject('format-1')).project.name).toBe('Latest');
   });
 
-  it("refuses a file with another project's id", async () => {
+  it("rejects a file with another project's id", async () => {
     const { documentStore, repository } = await setUpRepository();
     await documentStore.copyFile(`${DIRECTORY}/1.json`, 'projects/other/1.json');
 
@@ -157,7 +157,7 @@ describe('saving', () => {
     expect(await listFiles()).toEqual(['1.json', 'photos']);
   });
 
-  it('refuses a plan that the reader would refuse', async () => {
+  it('rejects a plan that the reader would reject', async () => {
     const { repository, listFiles } = await setUpRepository();
 
     await expect(repository.saveProject({ ...FIXTURE_PLAN, rooms: [] })).rejects.toThrow(

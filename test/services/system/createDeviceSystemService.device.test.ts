@@ -18,17 +18,17 @@ function openConfirmation() {
     message: 'This cannot be undone.',
     confirmLabel: 'Delete',
   });
-  const [, , buttons, options] = alert.mock.lastCall!;
-  return { result, buttons: buttons!, options: options! };
+  const [, , buttons, options] = alert.mock.lastCall;
+  return { result, buttons, options };
 }
 
 it.each([
   ['Delete', true],
   ['Cancel', false],
-])('resolves a confirmation answered with %s as %s', async (label, expected) => {
+])('resolves a confirmation closed with %s as %s', async (label, expected) => {
   const { result, buttons } = openConfirmation();
 
-  buttons.find((button) => button.text === label)!.onPress!();
+  buttons.find((button) => button.text === label).onPress();
 
   expect(await result).toBe(expected);
 });
@@ -36,7 +36,7 @@ it.each([
 it('resolves a confirmation dismissed with Back as false', async () => {
   const { result, options } = openConfirmation();
 
-  options.onDismiss!();
+  options.onDismiss();
 
   expect(await result).toBe(false);
 });

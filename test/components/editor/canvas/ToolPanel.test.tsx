@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { selectDrawTool } from '@/test/support/editorActions';
 import {
   pressAndroidBack,
   pressButton,
   pressControl,
   readSavedPlan,
-  renderEditor,
 } from '@/test/support/renderApp';
 
 const CORNERS_MM = [
@@ -15,16 +15,9 @@ const CORNERS_MM = [
   [4000, 3000],
 ];
 
-async function renderCanvas(rooms = []) {
-  const services = await renderEditor(buildPlan(rooms));
-  await layoutCanvas();
-  return services;
-}
-
 async function drawThreeCorners() {
-  const services = await renderCanvas();
-  await pressControl('tab', 'Add Room');
-  await pressButton(/^Draw/);
+  const services = await renderCanvas(buildPlan([]));
+  await selectDrawTool();
   for (const cornerMm of CORNERS_MM) await tapPlan(cornerMm);
   return services;
 }
@@ -81,7 +74,7 @@ it('leaves the editor when the user agrees to discard the corners', async () => 
 });
 
 it('continues an open chain and closes it', async () => {
-  await renderCanvas([{ cornersMm: CORNERS_MM, closed: false }]);
+  await renderCanvas(buildPlan([{ cornersMm: CORNERS_MM, closed: false }]));
   await tapPlan([1000, 0]);
 
   await pressButton('Continue drawing');
@@ -92,7 +85,7 @@ it('continues an open chain and closes it', async () => {
 });
 
 it('creates a dimension with the chosen style and angle constraint', async () => {
-  const services = await renderCanvas();
+  const services = await renderCanvas(buildPlan([]));
   await pressControl('tab', 'Dimension');
 
   await pressControl('radio', 'Arrow');

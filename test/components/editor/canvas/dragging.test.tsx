@@ -1,27 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import {
   getCanvasPosition,
-  layoutCanvas,
   longPressPlan,
   panCanvas,
+  renderCanvas,
 } from '@/test/support/canvasGestures';
-import { pressButton, readSavedPlan, renderEditor } from '@/test/support/renderApp';
-
-async function renderCanvas() {
-  const services = await renderEditor(
-    buildPlan([{ cornersMm: getRectangleCorners(0, 0, 4000, 3000) }]),
-  );
-  await layoutCanvas();
-  return services;
-}
+import { pressButton, readSavedPlan } from '@/test/support/renderApp';
 
 function createEvent(positionMm) {
   return { ...getCanvasPosition(positionMm), numberOfPointers: 1 };
 }
 
-/** Renders after each move and leaves the finger down, which fireGestureHandler cannot do. */
+/** Renders after each move and leaves the pointer down, which fireGestureHandler cannot do. */
 async function holdDrag(startMm, ...movesMm) {
   const getHandlers = () => getByGestureTestId('canvas-pan').handlers;
   await act(async () => getHandlers().onBegin(createEvent(startMm)));
@@ -29,7 +21,7 @@ async function holdDrag(startMm, ...movesMm) {
 }
 
 it('previews a drag without editing the plan', async () => {
-  await renderCanvas();
+  await renderCanvas(buildRectanglePlan());
 
   await holdDrag([4000, 0], [5000, 0]);
 
@@ -38,7 +30,7 @@ it('previews a drag without editing the plan', async () => {
 });
 
 it('retains the native views of the plan when a drag starts', async () => {
-  await renderCanvas();
+  await renderCanvas(buildRectanglePlan());
   const getPlanViews = () => screen.getByTestId('rendered-to-plan').queryAll(() => true);
   const viewCount = getPlanViews().length;
 
@@ -47,13 +39,13 @@ it('retains the native views of the plan when a drag starts', async () => {
   expect(getPlanViews()).toHaveLength(viewCount);
 });
 
-it("drags although the tool's answer to an earlier touch arrives late", async () => {
-  await renderCanvas();
+it("drags although the tool's response to an earlier touch arrives late", async () => {
+  await renderCanvas(buildRectanglePlan());
   const { handlers } = getByGestureTestId('canvas-pan');
 
   await act(async () => {
     handlers.onBegin(createEvent([2000, 1500]));
-    // This runs between the answers to the two touches, each of which is a microtask.
+    // This runs between the responses to the two touches, each of which is a microtask.
     queueMicrotask(() => handlers.onUpdate(createEvent([5000, 0])));
     handlers.onBegin(createEvent([4000, 0]));
   });
@@ -62,7 +54,7 @@ it("drags although the tool's answer to an earlier touch arrives late", async ()
 });
 
 it('plays one haptic when a corner snaps to a guide and slides along it', async () => {
-  const { system } = await renderCanvas();
+  const { system } = await renderCanvas(buildRectanglePlan());
   system.playHaptic.mockClear();
 
   await holdDrag([4000, 0], [5000, 900], [5000, 0], [5300, 0]);
@@ -71,7 +63,7 @@ it('plays one haptic when a corner snaps to a guide and slides along it', async 
 });
 
 it('undoes a drag of several steps at once', async () => {
-  const services = await renderCanvas();
+  const services = await renderCanvas(buildRectanglePlan());
   const [start, ...moves] = [4000, 4300, 4600, 5000].map((xMm) => getCanvasPosition([xMm, 0]));
   await panCanvas(start, moves);
 
@@ -80,8 +72,8 @@ it('undoes a drag of several steps at once', async () => {
   expect((await readSavedPlan(services)).rooms[0].areaMm2).toBe(12_000_000);
 });
 
-it('cancels a drag when a second finger touches', async () => {
-  await renderCanvas();
+it('cancels a drag when a second pointer is added', async () => {
+  await renderCanvas(buildRectanglePlan());
   const end = getCanvasPosition([5000, 0]);
 
   await panCanvas(getCanvasPosition([4000, 0]), [end, { ...end, numberOfPointers: 2 }, end]);
@@ -90,7 +82,7 @@ it('cancels a drag when a second finger touches', async () => {
 });
 
 it('inserts a corner on a long press on a wall', async () => {
-  const services = await renderCanvas();
+  const services = await renderCanvas(buildRectanglePlan());
 
   await longPressPlan([1000, 0]);
 

@@ -23,7 +23,7 @@ async function renderProfiledCanvas() {
       <Provider store={store}>
         <GestureHandlerRootView>
           <Profiler id="canvas" onRender={onRender}>
-            <CanvasLayers canvasBounds={CANVAS_BOUNDS} bottomInset={0} onRequest={jest.fn()} />
+            <CanvasLayers canvasBounds={CANVAS_BOUNDS} bottomInsetPt={0} onRequest={jest.fn()} />
           </Profiler>
         </GestureHandlerRootView>
       </Provider>

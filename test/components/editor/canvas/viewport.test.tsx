@@ -5,26 +5,22 @@ import {
   layoutCanvas,
   panCanvas,
   pinchPlan,
+  renderCanvas,
   tapPlan,
 } from '@/test/support/canvasGestures';
 import { selectRoom } from '@/test/support/editorActions';
-import { pressButton, renderEditor } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/renderApp';
 
 const ROOM = { cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
 const FAR_ROOM = { cornersMm: getRectangleCorners(26_000, 0, 4000, 3000) };
-
-async function renderCanvas(rooms = [ROOM]) {
-  await renderEditor(buildPlan(rooms));
-  await layoutCanvas();
-}
 
 function isOnCanvas(positionMm) {
   const { x, y } = getCanvasPosition(positionMm);
   return x > 0 && x < 390 && y > 0 && y < 700;
 }
 
-it.each([1, 2])('pans with %d finger(s)', async (numberOfPointers) => {
-  await renderCanvas();
+it.each([1, 2])('pans with %d pointer(s)', async (numberOfPointers) => {
+  await renderCanvas(buildPlan([ROOM]));
   const { x, y } = getCanvasPosition([0, 0]);
 
   await panCanvas({ x: 10, y: 10 }, [{ x: 40, y: 60, numberOfPointers }]);
@@ -36,7 +32,7 @@ it.each([1, 2])('pans with %d finger(s)', async (numberOfPointers) => {
 });
 
 it('keeps the Svg near the canvas size for a 30 m plan at 6400%', async () => {
-  await renderCanvas([ROOM, FAR_ROOM]);
+  await renderCanvas(buildPlan([ROOM, FAR_ROOM]));
 
   await pinchPlan([0, 0], [1000]);
 
@@ -51,7 +47,7 @@ it.each([
   ['Zoom in', 1.6],
   ['Zoom out', 0.625],
 ])('scales the plan on "%s"', async (buttonName, expectedFactor) => {
-  await renderCanvas();
+  await renderCanvas(buildPlan([ROOM]));
   const getRoomWidthPt = () => getCanvasPosition([4000, 0]).x - getCanvasPosition([0, 0]).x;
   const fittedWidthPt = getRoomWidthPt();
 
@@ -61,7 +57,7 @@ it.each([
 });
 
 it('fits the plan again on "Fit to screen"', async () => {
-  await renderCanvas();
+  await renderCanvas(buildPlan([ROOM]));
   const fittedPosition = getCanvasPosition([4000, 3000]);
   await pinchPlan([0, 0], [5]);
   expect(isOnCanvas([4000, 3000])).toBe(false);
@@ -72,7 +68,7 @@ it('fits the plan again on "Fit to screen"', async () => {
 });
 
 it('does not move the plan when the height of the canvas changes', async () => {
-  await renderCanvas();
+  await renderCanvas(buildPlan([ROOM]));
   const position = getCanvasPosition([4000, 3000]);
 
   await layoutCanvas({ height: 400 });
@@ -81,7 +77,7 @@ it('does not move the plan when the height of the canvas changes', async () => {
 });
 
 it('brings a room that is added off screen into view', async () => {
-  await renderCanvas();
+  await renderCanvas(buildPlan([ROOM]));
   await tapPlan([800, 800]);
 
   await pressButton('Duplicate room');
@@ -90,7 +86,7 @@ it('brings a room that is added off screen into view', async () => {
 });
 
 it('zooms to a room that is chosen in the room list', async () => {
-  await renderCanvas([ROOM, FAR_ROOM]);
+  await renderCanvas(buildPlan([ROOM, FAR_ROOM]));
 
   await selectRoom('Room 2');
 
@@ -98,7 +94,7 @@ it('zooms to a room that is chosen in the room list', async () => {
 });
 
 it('hides the zoom buttons where the button column would cover them', async () => {
-  await renderCanvas();
+  await renderCanvas(buildPlan([ROOM]));
 
   await layoutCanvas({ height: 250 });
 
@@ -106,7 +102,7 @@ it('hides the zoom buttons where the button column would cover them', async () =
 });
 
 it('fits the plan at a legible size on a short canvas', async () => {
-  await renderCanvas();
+  await renderCanvas(buildPlan([ROOM]));
   await layoutCanvas({ height: 170 });
 
   await pressButton('Fit to screen');
@@ -115,7 +111,9 @@ it('fits the plan at a legible size on a short canvas', async () => {
 });
 
 it('fits a captured room that arrives in an empty plan', async () => {
-  await renderCanvas([{ cornersMm: getRectangleCorners(0, 0, 3000, 2000), source: 'ar' }]);
+  await renderCanvas(
+    buildPlan([{ cornersMm: getRectangleCorners(0, 0, 3000, 2000), source: 'ar' }]),
+  );
   const fittedPosition = getCanvasPosition([3000, 2000]);
   await tapPlan([800, 800]);
   await pressButton('Delete room');

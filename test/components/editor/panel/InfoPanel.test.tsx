@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { appendCapturedRooms, buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
 import { selectRoom } from '@/test/support/editorActions';
 import { pressButton, readSavedPlan, renderEditor } from '@/test/support/renderApp';
 
 async function renderAndTap(plan, ...positionsMm: [number, number][]) {
-  const services = await renderEditor(plan);
-  await layoutCanvas();
+  const services = await renderCanvas(plan);
   for (const positionMm of positionsMm) await tapPlan(positionMm);
   return services;
 }

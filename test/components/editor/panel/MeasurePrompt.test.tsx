@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { appendCapturedRooms } from '@/test/domain/plan/edits/fixtures';
-import { captureRoom, renderCapture } from '@/test/support/captureRoom';
+import { captureRoom, renderCapture } from '@/test/support/captureActions';
 import { pressButton, renderEditor, typeText } from '@/test/support/renderApp';
 
 const PROMPT_TITLE = 'Make it more accurate';

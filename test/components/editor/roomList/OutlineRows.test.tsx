@@ -4,25 +4,25 @@ import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom } from '@/test/support/editorActions';
 import { pressButton, pressControl, renderEditor, typeText } from '@/test/support/renderApp';
 
-async function listCorners(roomFields = {}) {
+async function renderCornerRows(roomFields = {}) {
   await renderEditor(buildRectanglePlan(roomFields));
   await expandRoom();
 }
 
 it('names the walls and the interior angle of a corner in a counterclockwise room', async () => {
-  await listCorners({ cornersMm: getRectangleCorners(0, 0, 4000, 3000).reverse() });
+  await renderCornerRows({ cornersMm: getRectangleCorners(0, 0, 4000, 3000).reverse() });
 
   expect(screen.getByRole('button', { name: 'Corner 1, Walls 4, 1 · 90°' })).toBeOnTheScreen();
 });
 
 it('marks both ends of an open chain', async () => {
-  await listCorners({ closed: false });
+  await renderCornerRows({ closed: false });
 
   expect(screen.getAllByText('Open end')).toHaveLength(2);
 });
 
 it('deletes a corner', async () => {
-  await listCorners();
+  await renderCornerRows();
 
   await pressButton('Delete Corner 2');
 
@@ -30,7 +30,7 @@ it('deletes a corner', async () => {
 });
 
 it('adds a corner at the midpoint of the next wall', async () => {
-  await listCorners();
+  await renderCornerRows();
 
   await pressButton('Add corner after Corner 1');
 
@@ -38,7 +38,7 @@ it('adds a corner at the midpoint of the next wall', async () => {
 });
 
 it('moves a corner by typed distances', async () => {
-  await listCorners();
+  await renderCornerRows();
 
   await pressButton(/^Corner 2/);
   await pressControl('radio', 'Left');

@@ -1,23 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { updateDimension } from '@/domain/plan/edits/dimensions';
-import { moveCorner } from '@/domain/plan/edits/corners';
 import { getDrawnOffsetMm } from '@/domain/drawing/dimensions/getDrawnOffset';
+import { moveCorner } from '@/domain/plan/edits/corners';
+import { updateDimension } from '@/domain/plan/edits/dimensions';
 import { buildRectanglePlan, unwrapPlan } from '@/test/domain/plan/edits/fixtures';
-import { layoutCanvas, tapPlan } from '@/test/support/canvasGestures';
-import {
-  pressButton,
-  pressControl,
-  readSavedPlan,
-  renderEditor,
-  typeText,
-} from '@/test/support/renderApp';
+import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
+import { pressButton, pressControl, readSavedPlan, typeText } from '@/test/support/renderApp';
 
 const plan = buildRectanglePlan();
 const drawnOffsetMm = getDrawnOffsetMm(plan, plan.dimensions[0]);
 
 async function selectTopDimension(initialPlan = plan) {
-  const services = await renderEditor(initialPlan);
-  await layoutCanvas();
+  const services = await renderCanvas(initialPlan);
   await tapPlan([800, -drawnOffsetMm]);
   return services;
 }

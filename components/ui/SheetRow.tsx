@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from './Button';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
 
 interface SheetRowProps {
   title: string;

@@ -7,7 +7,7 @@ export interface WallRef {
 }
 
 /** Identifies a sheet of the editor. An ElementRef requests that element's properties. */
-export type SheetRequest =
+export type EditorSheetRequest =
   | ElementRef
   | { kind: 'wallLength' | 'newOpening'; wall: WallRef }
   | { kind: 'moveRoom'; roomId: string }
@@ -15,4 +15,4 @@ export type SheetRequest =
   | { kind: 'newNote'; position: Point }
   | { kind: 'menu' | 'addRoom' | 'rectangle' | 'project' | 'levels' | 'measurements' | 'export' };
 
-export type OpenSheet = (request: SheetRequest) => void;
+export type OpenSheet = (request: EditorSheetRequest) => void;

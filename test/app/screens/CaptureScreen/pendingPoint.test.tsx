@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
-import { addCorners, aimAt, renderThreeCorners } from '@/test/support/captureRoom';
+import { addCorners, aimCamera, renderThreeCorners } from '@/test/support/captureActions';
 import { pressButton, readSavedPlan } from '@/test/support/renderApp';
 
 /** Taps Add corner at the fourth corner, and leaves its addAnchor call unresolved. */
@@ -40,7 +40,7 @@ it('drops a corner whose anchor resolves after the camera was restarted', async 
   const { services, resolveAnchor } = await renderPendingCorner();
   await act(async () => services.scriptedAr.failSession('camera disconnected'));
   await pressButton('Restart camera');
-  await aimAt(services, createFloorPoint(0, 0));
+  await aimCamera(services, createFloorPoint(0, 0));
 
   await resolveAnchor();
 

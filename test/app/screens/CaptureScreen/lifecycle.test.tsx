@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import {
   addCorners,
-  aimAt,
+  aimCamera,
   captureRoom,
   renderCapture,
   renderThreeCorners,
   startCapture,
-} from '@/test/support/captureRoom';
+} from '@/test/support/captureActions';
 import { getProjectButtonName } from '@/test/support/getProjectButtonName';
 import {
   createAppServices,
@@ -129,7 +129,7 @@ it('does not render the screen again while the aim moves', async () => {
   await addCorners(services, [[0, 0]]);
   ArView.mockClear();
 
-  for (const xMm of [1000, 2000, 3000]) await aimAt(services, createFloorPoint(xMm, 0));
+  for (const xMm of [1000, 2000, 3000]) await aimCamera(services, createFloorPoint(xMm, 0));
 
   expect(screen.getByText('3.00 m')).toBeOnTheScreen();
   expect(ArView).not.toHaveBeenCalled();

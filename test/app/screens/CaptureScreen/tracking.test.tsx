@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import {
   addCorners,
-  aimAt,
+  aimCamera,
   renderCapture,
   renderThreeCorners,
   startCapture,
-} from '@/test/support/captureRoom';
+} from '@/test/support/captureActions';
 import {
   createAppServices,
   pressButton,
@@ -15,14 +15,14 @@ import {
 } from '@/test/support/renderApp';
 
 function limitTracking(services, trackingFailureReason) {
-  return aimAt(services, createFloorPoint(0, 0), {
+  return aimCamera(services, createFloorPoint(0, 0), {
     trackingState: 'limited',
     trackingFailureReason,
   });
 }
 
 /** Runs the long timeouts directly; under fake timers, a running animation never yields. */
-async function loseTrackingFor(services, reason, durationMs) {
+async function loseTracking(services, reason, durationMs) {
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
   await limitTracking(services, reason);
   const dueTimeouts = setTimeoutSpy.mock.calls.filter(
@@ -37,7 +37,7 @@ function getAddCornerButton() {
 }
 
 it('disables Add corner until the floor is found', async () => {
-  await aimAt(await renderCapture(), createFloorPoint(0, 0), { planes: [] });
+  await aimCamera(await renderCapture(), createFloorPoint(0, 0), { planes: [] });
 
   expect(screen.getByText('Move phone slowly to find the floor')).toBeOnTheScreen();
   expect(getAddCornerButton()).toBeDisabled();
@@ -54,14 +54,14 @@ it.each([
 });
 
 it('allows a distant corner but suggests moving closer', async () => {
-  await aimAt(await renderCapture(), createFloorPoint(6000, 1500));
+  await aimCamera(await renderCapture(), createFloorPoint(6000, 1500));
 
   expect(screen.getByText(/^Move closer/)).toBeOnTheScreen();
   expect(getAddCornerButton()).toBeEnabled();
 });
 
 it('disables Add corner above the horizon', async () => {
-  await aimAt(await renderCapture(), { x: 0, y: 0.5, z: 0 });
+  await aimCamera(await renderCapture(), { x: 0, y: 0.5, z: 0 });
 
   expect(screen.getByText('Aim lower')).toBeOnTheScreen();
   expect(getAddCornerButton()).toBeDisabled();
@@ -69,23 +69,23 @@ it('disables Add corner above the horizon', async () => {
 
 it('continues with the same corners when tracking returns', async () => {
   const services = await renderThreeCorners();
-  await loseTrackingFor(services, 'relocalizing', 10_000);
+  await loseTracking(services, 'relocalizing', 10_000);
 
-  await aimAt(services, createFloorPoint(0, 3000));
+  await aimCamera(services, createFloorPoint(0, 3000));
   await pressButton('Add corner');
 
   expect(screen.getByText('4 corners')).toBeOnTheScreen();
 });
 
 it('does not offer manual drawing before 10 s without tracking', async () => {
-  await loseTrackingFor(await renderThreeCorners(), 'cameraUnavailable', 9_900);
+  await loseTracking(await renderThreeCorners(), 'cameraUnavailable', 9_900);
 
   expect(screen.queryByRole('button', { name: 'Draw by hand' })).toBeNull();
 });
 
 it('keeps the corners as an open chain when restarting after a failed relocalization', async () => {
   const services = await renderThreeCorners();
-  await loseTrackingFor(services, 'relocalizing', 10_000);
+  await loseTracking(services, 'relocalizing', 10_000);
 
   await pressButton('Restart camera');
 

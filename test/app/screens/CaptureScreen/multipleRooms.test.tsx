@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createPlane } from '@/dev/simulator/scriptedFrames';
-import { aimAt, renderCapture, ROOM_CORNERS_MM } from '@/test/support/captureRoom';
+import { aimCamera, renderCapture, ROOM_CORNERS_MM } from '@/test/support/captureActions';
 import { pressButton, pressControl, readSavedPlan } from '@/test/support/renderApp';
 
 /** Captures a 4000 × 3000 room whose floor is riseM above the first, which remains detected. */
-async function captureRoomAt(services, { offsetM = 0, riseM = 0 }) {
+async function captureOffsetRoom(services, { offsetM = 0, riseM = 0 }) {
   const center = { x: offsetM + 2, y: riseM - 1.4, z: 1.5 };
   const frameFields = {
     cameraPosition: { ...center, y: riseM },
@@ -12,7 +12,7 @@ async function captureRoomAt(services, { offsetM = 0, riseM = 0 }) {
   };
   await screen.findByRole('button', { name: 'Add corner' });
   for (const [xMm, yMm] of ROOM_CORNERS_MM) {
-    await aimAt(services, { x: offsetM + xMm / 1000, y: center.y, z: yMm / 1000 }, frameFields);
+    await aimCamera(services, { x: offsetM + xMm / 1000, y: center.y, z: yMm / 1000 }, frameFields);
     await pressButton('Add corner');
   }
   await pressButton('Close and add next room');
@@ -20,7 +20,7 @@ async function captureRoomAt(services, { offsetM = 0, riseM = 0 }) {
 
 async function captureRooms(...positions) {
   const services = await renderCapture();
-  for (const position of positions) await captureRoomAt(services, position);
+  for (const position of positions) await captureOffsetRoom(services, position);
   return services;
 }
 
@@ -67,9 +67,9 @@ it('captures an interior room after a balcony', async () => {
   const services = await renderCapture();
   await pressButton(/change type$/);
   await pressControl('radio', 'Outdoor');
-  await captureRoomAt(services, {});
+  await captureOffsetRoom(services, {});
 
-  await captureRoomAt(services, { offsetM: 4.1 });
+  await captureOffsetRoom(services, { offsetM: 4.1 });
 
   const { rooms } = await readSavedPlan(services);
   expect(rooms.map(({ kind }) => kind)).toEqual(['outdoor', 'interior']);

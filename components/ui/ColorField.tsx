@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
-import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE_PT, RADIUS } from '@/config/theme';
+import { MIN_TOUCH_SIZE_PT, RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { Icon } from './Icon';
+import { Section } from './Section';
+import { Touchable } from './Touchable';
 
 interface ColorFieldProps<Color> {
   label: string;
@@ -52,7 +52,7 @@ export function ColorField<Color extends string | null>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   ring: {
     width: MIN_TOUCH_SIZE_PT,
     height: MIN_TOUCH_SIZE_PT,

@@ -6,14 +6,14 @@ import { getTint, RADIUS } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { isReadable, type ProjectListEntry } from '@/services/projects/projectSummary';
 
-interface ProjectPictureProps {
+interface ProjectThumbnailProps {
   entry: ProjectListEntry;
   sizePt: number;
 }
 
-export function ProjectPicture({ entry, sizePt }: ProjectPictureProps): ReactElement {
+export function ProjectThumbnail({ entry, sizePt }: ProjectThumbnailProps): ReactElement {
   const { colors } = useAppTheme();
-  if (isReadable(entry)) return <PlanThumbnail thumbnail={entry.thumbnail} size={sizePt} />;
+  if (isReadable(entry)) return <PlanThumbnail thumbnail={entry.thumbnail} sizePt={sizePt} />;
   return (
     <View
       style={[

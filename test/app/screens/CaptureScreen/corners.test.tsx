@@ -1,20 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import {
   addCorners,
-  aimAt,
+  aimCamera,
   captureRoom,
   renderCapture,
   ROOM_CORNERS_MM,
-} from '@/test/support/captureRoom';
+} from '@/test/support/captureActions';
 import { pressButton, pressControl, readSavedPlan } from '@/test/support/renderApp';
 
-const NEXT_ROOM_CORNERS_MM = [
-  [4100, 0],
-  [7300, 0],
-  [7300, 3000],
-  [4100, 3000],
-];
+const NEXT_ROOM_CORNERS_MM = getRectangleCorners(4100, 0, 3200, 3000);
 
 const BOW_TIE_CORNERS_MM = [0, 1, 3, 2].map((cornerIndex) => ROOM_CORNERS_MM[cornerIndex]);
 
@@ -38,7 +34,7 @@ it('shows the lengths of placed edges and of the live edge', async () => {
   const services = await renderCapture();
   await addCorners(services, ROOM_CORNERS_MM.slice(0, 2));
 
-  await aimAt(services, createFloorPoint(4000, 1250));
+  await aimCamera(services, createFloorPoint(4000, 1250));
 
   expect(screen.getByText('4.00 m')).toBeOnTheScreen();
   expect(screen.getByText('1.25 m')).toBeOnTheScreen();
@@ -54,7 +50,7 @@ it('removes the last corner and its anchor on Undo', async () => {
   expect(services.scriptedAr.getAnchorCount()).toBe(1);
 });
 
-it('refuses a crossing edge', async () => {
+it('rejects a crossing edge', async () => {
   await addCorners(await renderCapture(), [...ROOM_CORNERS_MM.slice(0, 3), [2000, -500]]);
 
   expect(screen.getByText("Edges can't cross")).toBeOnTheScreen();
@@ -141,9 +137,9 @@ it('saves a door that is marked on the closed room', async () => {
   await addCorners(services, ROOM_CORNERS_MM);
   await pressButton('Doors and windows');
 
-  await aimAt(services, { x: 1, y: -1.4, z: 0 });
+  await aimCamera(services, { x: 1, y: -1.4, z: 0 });
   await pressButton('Mark corner');
-  await aimAt(services, { x: 1.8, y: 0.6, z: 0 });
+  await aimCamera(services, { x: 1.8, y: 0.6, z: 0 });
   await pressButton('Mark corner');
   await pressButton('Done');
 
@@ -157,7 +153,7 @@ it('saves a ceiling height that is marked after closing at the first corner', as
   await addCorners(services, [...ROOM_CORNERS_MM, [0, 0]]);
 
   await pressControl('radio', 'Ceiling height');
-  await aimAt(services, { x: 1, y: 1.25, z: 0 });
+  await aimCamera(services, { x: 1, y: 1.25, z: 0 });
   await pressButton('Mark ceiling');
   await pressButton('Done');
 

@@ -19,7 +19,7 @@ import { createBackgroundFaces, createForegroundFaces, type Face } from './roomF
 
 const DOT_SPACING_MM = 150;
 
-interface RoomPictureProps {
+interface CameraImageProps {
   room: FlatRoom;
   orientation: Orientation;
   viewSize: ViewSize;
@@ -55,7 +55,7 @@ function createFloorDots(room: FlatRoom): Vector3[] {
 }
 
 /** The simulated camera image. */
-export function RoomPicture({ room, orientation, viewSize }: RoomPictureProps): ReactElement {
+export function CameraImage({ room, orientation, viewSize }: CameraImageProps): ReactElement {
   const ray = createCameraRay(room, orientation);
   const matrix = createViewProjectionMatrix(ray, viewSize.width / viewSize.height);
 

@@ -1,14 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildPlan } from '@/dev/samples/buildPlan';
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import { pressButton, pressControl, renderEditor } from './renderApp';
 
-export const ROOM_CORNERS_MM = [
-  [0, 0],
-  [4000, 0],
-  [4000, 3000],
-  [0, 3000],
-];
+export const ROOM_CORNERS_MM = getRectangleCorners(0, 0, 4000, 3000);
 
 /** Chooses the camera in the editor's Add Room sheet. */
 export async function startCapture() {
@@ -24,14 +19,14 @@ export async function renderCapture(options = {}) {
   return services;
 }
 
-export function aimAt({ scriptedAr }, worldPoint, frameFields = {}) {
-  return act(async () => scriptedAr.aimAt(worldPoint, frameFields));
+export function aimCamera({ scriptedAr }, worldPoint, frameFields = {}) {
+  return act(async () => scriptedAr.aimCamera(worldPoint, frameFields));
 }
 
 export async function addCorners(services, cornersMm) {
   await screen.findByRole('button', { name: 'Add corner' });
   for (const [xMm, yMm] of cornersMm) {
-    await aimAt(services, createFloorPoint(xMm, yMm));
+    await aimCamera(services, createFloorPoint(xMm, yMm));
     await pressButton('Add corner');
   }
 }

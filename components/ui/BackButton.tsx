@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { IconButton } from './IconButton';
+
+export function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-back"
+      label="Back"
+      variant="tinted"
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
