@@ -1,3 +1,4 @@
+import type { Interval } from '@/domain/geometry/interval';
 import type { Plan } from '@/domain/plan/schema';
 import { buildPlan, type OpeningDescription, type RoomDescription } from './buildPlan';
 import { createRandomSource, type RandomSource } from './random';
@@ -7,11 +8,6 @@ const WALL_THICKNESS_MM = 120;
 const NOTCH_SIZE_MM = 400;
 const DOOR_WIDTH_MM = 800;
 const DOOR_POSITION_MM = 700;
-
-interface Interval {
-  startMm: number;
-  endMm: number;
-}
 
 function generateIntervals(intervalCount: number, getRandom: RandomSource): Interval[] {
   let startMm = 0;

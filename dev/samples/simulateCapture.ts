@@ -2,10 +2,10 @@ import { createNoisyTracker, type NoisyTracker } from '@/dev/simulator/trackingN
 import type { CapturedRoom } from '@/domain/capture/capturedRoom';
 import type { Observation } from '@/domain/capture/observation';
 import { convertToWorldPoint } from '@/domain/capture/worldSpace';
-import { normalizeVector } from '@/domain/geometry/edgeVectors';
 import {
   addPoints,
   getDirection,
+  normalizeVector,
   offsetPoint,
   rotatePoint,
   type Point,

@@ -11,10 +11,10 @@ import { doBoundsOverlap, getBounds } from '@/domain/geometry/bounds';
 import { addPoints, rotatePoint, scalePoint } from '@/domain/geometry/point';
 import { sumValues } from '@/domain/geometry/scalar';
 import { getSegmentLength } from '@/domain/geometry/segment';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import type { Plan } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { PT_PER_MM } from '@/domain/units/units';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import { readPlansFile } from './readPlansFile';
 
 const MIN_WALL_LENGTH_MM = 1000;

@@ -1,13 +1,18 @@
-import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
-import { mergeBounds } from '@/domain/geometry/mergeBounds';
+import {
+  expandBounds,
+  getBounds,
+  getPointBounds,
+  mergeBounds,
+  type Bounds,
+} from '@/domain/geometry/bounds';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { getEmMm } from './dimensions/dimensionLayout';
 import { drawDimensions, getDimensionRegions, OVERSHOOT_EM } from './dimensions/drawDimensions';
 import { getOutsideReachMm } from './dimensions/placeOutside';
-import { drawSelectionOutline } from './drawSelectionOutline';
 import type { Drawing, DrawingContent, DrawingContext, DrawingOptions, Region } from './drawing';
+import { drawSelectionOutline } from './drawSelectionOutline';
 import { estimateTextWidth } from './estimateTextWidth';
 import { layoutLabels, type LabelLayout } from './labels/layoutLabels';
 import { drawNotes } from './notes/drawNotes';
@@ -72,7 +77,7 @@ function getDrawingBounds(context: DrawingContext, parts: DrawingParts): Bounds 
     ...wallContours.map(({ points }) => getBounds(points)),
     ...regions.map(({ box }) => box),
     ...labels.dimensions.map(({ label }) => label.edge.bounds),
-    ...labels.notes.map(({ note }) => getBounds([note.position])),
+    ...labels.notes.map(({ note }) => getPointBounds(note.position)),
     expandBounds(lineBounds, OVERSHOOT_EM * getEmMm(context)),
   ]);
 }

@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geometry/point';
+import { ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import type { ArcPrimitive, PathPrimitive } from './primitives';
 
 /** Maps drawing coordinates to output points: (point - origin) / unitsPerPt. */
@@ -7,7 +7,7 @@ export interface OutputTransform {
   unitsPerPt: number;
 }
 
-const IDENTITY_TRANSFORM: OutputTransform = { origin: { x: 0, y: 0 }, unitsPerPt: 1 };
+const IDENTITY_TRANSFORM: OutputTransform = { origin: ZERO_VECTOR, unitsPerPt: 1 };
 /** Coordinates are rounded to 0.01 pt. */
 const STEPS_PER_PT = 100;
 

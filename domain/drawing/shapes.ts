@@ -1,5 +1,5 @@
 import { getBoxCorners, getBoxPoint, type OrientedBox } from '@/domain/geometry/orientedBox';
-import type { Point } from '@/domain/geometry/point';
+import { getAngleRad, type Point } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { BASELINE_OFFSET_EM, type Contour, type TextPrimitive } from './primitives';
 
@@ -7,7 +7,6 @@ import { BASELINE_OFFSET_EM, type Contour, type TextPrimitive } from './primitiv
 export const LINE_HEIGHT_EM = 1.4;
 const VERTICAL_TOLERANCE = Math.sin(convertToRadians(3));
 const UPWARD: Point = { x: 0, y: -1 };
-export const RIGHTWARD: Point = { x: 1, y: 0 };
 
 export function createPolyline(...points: Point[]): Contour {
   return { points, isClosed: false };
@@ -34,7 +33,7 @@ export function createBoxText(
   return {
     kind: 'text',
     position: getBoxPoint(box, offset.x, offset.y + baselineOffsetMm),
-    angleRad: Math.atan2(box.direction.y, box.direction.x),
+    angleRad: getAngleRad(box.direction),
     ...fields,
   };
 }

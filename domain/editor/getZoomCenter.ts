@@ -2,7 +2,7 @@ import { getBoundsCenter, isPointInBounds, type Bounds } from '@/domain/geometry
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { getRoomCenter } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomAtPoint, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
-import { findNearest } from './findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import { findSelectedRoom, type SelectionContext } from './selection';
 
 function findSelectedPoint(context: SelectionContext): Point | undefined {
@@ -28,5 +28,5 @@ export function getZoomCenter(context: SelectionContext, visibleBounds: Bounds):
   const roomCenters = findRoomsInBounds(plan, levelId, visibleBounds)
     .map(getRoomCenter)
     .filter((center) => isPointInBounds(center, visibleBounds));
-  return findNearest(roomCenters, (center) => getDistance(center, viewCenter)) ?? viewCenter;
+  return findMinBy(roomCenters, (center) => getDistance(center, viewCenter)) ?? viewCenter;
 }

@@ -1,6 +1,6 @@
 import type { Region } from '@/domain/drawing/drawing';
 import { getOpeningSymbols } from '@/domain/drawing/openings/openingSymbols';
-import { doBoundsOverlap, expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { doBoundsOverlap, getPointBounds } from '@/domain/geometry/bounds';
 import { getDistanceToBox } from '@/domain/geometry/orientedBox';
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
@@ -8,7 +8,7 @@ import { getDistanceToSegment, getNearestPoint } from '@/domain/geometry/segment
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { findNearbyRooms, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
-import { findNearest } from './findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import { getWallFaces, type WallFace } from './snapping/wallFaces';
 import type { ToolContext } from './tool';
 
@@ -28,7 +28,7 @@ function getTouchRadiusMm(room: Room, point: Point, mmPerPt: number): number {
 }
 
 export function findCornerIndexAt(room: Room, point: Point, mmPerPt: number): number | undefined {
-  return findNearest(
+  return findMinBy(
     room.corners.map((_, cornerIndex) => cornerIndex),
     (cornerIndex) => getDistance(room.corners[cornerIndex], point),
     getTouchRadiusMm(room, point, mmPerPt),
@@ -36,7 +36,7 @@ export function findCornerIndexAt(room: Room, point: Point, mmPerPt: number): nu
 }
 
 export function findRoomFaceAt(room: Room, point: Point, mmPerPt: number): WallFace | undefined {
-  return findNearest(
+  return findMinBy(
     getWallFaces(room),
     (face) => getDistanceToSegment(face, point),
     getTouchRadiusMm(room, point, mmPerPt),
@@ -47,8 +47,8 @@ export function findRoomFaceAt(room: Room, point: Point, mmPerPt: number): WallF
 export function findFaceAt(context: ToolContext, point: Point): WallFace | undefined {
   const { plan, levelId, mmPerPt } = context;
   const radiusMm = TOUCH_RADIUS_PT * mmPerPt + plan.project.exteriorWallThicknessMm;
-  const rooms = findRoomsInBounds(plan, levelId, expandBounds(getBounds([point]), radiusMm));
-  return findNearest(
+  const rooms = findRoomsInBounds(plan, levelId, getPointBounds(point, radiusMm));
+  return findMinBy(
     rooms.flatMap(getWallFaces),
     (face) => getDistanceToSegment(face, point),
     radiusMm,
@@ -62,16 +62,16 @@ export function findRegionAt(
   mmPerPt: number,
 ): Region | undefined {
   const marginMm = REGION_MARGIN_PT * mmPerPt;
-  const touchBounds = expandBounds(getBounds([point]), marginMm);
+  const touchBounds = getPointBounds(point, marginMm);
   const nearRegions = regions.filter(({ box }) => doBoundsOverlap(box, touchBounds));
-  return findNearest(nearRegions.reverse(), ({ box }) => getDistanceToBox(box, point), marginMm);
+  return findMinBy(nearRegions.reverse(), ({ box }) => getDistanceToBox(box, point), marginMm);
 }
 
 /** Returns the opening that is drawn in face opposite point. It may be a neighbor's record. */
 export function findOpeningAt(plan: Plan, face: WallFace, point: Point): Opening | undefined {
   const pointOnFace = getNearestPoint(face, point);
   const rooms = [face.room, ...findNearbyRooms(plan, face.room)];
-  return findNearest(
+  return findMinBy(
     rooms.flatMap((room) => getOpeningSymbols(plan, room)),
     ({ gap }) => getDistanceToBox(gap, pointOnFace),
     GAP_TOLERANCE_MM,

@@ -20,6 +20,21 @@ export function getBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
+/** Returns the square that extends margin to each side of a point. */
+export function getPointBounds({ x, y }: Point, margin = 0): Bounds {
+  return { minX: x - margin, minY: y - margin, maxX: x + margin, maxY: y + margin };
+}
+
+/** The corners run clockwise on the plan, from the top left. */
+export function getBoundsCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
+  return [
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+  ];
+}
+
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }
@@ -38,4 +53,16 @@ export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
 
 export function translateBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): Bounds {
   return { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
+}
+
+/** Returns the smallest bounds that contain all of boundsList. An empty list overlaps nothing. */
+export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
+  const merged = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (const { minX, minY, maxX, maxY } of boundsList) {
+    if (minX < merged.minX) merged.minX = minX;
+    if (minY < merged.minY) merged.minY = minY;
+    if (maxX > merged.maxX) merged.maxX = maxX;
+    if (maxY > merged.maxY) merged.maxY = maxY;
+  }
+  return merged;
 }

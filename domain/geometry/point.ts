@@ -4,6 +4,9 @@ export interface Point {
   y: number;
 }
 
+export const ZERO_VECTOR: Point = { x: 0, y: 0 };
+export const X_AXIS: Point = { x: 1, y: 0 };
+
 export function addPoints(a: Point, b: Point): Point {
   return { x: a.x + b.x, y: a.y + b.y };
 }
@@ -40,15 +43,56 @@ export function getMidpoint(a: Point, b: Point): Point {
 /** Returns the unit vector from start to end, or the x axis when they coincide. */
 export function getDirection(start: Point, end: Point): Point {
   const distance = getDistance(start, end);
-  if (distance === 0) return { x: 1, y: 0 };
+  if (distance === 0) return X_AXIS;
   return { x: (end.x - start.x) / distance, y: (end.y - start.y) / distance };
 }
 
 /** A positive angleRad rotates clockwise on the plan, because y points down. */
-export function rotatePoint(point: Point, angleRad: number, center: Point = { x: 0, y: 0 }): Point {
+export function rotatePoint(point: Point, angleRad: number, center = ZERO_VECTOR): Point {
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
   const x = point.x - center.x;
   const y = point.y - center.y;
   return { x: center.x + x * cosine - y * sine, y: center.y + x * sine + y * cosine };
+}
+
+export function getMagnitude({ x, y }: Point): number {
+  return Math.hypot(x, y);
+}
+
+/** Returns the x axis for the zero vector. */
+export function normalizeVector(vector: Point): Point {
+  return getDirection(ZERO_VECTOR, vector);
+}
+
+/** Rotates vector by 90°, clockwise on the plan. */
+export function getPerpendicular({ x, y }: Point): Point {
+  return { x: -y, y: x };
+}
+
+/** Rotates direction by 90°, counterclockwise on the plan. */
+export function getLeftNormal(direction: Point): Point {
+  return { x: direction.y, y: -direction.x };
+}
+
+/** Returns the angle from the x axis, from -π to π, clockwise on the plan. */
+export function getAngleRad({ x, y }: Point): number {
+  return Math.atan2(y, x);
+}
+
+/** Returns the rotation, from -π to π, that turns the direction of from into that of to. */
+export function getRotationBetween(from: Point, to: Point): number {
+  return Math.atan2(getCrossProduct(from, to), getDotProduct(from, to));
+}
+
+export function sumPoints(points: readonly Point[]): Point {
+  return points.reduce(addPoints, ZERO_VECTOR);
+}
+
+export function getMeanPoint(points: readonly Point[]): Point {
+  return scalePoint(sumPoints(points), 1 / points.length);
+}
+
+export function compareMagnitudes(a: Point, b: Point): number {
+  return getMagnitude(a) - getMagnitude(b);
 }

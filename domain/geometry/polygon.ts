@@ -1,8 +1,23 @@
-import { getCrossProduct, getDirection, getDotProduct, type Point } from './point';
+import {
+  addPoints,
+  getCrossProduct,
+  getDirection,
+  subtractPoints,
+  ZERO_VECTOR,
+  type Point,
+} from './point';
 import { sumValues } from './scalar';
-import { doSegmentsIntersect, getSegmentLength, type Segment } from './segment';
+import { getDistanceToSegment, getSegmentLength, type Segment } from './segment';
 
-const REVERSAL_COSINE = -1 + 1e-12;
+export const MIN_CLOSED_CORNER_COUNT = 3;
+
+export function getMinCornerCount(isClosed: boolean): number {
+  return isClosed ? MIN_CLOSED_CORNER_COUNT : 2;
+}
+
+export function getEdgeCount(cornerCount: number, isClosed: boolean): number {
+  return isClosed ? cornerCount : cornerCount - 1;
+}
 
 /** Edge edgeIndex runs from that corner to the next; the last edge returns to corner 0. */
 export function getEdge(corners: readonly Point[], edgeIndex: number): Segment {
@@ -17,6 +32,26 @@ export function getEdges(corners: readonly Point[], isClosed: boolean): Segment[
   return isClosed ? edges : edges.slice(0, -1);
 }
 
+export function getEdgeLength(corners: readonly Point[], edgeIndex: number): number {
+  return getSegmentLength(getEdge(corners, edgeIndex));
+}
+
+export function getEdgeLengths(corners: readonly Point[], isClosed: boolean): number[] {
+  return getEdges(corners, isClosed).map(getSegmentLength);
+}
+
+/** Returns end - start for each edge. */
+export function getEdgeVectors(corners: readonly Point[], isClosed: boolean): Point[] {
+  return getEdges(corners, isClosed).map(({ start, end }) => subtractPoints(end, start));
+}
+
+/** The inverse of getEdgeVectors, with corner 0 at the origin. */
+export function traceCorners(edgeVectors: readonly Point[], isClosed: boolean): Point[] {
+  const corners = [ZERO_VECTOR];
+  edgeVectors.forEach((vector, index) => corners.push(addPoints(corners[index], vector)));
+  return isClosed ? corners.slice(0, -1) : corners;
+}
+
 /** Shoelace formula. The result is positive when corners run clockwise on the plan (y down). */
 export function getSignedArea(corners: readonly Point[]): number {
   return (
@@ -24,17 +59,26 @@ export function getSignedArea(corners: readonly Point[]): number {
   );
 }
 
+export function isClockwise(corners: readonly Point[]): boolean {
+  return getSignedArea(corners) >= 0;
+}
+
+/** Also true when either polygon has no area. */
+export function isWindingReversed(a: readonly Point[], b: readonly Point[]): boolean {
+  return getSignedArea(a) * getSignedArea(b) <= 0;
+}
+
 export function getArea(corners: readonly Point[]): number {
   return Math.abs(getSignedArea(corners));
 }
 
 export function getPerimeter(corners: readonly Point[], isClosed: boolean): number {
-  return sumValues(getEdges(corners, isClosed).map(getSegmentLength));
+  return sumValues(getEdgeLengths(corners, isClosed));
 }
 
 /** Returns each edge's unit normal that points out of the polygon, for either winding. */
 export function getOutwardNormals(corners: readonly Point[]): Point[] {
-  const winding = getSignedArea(corners) >= 0 ? 1 : -1;
+  const winding = isClockwise(corners) ? 1 : -1;
   return getEdges(corners, true).map(({ start, end }) => {
     const direction = getDirection(start, end);
     return { x: direction.y * winding, y: -direction.x * winding };
@@ -56,34 +100,10 @@ export function isPointInPolygon(point: Point, corners: readonly Point[]): boole
   return isInside;
 }
 
-function areAntiparallel(a: Segment, b: Segment): boolean {
-  const cosine = getDotProduct(getDirection(a.start, a.end), getDirection(b.start, b.end));
-  return cosine <= REVERSAL_COSINE;
-}
-
-/** True when non-adjacent edges cross or touch, or an edge reverses onto the adjacent one. */
-export function hasSelfIntersection(corners: readonly Point[], isClosed: boolean): boolean {
-  const lastEdgeIndex = corners.length - 1;
-  // Sorted by minX, so each edge is compared only with those that overlap it horizontally.
-  const entries = getEdges(corners, isClosed)
-    .map((edge, edgeIndex) => ({ edge, edgeIndex, minX: Math.min(edge.start.x, edge.end.x) }))
-    .sort((a, b) => a.minX - b.minX);
-
-  return entries.some(({ edge, edgeIndex }, sortedIndex) => {
-    const maxX = Math.max(edge.start.x, edge.end.x);
-    for (
-      let index = sortedIndex + 1;
-      index < entries.length && entries[index].minX <= maxX;
-      index++
-    ) {
-      const other = entries[index];
-      const indexDistance = Math.abs(other.edgeIndex - edgeIndex);
-      const areAdjacent = indexDistance === 1 || indexDistance === lastEdgeIndex;
-      const hasConflict = areAdjacent
-        ? areAntiparallel(edge, other.edge)
-        : doSegmentsIntersect(edge, other.edge);
-      if (hasConflict) return true;
-    }
-    return false;
-  });
+export function getDistanceToOutline(
+  point: Point,
+  corners: readonly Point[],
+  isClosed: boolean,
+): number {
+  return Math.min(...getEdges(corners, isClosed).map((edge) => getDistanceToSegment(edge, point)));
 }

@@ -20,3 +20,7 @@ export function scaleVector(vector: Vector3, factor: number): Vector3 {
 export function getVectorDistance(a: Vector3, b: Vector3): number {
   return Math.hypot(b.x - a.x, b.y - a.y, b.z - a.z);
 }
+
+export function getHorizontalDistance(a: Vector3, b: Vector3): number {
+  return Math.hypot(b.x - a.x, b.z - a.z);
+}

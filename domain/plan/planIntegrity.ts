@@ -1,15 +1,12 @@
+import { getEdgeCount } from '@/domain/geometry/polygon';
 import type { Dimension, Plan, Room } from './schema';
 
 function hasUniqueIds(records: readonly { id: string }[]): boolean {
   return new Set(records.map((record) => record.id)).size === records.length;
 }
 
-function getEdgeCount(room: Room): number {
-  return room.closed ? room.corners.length : room.corners.length - 1;
-}
-
 function hasEdge(room: Room | undefined, edgeIndex: number): boolean {
-  return room !== undefined && edgeIndex < getEdgeCount(room);
+  return room !== undefined && edgeIndex < getEdgeCount(room.corners.length, room.closed);
 }
 
 function isRoomConsistent(room: Room): boolean {
@@ -19,7 +16,7 @@ function isRoomConsistent(room: Room): boolean {
     new Set(edgeIndexes).size === edgeIndexes.length &&
     (room.capture === null ||
       (room.capture.observations.length === room.corners.length &&
-        room.capture.edgeUncertaintyMm.length === getEdgeCount(room)))
+        room.capture.edgeUncertaintyMm.length === getEdgeCount(room.corners.length, room.closed)))
   );
 }
 

@@ -1,10 +1,10 @@
+import { getUnionArea, getUnionLength, type Rectangle } from '@/domain/geometry/interval';
 import { sumValues } from '@/domain/geometry/scalar';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { getRoomOverlap } from '@/domain/plan/adjacency/overlaps';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import type { Level, Opening, Plan, Room, TakeoffSettings } from '@/domain/plan/schema';
 import { convertQuantity } from '@/domain/units/formatQuantity';
-import { getUnionArea, getUnionLength, type Rectangle } from './intervals';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import { getCutoutsByRoom, type WallCutout } from './wallCutouts';
 
 export interface Quantities {

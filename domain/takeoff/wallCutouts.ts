@@ -1,13 +1,18 @@
-import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
+import {
+  getIntervalLength,
+  getProjectedInterval,
+  intersectIntervals,
+  type Interval,
+} from '@/domain/geometry/interval';
+import { getPointAlong } from '@/domain/geometry/segment';
 import {
   getOpeningConnections,
   type OpeningConnection,
 } from '@/domain/plan/adjacency/openingConnections';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { getSharedWalls, type SharedWall } from '@/domain/plan/adjacency/sharedWalls';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
-import { getIntervalLength, intersectIntervals, type Interval } from './intervals';
+import { groupByKey } from '@/domain/utils/groupByKey';
 
 /** An opening that faces a neighbor for less than this is misaligned, and does not lead into it. */
 const MIN_FACING_WIDTH_MM = 100;
@@ -42,15 +47,12 @@ function projectOntoNeighbor(cutout: WallCutout, wall: SharedWall): WallCutout {
   const edge = getRoomGeometry(cutout.room).edges[wall.edgeIndex];
   const neighborEdge = getRoomGeometry(wall.neighbor).edges[wall.neighborEdgeIndex];
   const { startMm, endMm } = intersectIntervals([cutout, wall]);
-  const distancesMm = [startMm, endMm].map((distanceMm) =>
-    getDistanceAlong(neighborEdge, getPointAlong(edge, distanceMm)),
-  );
+  const segment = { start: getPointAlong(edge, startMm), end: getPointAlong(edge, endMm) };
   return {
     room: wall.neighbor,
     edgeIndex: wall.neighborEdgeIndex,
     opening: cutout.opening,
-    startMm: Math.min(...distancesMm),
-    endMm: Math.max(...distancesMm),
+    ...getProjectedInterval(neighborEdge, segment),
   };
 }
 

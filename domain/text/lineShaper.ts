@@ -1,3 +1,5 @@
+import { sumValues } from '@/domain/geometry/scalar';
+import { getOrCreate } from '@/domain/utils/getOrCreate';
 import { splitBidiRuns, type BidiRun } from './bidiRuns';
 import { doesFaceCover, getCandidateFontIds, getDisplayedText } from './fontCoverage';
 import type { FontFace, ShapedGlyph } from './fontFace';
@@ -17,7 +19,7 @@ export interface ShapedLine {
   isRightToLeft: boolean;
 }
 
-interface Segment {
+interface TextSegment {
   text: string;
   /** Null when no font covers text. */
   face: FontFace | null;
@@ -25,18 +27,18 @@ interface Segment {
 
 function memoizeByText<T>(compute: (text: string) => T): (text: string) => T {
   const results = new Map<string, T>();
-  return (text) => {
-    if (!results.has(text)) results.set(text, compute(text));
-    return results.get(text)!;
-  };
+  return (text) => getOrCreate(results, text, () => compute(text));
 }
 
 /**
  * Arabic letters join, so they are shaped a word at a time; other scripts, a grapheme at a time.
  * Spaces and punctuation stay in the preceding font, so that a phrase extracts as one run.
  */
-function splitSegments(text: string, findFace: (grapheme: string) => FontFace | null): Segment[] {
-  const segments: Segment[] = [];
+function splitSegments(
+  text: string,
+  findFace: (grapheme: string) => FontFace | null,
+): TextSegment[] {
+  const segments: TextSegment[] = [];
   let isInArabicWord = false;
   for (const grapheme of splitGraphemes(text)) {
     if (getDisplayedText(grapheme) === '') continue;
@@ -54,9 +56,10 @@ function splitSegments(text: string, findFace: (grapheme: string) => FontFace | 
   return segments;
 }
 
-/** Returns a function that shapes one line in one weight. faces must include `sans`. */
+/** Returns a function that shapes one line in one weight. */
 export function createLineShaper(
   faces: ReadonlyMap<FontId, FontFace>,
+  missingGlyphFace: FontFace,
   isBold: boolean,
 ): (text: string) => ShapedLine {
   const findFace = memoizeByText(
@@ -72,14 +75,14 @@ export function createLineShaper(
     return segments.flatMap(({ text, face }) =>
       face
         ? shapeSegment(face, text, run.isRightToLeft)
-        : createMissingGlyph(faces.get('sans')!, text),
+        : createMissingGlyph(missingGlyphFace, text),
     );
   }
 
   return memoizeByText((text) => {
     const { runs, isRightToLeft } = splitBidiRuns(replaceControlCharacters(text));
     const glyphs = runs.flatMap(shapeRun);
-    const advance = glyphs.reduce((sum, glyph) => sum + glyph.advance, 0);
+    const advance = sumValues(glyphs.map((glyph) => glyph.advance));
     return { glyphs, advance, isRightToLeft };
   });
 }

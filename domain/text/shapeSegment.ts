@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/domain/utils/getOrCreate';
 import { mirrorCharacter } from './bidiRuns';
 import { getDisplayedText } from './fontCoverage';
 import type { FontFace, ShapedGlyph } from './fontFace';
@@ -38,16 +39,12 @@ function runOpenTypeLayout(face: FontFace, text: string, isRightToLeft: boolean)
 /** Returns the glyphs of a grapheme or a word in visual order. Results are cached by text. */
 export function shapeSegment(face: FontFace, text: string, isRightToLeft: boolean): ShapedGlyph[] {
   const cacheKey = (isRightToLeft ? 'R' : 'L') + text;
-  let glyphs = face.shapingCache.get(cacheKey);
-  if (!glyphs) {
+  return getOrCreate(face.shapingCache, cacheKey, () => {
     const displayedText = getDisplayedText(text);
-    glyphs =
-      [...displayedText].length === 1
-        ? [mapCharacter(face, text, isRightToLeft ? mirrorCharacter(displayedText) : displayedText)]
-        : runOpenTypeLayout(face, text, isRightToLeft);
-    face.shapingCache.set(cacheKey, glyphs);
-  }
-  return glyphs;
+    return [...displayedText].length === 1
+      ? [mapCharacter(face, text, isRightToLeft ? mirrorCharacter(displayedText) : displayedText)]
+      : runOpenTypeLayout(face, text, isRightToLeft);
+  });
 }
 
 /** Returns the font's `.notdef` box, which still extracts as grapheme. */

@@ -1,13 +1,10 @@
 import { doesFaceCover, getCandidateFontIds } from './fontCoverage';
 import { loadFontFace, UNITS_PER_EM, type FontFace } from './fontFace';
-import type { FontId, FontLoader } from './fontIds';
+import type { FontLoader } from './fontIds';
 import { createLineShaper, type ShapedLine } from './lineShaper';
 import { replaceControlCharacters } from './replaceControlCharacters';
 import { splitGraphemes } from './splitGraphemes';
 import type { TextMeasurer } from './textMeasurer';
-
-/** These cover the labels that the app itself writes. */
-const BASE_FONT_IDS: FontId[] = ['sans', 'sansBold'];
 
 export interface Typesetter {
   measureText: TextMeasurer;
@@ -21,8 +18,10 @@ export async function loadTypesetter(
   userTexts: readonly string[],
   loadFont: FontLoader,
 ): Promise<Typesetter> {
-  const faces = new Map<FontId, FontFace>();
-  for (const fontId of BASE_FONT_IDS) faces.set(fontId, await loadFontFace(fontId, loadFont));
+  // These two faces cover the labels that the app itself writes.
+  const sans = await loadFontFace('sans', loadFont);
+  const sansBold = await loadFontFace('sansBold', loadFont);
+  const faces = new Map([sans, sansBold].map((face) => [face.id, face]));
 
   async function loadCoveringFace(grapheme: string): Promise<FontFace | null> {
     for (const fontId of getCandidateFontIds(grapheme, false)) {
@@ -40,8 +39,8 @@ export async function loadTypesetter(
     else missingCharacters.push(grapheme);
   }
 
-  const shapeRegularLine = createLineShaper(faces, false);
-  const shapeBoldLine = createLineShaper(faces, true);
+  const shapeRegularLine = createLineShaper(faces, sans, false);
+  const shapeBoldLine = createLineShaper(faces, sans, true);
   const shapeLine = (text: string, isBold: boolean): ShapedLine =>
     isBold ? shapeBoldLine(text) : shapeRegularLine(text);
   const measureText: TextMeasurer = (text, fontSizePt, isBold) =>

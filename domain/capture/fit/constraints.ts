@@ -1,10 +1,13 @@
 import {
+  getCrossProduct,
+  getDotProduct,
   getMagnitude,
   getPerpendicular,
   normalizeVector,
+  scalePoint,
   sumPoints,
-} from '@/domain/geometry/edgeVectors';
-import { getCrossProduct, getDotProduct, scalePoint, type Point } from '@/domain/geometry/point';
+  type Point,
+} from '@/domain/geometry/point';
 import type { Constraint, Gradient } from './solver';
 
 export interface EdgeLength {

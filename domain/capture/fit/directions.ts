@@ -1,5 +1,11 @@
-import { getMagnitude, getPerpendicular, normalizeVector } from '@/domain/geometry/edgeVectors';
-import { scalePoint, type Point } from '@/domain/geometry/point';
+import {
+  getAngleRad,
+  getMagnitude,
+  getPerpendicular,
+  normalizeVector,
+  scalePoint,
+  type Point,
+} from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { MIN_EDGE_LENGTH_MM } from '@/domain/geometry/simpleOutline';
 import { getSkew } from '@/domain/geometry/skew';
@@ -35,7 +41,7 @@ function getAngleGradient(edge: Point, edgeIndex: number): Gradient {
 export function estimateDirections(problem: Problem, edges: readonly Point[]): Directions {
   const covariance = propagateCovariance(problem, edges, getAngleGradient).to2DArray();
   covariance.forEach((row, index) => (row[index] += CONSTRUCTION_DEVIATION_RAD ** 2));
-  return { anglesRad: edges.map(({ x, y }) => Math.atan2(y, x)), covariance };
+  return { anglesRad: edges.map(getAngleRad), covariance };
 }
 
 /**

@@ -1,11 +1,12 @@
 import { Matrix } from 'ml-matrix';
-import { getPerpendicular, ZERO_VECTOR } from '@/domain/geometry/edgeVectors';
 import {
   getDirection,
   getDistance,
   getMidpoint,
+  getPerpendicular,
   scalePoint,
   subtractPoints,
+  ZERO_VECTOR,
   type Point,
 } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';

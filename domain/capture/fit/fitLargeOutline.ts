@@ -1,8 +1,14 @@
 import { Matrix } from 'ml-matrix';
-import { getEdgeVectors, getMagnitude, normalizeVector } from '@/domain/geometry/edgeVectors';
-import { rotatePoint, type Point } from '@/domain/geometry/point';
+import {
+  getMagnitude,
+  getRotationBetween,
+  normalizeVector,
+  rotatePoint,
+  type Point,
+} from '@/domain/geometry/point';
+import { getEdgeVectors } from '@/domain/geometry/polygon';
 import { convertToRadians } from '@/domain/geometry/scalar';
-import { findDominantIndex, getRotationBetween, getSkew } from '@/domain/geometry/skew';
+import { findDominantVector, getSkew } from '@/domain/geometry/skew';
 import { getEdgeCovariance, getEdgeVariance } from './errorModel';
 import { fitOutline, type FitOptions, type RoomFit } from './fitOutline';
 import type { Sighting } from './sightings';
@@ -37,9 +43,7 @@ function squareSection(problem: LargeProblem, startIndex: number, endIndex: numb
 
 /** Turns section parallel to previousSection when it nearly is. */
 function alignSection(section: Point[], previousSection: Point[]): Point[] {
-  const [direction, previousDirection] = [section, previousSection].map(
-    (edges) => edges[findDominantIndex(edges)],
-  );
+  const [direction, previousDirection] = [section, previousSection].map(findDominantVector);
   const rotationRad = getSkew(getRotationBetween(direction, previousDirection));
   if (Math.abs(rotationRad) > MAX_HEADING_ERROR_RAD) return section;
   return section.map((edge) => rotatePoint(edge, rotationRad));

@@ -1,5 +1,5 @@
-import { traceCorners } from '@/domain/geometry/edgeVectors';
 import type { Point } from '@/domain/geometry/point';
+import { traceCorners } from '@/domain/geometry/polygon';
 import { isSimpleOutline } from '@/domain/geometry/simpleOutline';
 import { getLengthGradient, getSquareConstraints } from './constraints';
 import { CONSTRUCTION_DEVIATION_RAD } from './errorModel';

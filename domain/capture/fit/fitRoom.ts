@@ -1,8 +1,14 @@
-import type { RoomCapture } from '@/domain/capture/observation';
-import { convertToPlanPoint } from '@/domain/capture/worldSpace';
-import { getEdgeVectors, sumPoints } from '@/domain/geometry/edgeVectors';
-import { addPoints, scalePoint, subtractPoints, type Point } from '@/domain/geometry/point';
+import {
+  addPoints,
+  scalePoint,
+  subtractPoints,
+  sumPoints,
+  type Point,
+} from '@/domain/geometry/point';
+import { getEdgeCount, getEdgeVectors, getMinCornerCount } from '@/domain/geometry/polygon';
 import { sumValues } from '@/domain/geometry/scalar';
+import type { RoomCapture } from '../observation';
+import { convertToPlanPoint } from '../worldSpace';
 import { getClosureConstraints, getLengthConstraints, type EdgeLength } from './constraints';
 import { getEdgeCovariance, getScaleDeviation } from './errorModel';
 import { fitLargeOutline } from './fitLargeOutline';
@@ -38,7 +44,7 @@ function translateOntoSightings(corners: Point[], sightings: Sighting[]): Point[
 /** points holds one position for each sighting, or for each corner. */
 function fitPoints(points: Point[], sightings: Sighting[], input: FitInput): RoomFit | null {
   const { observations, isClosed, measuredLengths, scaleFactor } = input;
-  const edgeCount = isClosed ? observations.length : observations.length - 1;
+  const edgeCount = getEdgeCount(observations.length, isClosed);
   const observedEdges = getEdgeVectors(points, true)
     .slice(0, edgeCount)
     .map((edge) => scalePoint(edge, scaleFactor ?? 1));
@@ -66,7 +72,7 @@ function fitPoints(points: Point[], sightings: Sighting[], input: FitInput): Roo
  */
 export function fitRoom(input: FitInput): RoomFit | null {
   const { observations, isClosed, measuredLengths } = input;
-  if (observations.length < (isClosed ? 3 : 2)) return null;
+  if (observations.length < getMinCornerCount(isClosed)) return null;
   const closingObservation = isClosed ? input.closingObservation : null;
   const sightings = createSightings(
     closingObservation ? [...observations, closingObservation] : observations,

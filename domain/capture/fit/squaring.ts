@@ -1,5 +1,4 @@
-import { getMagnitude } from '@/domain/geometry/edgeVectors';
-import type { Point } from '@/domain/geometry/point';
+import { getMagnitude, type Point } from '@/domain/geometry/point';
 import { getSkew, RIGHT_ANGLE_RAD } from '@/domain/geometry/skew';
 import type { SquareRelation } from './constraints';
 import {

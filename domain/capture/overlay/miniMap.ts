@@ -1,5 +1,11 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
-import { addPoints, rotatePoint, type Point } from '@/domain/geometry/point';
+import {
+  addPoints,
+  getAngleRad,
+  rotatePoint,
+  subtractPoints,
+  type Point,
+} from '@/domain/geometry/point';
 import type { Vector3 } from '@/domain/geometry/vector3';
 import type { CaptureState } from '../room/captureState';
 import { createWorldCorrection, type SavedRoom } from '../room/savedRoom';
@@ -59,7 +65,7 @@ export function buildMiniMap(
   const viewTarget = getPosition(getRayPoint(frame, 1));
 
   const [first, second] = savedRooms.at(0) ?? currentRoom;
-  const rotationRad = second ? -Math.atan2(second.y - first.y, second.x - first.x) : 0;
+  const rotationRad = second ? -getAngleRad(subtractPoints(second, first)) : 0;
   const allPoints = [camera, ...currentRoom, ...savedRooms.flat()];
   const bounds = getBounds(allPoints.map((point) => rotatePoint(point, rotationRad)));
   const center = getBoundsCenter(bounds);
@@ -73,7 +79,7 @@ export function buildMiniMap(
 
   const lastCorner = input.state.isClosed ? undefined : currentRoom.at(-1);
   const liveEdge = lastCorner && aimPoint ? [lastCorner, getPosition(aimPoint)] : [];
-  const headingRad = Math.atan2(viewTarget.y - camera.y, viewTarget.x - camera.x) + rotationRad;
+  const headingRad = getAngleRad(subtractPoints(viewTarget, camera)) + rotationRad;
   const cameraArrow = CAMERA_ARROW_PT.map((point) =>
     addPoints(convertToMapPoint(camera), rotatePoint(point, headingRad)),
   );

@@ -1,4 +1,4 @@
-import { getMidpoint, type Point } from '@/domain/geometry/point';
+import { getAngleRad, getMidpoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { clampValue } from '@/domain/geometry/scalar';
 import { getPointAlong, getSegmentLength, type Segment } from '@/domain/geometry/segment';
 import { getVectorDistance, type Vector3 } from '@/domain/geometry/vector3';
@@ -67,7 +67,7 @@ export function projectScene(
       center: getMidpoint(start, end),
       labelCenter: getLabelCenter(segment, viewSize.height),
       lengthPt: getSegmentLength(segment),
-      angleRad: Math.atan2(end.y - start.y, end.x - start.x),
+      angleRad: getAngleRad(subtractPoints(end, start)),
     };
   }
 

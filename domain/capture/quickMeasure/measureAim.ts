@@ -1,4 +1,9 @@
-import { scaleVector, subtractVectors, type Vector3 } from '@/domain/geometry/vector3';
+import {
+  getHorizontalDistance,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '@/domain/geometry/vector3';
 import type { ArPlane } from '../arFrame';
 import { aimAtFloor, type Aim } from '../tracking/aim';
 import type { AimContext, AimPolicy } from '../tracking/trackedWorld';
@@ -24,9 +29,7 @@ function findNearbyWalls(point: Vector3, planes: readonly ArPlane[]): ArPlane[] 
   const getPlaneDistance = (plane: ArPlane): number => Math.abs(getSignedDistance(plane, point));
   return planes
     .filter((plane) => plane.alignment === 'vertical' && getPlaneDistance(plane) <= SNAP_DISTANCE_M)
-    .filter(
-      ({ center }) => Math.hypot(point.x - center.x, point.z - center.z) < WALL_PLANE_RADIUS_M,
-    )
+    .filter(({ center }) => getHorizontalDistance(center, point) < WALL_PLANE_RADIUS_M)
     .sort((a, b) => getPlaneDistance(a) - getPlaneDistance(b));
 }
 

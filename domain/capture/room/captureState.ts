@@ -1,5 +1,6 @@
 import { getDistance, type Point } from '@/domain/geometry/point';
-import { hasSelfIntersection } from '@/domain/geometry/polygon';
+import { MIN_CLOSED_CORNER_COUNT } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import type { Vector3 } from '@/domain/geometry/vector3';
 import { fitRoom } from '../fit/fitRoom';
 import type { Observation } from '../observation';
@@ -12,7 +13,6 @@ import {
 import { convertToPlanPoint } from '../worldSpace';
 import type { WallMark, WallMarkKind, WallPoint } from './wallMarks';
 
-const MIN_CLOSED_CORNER_COUNT = 3;
 /** Covers the drift of a walk around a room plus the error of two aims. */
 const CLOSING_RADIUS_MM = 150;
 /** A crossing that the fit undoes by moving a corner further than this is a misplaced corner. */

@@ -1,8 +1,8 @@
-import { getMeanPoint } from '@/domain/geometry/edgeVectors';
 import {
   addPoints,
   getCrossProduct,
   getDotProduct,
+  getMeanPoint,
   rotatePoint,
   subtractPoints,
   type Point,

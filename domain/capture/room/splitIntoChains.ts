@@ -1,4 +1,4 @@
-import { hasSelfIntersection } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import type { CapturedRoom } from '../capturedRoom';
 import type { Observation } from '../observation';
 import { convertToPlanPoint } from '../worldSpace';

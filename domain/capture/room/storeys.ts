@@ -1,3 +1,4 @@
+import { findMinBy } from '@/domain/utils/findMinBy';
 import type { SavedRoom } from './savedRoom';
 
 /** A smaller rise is a split level or a half landing of the same storey. */
@@ -13,13 +14,11 @@ export function findLevelIndex(
   savedRooms: readonly Pick<SavedRoom, 'levelId' | 'floorHeightM'>[],
   levelIds: readonly string[],
 ): number | null {
-  const nearestStorey = levelIds
-    .flatMap((id, levelIndex) => {
-      const firstRoom = savedRooms.find(({ levelId }) => levelId === id);
-      return firstRoom ? [{ levelIndex, riseM: floorHeightM - firstRoom.floorHeightM }] : [];
-    })
-    .sort((a, b) => Math.abs(a.riseM) - Math.abs(b.riseM))
-    .at(0);
+  const storeys = levelIds.flatMap((id, levelIndex) => {
+    const firstRoom = savedRooms.find(({ levelId }) => levelId === id);
+    return firstRoom ? [{ levelIndex, riseM: floorHeightM - firstRoom.floorHeightM }] : [];
+  });
+  const nearestStorey = findMinBy(storeys, (storey) => Math.abs(storey.riseM));
   if (!nearestStorey) return null;
 
   const { levelIndex, riseM } = nearestStorey;

@@ -1,6 +1,7 @@
 import { getCrossProduct, getDirection, subtractPoints, type Point } from '@/domain/geometry/point';
 import { getEdges } from '@/domain/geometry/polygon';
 import { getDistanceAlong, getSegmentLength, type Segment } from '@/domain/geometry/segment';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import { convertToPlanPoint, getRayPoint, type CameraRay } from '../worldSpace';
 
 /** Prevents floating-point error from letting a ray pass between two walls at their corner. */
@@ -31,5 +32,5 @@ export function findWallHit(ray: CameraRay, corners: readonly Point[]): WallHit 
       positionMm >= -CORNER_OVERLAP_MM && positionMm <= getSegmentLength(edge) + CORNER_OVERLAP_MM;
     return isOnWall ? [{ edgeIndex, distanceM }] : [];
   });
-  return hits.sort((a, b) => a.distanceM - b.distanceM).at(0) ?? null;
+  return findMinBy(hits, (hit) => hit.distanceM) ?? null;
 }

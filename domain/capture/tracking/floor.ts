@@ -1,3 +1,4 @@
+import { findMinBy } from '@/domain/utils/findMinBy';
 import type { ArFrame, ArPlane } from '../arFrame';
 import { findFloorPlane } from './floorPlane';
 
@@ -17,13 +18,10 @@ function createFloor(plane: ArPlane): Floor {
 /** Returns the plane of floor or, after a merge removed that, the plane nearest to its height. */
 function findCurrentPlane(floor: Floor, planes: readonly ArPlane[]): ArPlane | undefined {
   const getOffsetM = ({ center }: ArPlane): number => Math.abs(center.y - floor.heightM);
-  return (
-    planes.find(({ id }) => id === floor.planeId) ??
-    planes
-      .filter((plane) => plane.alignment === 'horizontal' && getOffsetM(plane) < MERGE_TOLERANCE_M)
-      .sort((a, b) => getOffsetM(a) - getOffsetM(b))
-      .at(0)
+  const coplanarPlanes = planes.filter(
+    (plane) => plane.alignment === 'horizontal' && getOffsetM(plane) < MERGE_TOLERANCE_M,
   );
+  return planes.find(({ id }) => id === floor.planeId) ?? findMinBy(coplanarPlanes, getOffsetM);
 }
 
 /**

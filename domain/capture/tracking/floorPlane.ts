@@ -1,4 +1,4 @@
-import type { Vector3 } from '@/domain/geometry/vector3';
+import { getHorizontalDistance, type Vector3 } from '@/domain/geometry/vector3';
 import type { ArFrame, ArPlane } from '../arFrame';
 import { getRayPoint } from '../worldSpace';
 
@@ -28,7 +28,7 @@ const ARM_REACH_M = 0.4;
 
 /** Frames carry no outlines, so a disc of equal area approximates plane. Negative is inside. */
 function getGapM({ center, areaM2 }: ArPlane, point: Vector3): number {
-  return Math.hypot(point.x - center.x, point.z - center.z) - Math.sqrt(areaM2 / Math.PI);
+  return getHorizontalDistance(center, point) - Math.sqrt(areaM2 / Math.PI);
 }
 
 /** A plane that is already known to be the floor remains one when the user crouches. */

@@ -1,4 +1,5 @@
 import { getBoxPoint } from '@/domain/geometry/orientedBox';
+import { ZERO_VECTOR } from '@/domain/geometry/point';
 import { getEdgePoint } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomById } from '@/domain/plan/adjacency/roomIndex';
 import { isDimensionStale } from '@/domain/plan/edits/dimensions';
@@ -23,7 +24,6 @@ export const OVERSHOOT_EM = 0.4;
 const ARROW_LENGTH_EM = 0.75;
 const ARROW_HALF_WIDTH_EM = 0.2;
 const HALO_WIDTH_PT = 7;
-const BOX_CENTER = { x: 0, y: 0 };
 
 /** Returns an extension line and a 45° tick for each end. */
 function createEndMarks(placement: PlacedDimension, emMm: number): Contour[] {
@@ -132,7 +132,7 @@ export function drawDimensions(
       fills.push({ kind: 'path', layer, contours: [createBoxContour(labelBox)], fillColor });
     }
     texts.push(
-      createBoxText(labelBox, BOX_CENTER, mmPerPt, {
+      createBoxText(labelBox, ZERO_VECTOR, mmPerPt, {
         layer,
         dimensionId,
         key: dimensionId,

@@ -1,5 +1,6 @@
-import { createSegmentBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { expandBounds } from '@/domain/geometry/bounds';
+import { createSegmentBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { getLeftNormal } from '@/domain/geometry/point';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import type { RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import {
@@ -38,7 +39,7 @@ export const getManualLine = memoizeByIdentity((dimension: Dimension): ManualLin
   const { start, end, style, edgeIndex, offsetMm } = dimension;
   const bounds = createSegmentBox(dimension);
   const { direction } = bounds;
-  const normal = { x: direction.y, y: -direction.x };
+  const normal = getLeftNormal(direction);
   const edge = { start, end, lengthMm: 2 * bounds.halfWidth, direction, normal, bounds };
   // An arrow runs between its points, unless they are those of a wall, which would hide it.
   const lineOffsetMm = style === 'arrow' && edgeIndex === null ? 0 : offsetMm;

@@ -1,5 +1,4 @@
-import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
-import { mergeBounds } from '@/domain/geometry/mergeBounds';
+import { expandBounds, mergeBounds, type Bounds } from '@/domain/geometry/bounds';
 import { expandBox } from '@/domain/geometry/orientedBox';
 import { getCoveringRooms } from '@/domain/plan/adjacency/overlaps';
 import { getRoomGeometry, hasFloor, hasWalls } from '@/domain/plan/adjacency/roomGeometry';

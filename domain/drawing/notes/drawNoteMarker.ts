@@ -1,11 +1,11 @@
 import { createBox } from '@/domain/geometry/orientedBox';
-import type { Point } from '@/domain/geometry/point';
+import { X_AXIS, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import type { Note } from '@/domain/plan/schema';
 import { getLegibleColor } from '../colors';
 import type { DrawingOptions } from '../drawing';
 import type { ArcPrimitive, Primitive, Stroke } from '../primitives';
-import { createBoxText, createPolyline, RIGHTWARD } from '../shapes';
+import { createBoxText, createPolyline } from '../shapes';
 
 /** Relative to the style's noteFontSizePt. */
 export const MARKER_RADIUS_EM = 0.9;
@@ -54,7 +54,7 @@ export function drawNoteMarker(
   const text = String(note.noteNumber);
   const sizeEm = NUMBER_SIZES_EM[Math.min(text.length, NUMBER_SIZES_EM.length) - 1];
   const createNumber = (color: string): Primitive =>
-    createBoxText(createBox(center, RIGHTWARD, 0, 0), { x: 0, y: 0 }, mmPerPt, {
+    createBoxText(createBox(center, X_AXIS, 0, 0), ZERO_VECTOR, mmPerPt, {
       layer: 'notes',
       key: note.id,
       text,
@@ -76,7 +76,7 @@ export function drawNoteMarker(
   });
   return [
     createDisc(center, radius, noteBackgroundColor, { color, widthPt: mediumLineWidthPt }),
-    createDisc(getBadgePoint({ x: 0, y: 0 }), BADGE_RADIUS * radius, color),
+    createDisc(getBadgePoint(ZERO_VECTOR), BADGE_RADIUS * radius, color),
     {
       kind: 'path',
       layer: 'notes',

@@ -1,12 +1,18 @@
-import { doBoundsOverlap, expandBounds, type Bounds } from '@/domain/geometry/bounds';
+import {
+  doBoundsOverlap,
+  expandBounds,
+  isPointInBounds,
+  type Bounds,
+} from '@/domain/geometry/bounds';
 import { createBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { X_AXIS } from '@/domain/geometry/point';
 import { clampValue } from '@/domain/geometry/scalar';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import type { Note } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { wrapText } from '@/domain/text/wrapText';
 import { isSelected, type DrawingContext } from '../drawing';
-import { LINE_HEIGHT_EM, RIGHTWARD } from '../shapes';
+import { LINE_HEIGHT_EM } from '../shapes';
 import { MARKER_EXTENT_EM, MARKER_RADIUS_EM } from './drawNoteMarker';
 
 const BOX_PADDING_EM = 0.45;
@@ -41,7 +47,7 @@ const wrapNoteText = memoizeByIdentity(
 
 export function layoutMarker({ style, mmPerPt }: DrawingContext, note: Note): PlacedNote {
   const sizeMm = 2 * MARKER_EXTENT_EM * style.noteFontSizePt * mmPerPt;
-  return { note, box: createBox(note.position, RIGHTWARD, sizeMm, sizeMm), lines: [] };
+  return { note, box: createBox(note.position, X_AXIS, sizeMm, sizeMm), lines: [] };
 }
 
 function layoutNote(context: DrawingContext, note: Note): PlacedNote {
@@ -54,7 +60,7 @@ function layoutNote(context: DrawingContext, note: Note): PlacedNote {
   const { lines, widthEm } = wrapNoteText(note, style.maxNoteLineCount, measureText);
   const widthMm = (TEXT_INDENT_EM + widthEm + BOX_PADDING_EM) * emMm;
   const heightMm = (2 * FIRST_LINE_EM + (lines.length - 1) * LINE_HEIGHT_EM) * emMm;
-  return { note, box: createBox(note.position, RIGHTWARD, widthMm, heightMm), lines };
+  return { note, box: createBox(note.position, X_AXIS, widthMm, heightMm), lines };
 }
 
 /** Lays out the notes of the level that reach into bounds, with a selected note on top. */
@@ -65,13 +71,10 @@ export function layoutNotes(context: DrawingContext, bounds: Bounds): PlacedNote
   const maxSizeEm =
     TEXT_INDENT_EM + Math.max(MAX_WRAP_WIDTH_EM + 2, style.maxNoteLineCount * LINE_HEIGHT_EM);
   const reachMm = (maxSizeEm / 2) * style.noteFontSizePt * mmPerPt;
-  const { minX, minY, maxX, maxY } = expandBounds(bounds, reachMm);
+  const searchBounds = expandBounds(bounds, reachMm);
   const getPaintRank = ({ id }: Note): number => (isSelected(context, 'note', id) ? 1 : 0);
   return plan.notes
-    .filter((note) => {
-      const { x, y } = note.position;
-      return note.levelId === levelId && x >= minX && x <= maxX && y >= minY && y <= maxY;
-    })
+    .filter((note) => note.levelId === levelId && isPointInBounds(note.position, searchBounds))
     .sort((a, b) => getPaintRank(a) - getPaintRank(b))
     .map((note) => layoutNote(context, note))
     .filter(({ box }) => doBoundsOverlap(box, bounds));

@@ -1,6 +1,6 @@
-import { doBoundsOverlap, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { doBoundsOverlap, getPointBounds, type Bounds } from '@/domain/geometry/bounds';
 import { createBox, getBoxPoint, type OrientedBox } from '@/domain/geometry/orientedBox';
-import type { Point } from '@/domain/geometry/point';
+import { compareMagnitudes, type Point } from '@/domain/geometry/point';
 import { createSpatialSearch } from '@/domain/geometry/spatialIndex';
 import type { DrawingContext } from '../drawing';
 import { layoutMarker, type PlacedNote } from './layoutNotes';
@@ -11,7 +11,7 @@ const SHIFTS: Point[] = [0, 0.55, -0.55, 1.1, -1.1, 1.65, -1.65]
   .flatMap((x) =>
     [0, 0.55, -0.55, 1.1, -1.1, 1.65, -1.65, MAX_SHIFT, -MAX_SHIFT].map((y) => ({ x, y })),
   )
-  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+  .sort(compareMagnitudes);
 
 /** Until the user zooms in, a covered box becomes a marker, and a covered marker is omitted. */
 function collapseCoveredNotes(context: DrawingContext, notes: PlacedNote[]): PlacedNote[] {
@@ -24,7 +24,7 @@ function collapseCoveredNotes(context: DrawingContext, notes: PlacedNote[]): Pla
     });
   for (let index = notes.length - 1; index >= 0; index--) {
     const { note, box } = notes[index];
-    if (isCovered(getBounds([note.position]))) continue;
+    if (isCovered(getPointBounds(note.position))) continue;
     shownNotes[index] = isCovered(box) ? layoutMarker(context, note) : notes[index];
   }
   return shownNotes.filter((shownNote) => shownNote !== null);

@@ -1,10 +1,12 @@
 import { createBox, createSegmentBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import {
+  getAngleRad,
   getCrossProduct,
   getMidpoint,
   offsetPoint,
   rotatePoint,
   scalePoint,
+  subtractPoints,
   type Point,
 } from '@/domain/geometry/point';
 import { getEdges } from '@/domain/geometry/polygon';
@@ -42,7 +44,7 @@ function createLeaf(
     hinge,
     tip,
     widthMm,
-    startAngleRad: Math.atan2(arcStart.y - hinge.y, arcStart.x - hinge.x),
+    startAngleRad: getAngleRad(subtractPoints(arcStart, hinge)),
     swingBox: createBox(getMidpoint(tip, closedTip), closedDirection, widthMm, widthMm),
     lineBoxes: getEdges([hinge, tip, arcMiddle, closedTip], false).map(createSegmentBox),
   };

@@ -1,5 +1,4 @@
-import { getSignedArea, isPointInPolygon } from '@/domain/geometry/polygon';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
+import { isClockwise, isPointInPolygon } from '@/domain/geometry/polygon';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import {
   compareRoomsBySize,
@@ -15,6 +14,7 @@ import {
 import { findNearbyRooms } from '@/domain/plan/adjacency/roomIndex';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
 import type { Plan, Room } from '@/domain/plan/schema';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import { getFloorColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Contour, PathPrimitive } from '../primitives';
@@ -23,7 +23,7 @@ import { getLabelAnchor } from './labelAnchor';
 
 /** The contour of a closed room runs clockwise. */
 export const getRoomContour = memoizeByIdentity(({ corners, closed }: Room): Contour => ({
-  points: closed && getSignedArea(corners) < 0 ? corners.toReversed() : corners,
+  points: closed && !isClockwise(corners) ? corners.toReversed() : corners,
   isClosed: closed,
 }));
 

@@ -1,11 +1,10 @@
 import polylabel from 'polylabel';
-import { getPerpendicular } from '@/domain/geometry/edgeVectors';
-import { offsetPoint, type Point } from '@/domain/geometry/point';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getDistanceToBox } from '@/domain/geometry/orientedBox';
+import { getPerpendicular, offsetPoint, X_AXIS, type Point } from '@/domain/geometry/point';
+import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getRoomGeometry, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
-import { getTextDirection, RIGHTWARD } from '../shapes';
+import { getTextDirection } from '../shapes';
 
 /** The precision of the pole, as a share of the room's area-to-perimeter ratio. */
 const POLE_PRECISION_RATIO = 0.3;
@@ -80,7 +79,7 @@ export const getLabelAnchor = memoizeByIdentity((room: Room): LabelAnchor => {
   const getSpanMm = (direction: Point): number =>
     2 * Math.min(...measureChord(edges, center, direction));
   const roomAxes = [axis, getTextDirection(getPerpendicular(axis))];
-  const directions = [RIGHTWARD, ...roomAxes.filter(({ y }) => Math.abs(y) > MIN_ROTATION_SINE)];
+  const directions = [X_AXIS, ...roomAxes.filter(({ y }) => Math.abs(y) > MIN_ROTATION_SINE)];
   const orientations = directions.map((direction) => ({
     direction,
     maxWidthMm: getSpanMm(direction),

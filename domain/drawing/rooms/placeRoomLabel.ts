@@ -4,7 +4,7 @@ import {
   overlapsAnyBox,
   type OrientedBox,
 } from '@/domain/geometry/orientedBox';
-import type { Point } from '@/domain/geometry/point';
+import { compareMagnitudes, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
@@ -15,7 +15,7 @@ import { getLabelVariants, getTruncatedVariants, type LabelVariant } from './lab
 /** Displacements from the anchor, as shares of the space around the label, nearest first. */
 const SHIFTS: Point[] = [0, -0.45, 0.45, -0.9, 0.9]
   .flatMap((y) => [0, -0.7, 0.7].map((x) => ({ x, y })))
-  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+  .sort(compareMagnitudes);
 /** With less space than this on each side, shifting the label is not worth trying. */
 const MIN_SLACK_PT = 4;
 /** A truncated name uses this share of the longest span, which leaves room for oblique walls. */

@@ -1,14 +1,13 @@
 import { difference, FillRule, type Path64, type Paths64 } from 'clipper2-ts';
-import { expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { expandBounds, getBounds, mergeBounds } from '@/domain/geometry/bounds';
 import { convertFromClipperPath, convertToClipperPath } from '@/domain/geometry/clipperPaths';
-import { mergeBounds } from '@/domain/geometry/mergeBounds';
 import { createBox, type OrientedBox } from '@/domain/geometry/orientedBox';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getRoomClipperPath, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import { MAX_WALL_THICKNESS_MM } from '@/domain/plan/limits';
 import type { Room } from '@/domain/plan/schema';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import type { DrawingContext } from '../drawing';
 import { getOpeningSymbols } from '../openings/openingSymbols';
 import type { Contour, PathPrimitive } from '../primitives';

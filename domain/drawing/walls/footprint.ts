@@ -1,7 +1,6 @@
 import { EndType, FillRule, inflatePaths, JoinType, union, type Paths64 } from 'clipper2-ts';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
 import { CLIPPER_UNITS_PER_MM } from '@/domain/geometry/clipperPaths';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import {
   getRoomClipperPath,
@@ -11,6 +10,7 @@ import {
 import { findNearbyRooms, getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { MAX_COORDINATE_MM, MAX_WALL_THICKNESS_MM } from '@/domain/plan/limits';
 import type { Plan, Room } from '@/domain/plan/schema';
+import { groupByKey } from '@/domain/utils/groupByKey';
 
 /** Rooms that are inflated by this distance merge across any gap that is a shared wall. */
 const CLOSING_RADIUS_MM = MAX_WALL_THICKNESS_MM / 2 + 0.2;

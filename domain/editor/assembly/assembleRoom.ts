@@ -5,6 +5,7 @@ import {
   offsetPoint,
   rotatePoint,
   subtractPoints,
+  ZERO_VECTOR,
   type Point,
 } from '@/domain/geometry/point';
 import type { Segment } from '@/domain/geometry/segment';
@@ -36,7 +37,7 @@ interface Assembly {
 }
 
 function createTranslation(translation: Point): RigidTransform {
-  return { rotationRad: 0, center: { x: 0, y: 0 }, translation };
+  return { rotationRad: 0, center: ZERO_VECTOR, translation };
 }
 
 function transformFace(face: WallFace, transform: RigidTransform): WallFace {

@@ -1,14 +1,14 @@
 import {
   getDotProduct,
   getMidpoint,
+  getRotationBetween,
   offsetPoint,
   scalePoint,
   type Point,
 } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { getDistanceAlong } from '@/domain/geometry/segment';
-import { getRotationBetween } from '@/domain/geometry/skew';
-import { findNearest } from '../findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import { getSignedDistance, type WallFace } from '../snapping/wallFaces';
 
 /** Slightly more than 45 degrees, so that a rectangle can turn parallel from any angle. */
@@ -70,7 +70,7 @@ export function findContact(
       if (contact && contact.gapMm <= toleranceMm) contacts.push(contact);
     }
   }
-  return findNearest(
+  return findMinBy(
     contacts,
     ({ rotationRad, gapMm, lengthMm }) =>
       Math.abs(rotationRad) / UNIT_COST_ROTATION_RAD +

@@ -1,9 +1,10 @@
+import { getProjectedInterval } from '@/domain/geometry/interval';
 import { getDotProduct, getMidpoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { getDistanceAlong, getPointAlong, type Segment } from '@/domain/geometry/segment';
 import { getRoomOpenings } from '@/domain/plan/adjacency/openingConnections';
 import type { Plan } from '@/domain/plan/schema';
-import { findNearest } from '../findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import { findCodirectionalFaces, findOpposingFaces } from '../snapping/snapWall';
 import { getSnapToleranceMm } from '../snapping/tolerances';
 import { getSignedDistance, type WallFace } from '../snapping/wallFaces';
@@ -27,7 +28,7 @@ interface Slide {
 }
 
 function findShortestSlide(slides: Slide[], maxDistanceMm: number): Slide | undefined {
-  return findNearest(slides, ({ distanceMm }) => Math.abs(distanceMm), maxDistanceMm);
+  return findMinBy(slides, ({ distanceMm }) => Math.abs(distanceMm), maxDistanceMm);
 }
 
 function isOpposite(face: WallFace, point: Point): boolean {
@@ -35,9 +36,9 @@ function isOpposite(face: WallFace, point: Point): boolean {
   return alongMm > 0 && alongMm < face.lengthMm;
 }
 
-function doFacesOverlap(face: WallFace, { start, end }: WallFace): boolean {
-  const alongMm = [getDistanceAlong(face, start), getDistanceAlong(face, end)];
-  return Math.max(...alongMm) > 0 && Math.min(...alongMm) < face.lengthMm;
+function doFacesOverlap(face: WallFace, otherFace: WallFace): boolean {
+  const { startMm, endMm } = getProjectedInterval(face, otherFace);
+  return endMm > 0 && startMm < face.lengthMm;
 }
 
 /** Returns the slides that bring a side wall onto the line of one of getTargets(sideWall). */

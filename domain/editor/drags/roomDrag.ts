@@ -1,4 +1,4 @@
-import { subtractPoints, type Point } from '@/domain/geometry/point';
+import { getAngleRad, subtractPoints, type Point } from '@/domain/geometry/point';
 import { convertToDegrees, convertToRadians, roundToIncrement } from '@/domain/geometry/scalar';
 import { getRoomCenter } from '@/domain/plan/adjacency/roomGeometry';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
@@ -20,8 +20,8 @@ export function createRoomDrag(context: ToolContext, startPoint: Point, room: Ro
   };
 }
 
-function getAngleDeg({ x, y }: Point): number {
-  return convertToDegrees(Math.atan2(y, x));
+function getAngleDeg(vector: Point): number {
+  return convertToDegrees(getAngleRad(vector));
 }
 
 /**

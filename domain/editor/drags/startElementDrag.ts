@@ -2,7 +2,7 @@ import { isPointInBounds } from '@/domain/geometry/bounds';
 import { getDistance, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import type { Dimension, Room } from '@/domain/plan/schema';
-import { findNearest } from '../findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import {
   findCornerIndexAt,
   findFaceAt,
@@ -56,7 +56,7 @@ function isOnSelectedRegion({ regions, selection, mmPerPt }: ToolContext, point:
 }
 
 function startDimensionDrag(context: ToolContext, point: Point, dimension: Dimension): Drag | null {
-  const draggedEnd = findNearest(
+  const draggedEnd = findMinBy(
     ['start', 'end'] as const,
     (end) => getDistance(dimension[end], point),
     TOUCH_RADIUS_PT * context.mmPerPt,

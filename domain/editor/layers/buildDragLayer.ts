@@ -2,7 +2,7 @@ import { buildDrawing } from '@/domain/drawing/buildDrawing';
 import type { Region } from '@/domain/drawing/drawing';
 import type { Primitive } from '@/domain/drawing/primitives';
 import { createBoxContour } from '@/domain/drawing/shapes';
-import { expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { getPointBounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import type { Segment } from '@/domain/geometry/segment';
 import { isRejected } from '@/domain/plan/edit';
@@ -63,7 +63,7 @@ function buildMagnifiedView(
   draggedPrimitives: Primitive[],
 ): SceneContent {
   const mmPerPt = Math.min(canvasScene.mmPerPt / MAGNIFICATION, MAX_MAGNIFIED_MM_PER_PT);
-  const visibleBounds = expandBounds(getBounds([center]), (MAGNIFIER_SIZE_PT / 2) * mmPerPt);
+  const visibleBounds = getPointBounds(center, (MAGNIFIER_SIZE_PT / 2) * mmPerPt);
   const scene = { ...canvasScene, mmPerPt, visibleBounds };
   const surroundings = buildDrawing(rest, {
     ...scene,

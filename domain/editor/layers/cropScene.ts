@@ -1,6 +1,11 @@
 import type { Primitive } from '@/domain/drawing/primitives';
-import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
-import { mergeBounds } from '@/domain/geometry/mergeBounds';
+import {
+  expandBounds,
+  getBounds,
+  getPointBounds,
+  mergeBounds,
+  type Bounds,
+} from '@/domain/geometry/bounds';
 import { clampValue, roundToIncrement } from '@/domain/geometry/scalar';
 import type { Scene } from './scene';
 
@@ -14,11 +19,11 @@ function getPrimitiveBounds(primitive: Primitive, mmPerPt: number): Bounds[] {
         points.length > 0 ? getBounds(points) : [],
       );
     case 'arc':
-      return [expandBounds(getBounds([primitive.center]), primitive.radius)];
+      return [getPointBounds(primitive.center, primitive.radius)];
     case 'text': {
       const { text, position, anchor, fontSizePt } = primitive;
       const reachEm = anchor === 'middle' ? text.length / 2 : text.length;
-      return [expandBounds(getBounds([position]), reachEm * fontSizePt * mmPerPt)];
+      return [getPointBounds(position, reachEm * fontSizePt * mmPerPt)];
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { Primitive } from '@/domain/drawing/primitives';
 import type { Point } from '@/domain/geometry/point';
-import { getEdges } from '@/domain/geometry/polygon';
+import { getEdges, MIN_CLOSED_CORNER_COUNT } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import type { Project } from '@/domain/plan/schema';
 import { drawHandle } from './drawHandles';
@@ -18,7 +18,7 @@ export function drawDraftEdges({ style }: Scene, points: Point[]): Primitive {
 export function drawDraft(scene: Scene, points: Point[], project: Project): Primitive[] {
   if (points.length === 0) return [];
   const color = scene.style.selectionColor;
-  const canClose = points.length >= 3;
+  const canClose = points.length >= MIN_CLOSED_CORNER_COUNT;
   const closingEdges = canClose ? [[points[points.length - 1], points[0]]] : [];
   const labeledEdges = getEdges(points, false).filter(
     (edge) =>

@@ -1,8 +1,8 @@
 import { estimateTextWidth } from '@/domain/drawing/estimateTextWidth';
 import type { ArcPrimitive, Primitive, Stroke } from '@/domain/drawing/primitives';
-import { createBoxContour, createBoxText, RIGHTWARD } from '@/domain/drawing/shapes';
+import { createBoxContour, createBoxText } from '@/domain/drawing/shapes';
 import { createBox } from '@/domain/geometry/orientedBox';
-import { getMidpoint, type Point } from '@/domain/geometry/point';
+import { getMidpoint, X_AXIS, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { getSegmentLength, type Segment } from '@/domain/geometry/segment';
 import type { Project } from '@/domain/plan/schema';
 import { formatLength } from '@/domain/units/formatLength';
@@ -40,13 +40,13 @@ export function drawLengthLabel(scene: Scene, segment: Segment, project: Project
   const text = formatLength(getSegmentLength(segment), project.units, project.roundingIncrementMm);
   const center = getMidpoint(segment.start, segment.end);
   const straightWidthPt = estimateTextWidth(text, LABEL_FONT_SIZE_PT, true) - LABEL_HEIGHT_PT / 3;
-  const box = createBox(center, RIGHTWARD, straightWidthPt * mmPerPt, LABEL_HEIGHT_PT * mmPerPt);
+  const box = createBox(center, X_AXIS, straightWidthPt * mmPerPt, LABEL_HEIGHT_PT * mmPerPt);
   const fillColor = style.labelFillColor;
   return [
     { kind: 'path', layer: 'page', contours: [createBoxContour(box)], fillColor },
     drawCircle(scene, { x: box.minX, y: center.y }, LABEL_HEIGHT_PT / 2, { fillColor }),
     drawCircle(scene, { x: box.maxX, y: center.y }, LABEL_HEIGHT_PT / 2, { fillColor }),
-    createBoxText(box, { x: 0, y: 0 }, mmPerPt, {
+    createBoxText(box, ZERO_VECTOR, mmPerPt, {
       layer: 'page',
       text,
       anchor: 'middle',

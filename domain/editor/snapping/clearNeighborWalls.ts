@@ -1,7 +1,8 @@
 import { getBounds } from '@/domain/geometry/bounds';
+import { getProjectedInterval } from '@/domain/geometry/interval';
 import { getMidpoint, offsetPoint, type Point } from '@/domain/geometry/point';
-import { getEdges, isPointInPolygon } from '@/domain/geometry/polygon';
-import { getDistanceAlong, getDistanceToSegment, type Segment } from '@/domain/geometry/segment';
+import { getDistanceToOutline, getEdges, isPointInPolygon } from '@/domain/geometry/polygon';
+import type { Segment } from '@/domain/geometry/segment';
 import { hasFloor, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 import type { ToolContext } from '../tool';
@@ -12,20 +13,18 @@ const TOLERANCE_MM = 1;
 
 function classifyEdge({ start, end }: Segment, room: Room): 'inside' | 'onOutline' | 'outside' {
   const midpoint = getMidpoint(start, end);
-  if (getWallFaces(room).some((face) => getDistanceToSegment(face, midpoint) <= TOLERANCE_MM)) {
-    return 'onOutline';
-  }
+  if (getDistanceToOutline(midpoint, room.corners, true) <= TOLERANCE_MM) return 'onOutline';
   return isPointInPolygon(midpoint, room.corners) ? 'inside' : 'outside';
 }
 
 /** True when edge reaches beyond the wall of face, and is opposite at least one point of it. */
 function isBeyondWall({ start, end }: Segment, face: WallFace, thicknessMm: number): boolean {
-  const alongMm = [getDistanceAlong(face, start), getDistanceAlong(face, end)];
+  const { startMm, endMm } = getProjectedInterval(face, { start, end });
   return (
     Math.max(getSignedDistance(face, start), getSignedDistance(face, end)) >
       thicknessMm + TOLERANCE_MM &&
-    Math.max(...alongMm) > -TOLERANCE_MM &&
-    Math.min(...alongMm) < face.lengthMm + TOLERANCE_MM
+    endMm > -TOLERANCE_MM &&
+    startMm < face.lengthMm + TOLERANCE_MM
   );
 }
 

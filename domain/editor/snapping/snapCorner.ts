@@ -1,4 +1,4 @@
-import { getBounds } from '@/domain/geometry/bounds';
+import { getPointBounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { getRoomCenter } from '@/domain/plan/adjacency/roomGeometry';
@@ -31,7 +31,7 @@ export function snapCorner(
   room: Room,
   adjacentCorners: Point[],
 ): Snap {
-  const faces = findNeighbors(context, getBounds([point]), room).flatMap((neighbor) =>
+  const faces = findNeighbors(context, getPointBounds(point), room).flatMap((neighbor) =>
     getFacingSides(neighbor, room, context.plan.project),
   );
   return snapPoint(context, point, { faces, ownPoints: adjacentCorners, axis: getRoomAxis(room) });

@@ -1,7 +1,13 @@
-import { getBounds } from '@/domain/geometry/bounds';
-import { getDotProduct, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
+import { getPointBounds } from '@/domain/geometry/bounds';
+import {
+  getAngleRad,
+  getDotProduct,
+  offsetPoint,
+  subtractPoints,
+  X_AXIS,
+  type Point,
+} from '@/domain/geometry/point';
 import { convertToRadians, roundToIncrement } from '@/domain/geometry/scalar';
-import { X_AXIS } from '@/domain/geometry/skew';
 import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
 import { findFaceAt } from '../hitTest';
 import type { ToolContext } from '../tool';
@@ -16,7 +22,7 @@ function flushToZero(value: number): number {
 /** Projects point onto the nearest ray from anchor whose angle is a multiple of angleLockDeg. */
 function constrainAngle(anchor: Point, point: Point, angleLockDeg: number): Point {
   const vector = subtractPoints(point, anchor);
-  const angleRad = roundToIncrement(Math.atan2(vector.y, vector.x), convertToRadians(angleLockDeg));
+  const angleRad = roundToIncrement(getAngleRad(vector), convertToRadians(angleLockDeg));
   const direction = { x: flushToZero(Math.cos(angleRad)), y: flushToZero(Math.sin(angleRad)) };
   return offsetPoint(anchor, direction, getDotProduct(vector, direction));
 }
@@ -33,7 +39,7 @@ function getGuideAxis(context: ToolContext, firstPoint: Point): Point {
  */
 export function snapNextPoint(context: ToolContext, point: Point, previousPoints: Point[]): Snap {
   const snap = snapPoint(context, point, {
-    faces: findNeighbors(context, getBounds([point])).flatMap(getWallFaces),
+    faces: findNeighbors(context, getPointBounds(point)).flatMap(getWallFaces),
     ownPoints: previousPoints,
     axis: getGuideAxis(context, previousPoints.at(0) ?? point),
   });

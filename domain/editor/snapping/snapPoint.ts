@@ -1,15 +1,18 @@
-import { getPerpendicular } from '@/domain/geometry/edgeVectors';
+import {
+  getDistanceToLine,
+  intersectLines,
+  projectOntoLine,
+  type Line,
+} from '@/domain/geometry/line';
 import {
   getCrossProduct,
   getDistance,
-  getDotProduct,
-  offsetPoint,
-  subtractPoints,
+  getPerpendicular,
   type Point,
 } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import { getDistanceToSegment, type Segment } from '@/domain/geometry/segment';
-import { findNearest } from '../findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import type { ToolContext } from '../tool';
 import { snapPointToGrid } from './grid';
 import { getSnapToleranceMm } from './tolerances';
@@ -33,26 +36,6 @@ export interface Snap {
   guides: Segment[];
 }
 
-interface Line {
-  start: Point;
-  direction: Point;
-}
-
-function getDistanceToLine({ start, direction }: Line, point: Point): number {
-  return Math.abs(getCrossProduct(direction, subtractPoints(point, start)));
-}
-
-function projectOntoLine({ start, direction }: Line, point: Point): Point {
-  return offsetPoint(start, direction, getDotProduct(subtractPoints(point, start), direction));
-}
-
-function intersectLines(a: Line, b: Line): Point {
-  const distance =
-    getCrossProduct(subtractPoints(b.start, a.start), b.direction) /
-    getCrossProduct(a.direction, b.direction);
-  return offsetPoint(a.start, a.direction, distance);
-}
-
 function getEndPoints(faces: WallFace[]): Point[] {
   return faces.flatMap(({ start, end }) => [start, end]);
 }
@@ -64,9 +47,9 @@ function findSnapLines(point: Point, targets: SnapTargets, toleranceMm: number):
   const findGuides = (starts: Point[]): Line[] =>
     [axis, getPerpendicular(axis)]
       .map((direction) => starts.map((start) => ({ start, direction })))
-      .flatMap((lines) => findNearest(lines, getDistanceMm, toleranceMm) ?? [])
+      .flatMap((lines) => findMinBy(lines, getDistanceMm, toleranceMm) ?? [])
       .sort((a, b) => getDistanceMm(a) - getDistanceMm(b));
-  const wall = findNearest(faces, (face) => getDistanceToSegment(face, point), toleranceMm);
+  const wall = findMinBy(faces, (face) => getDistanceToSegment(face, point), toleranceMm);
   return [...(wall ? [wall] : []), ...findGuides(ownPoints), ...findGuides(getEndPoints(faces))];
 }
 
@@ -78,7 +61,7 @@ function doLinesCross(a: Line, b: Line): boolean {
 
 /** Snaps to a corner, else to up to two walls or alignment guides, else to the grid. */
 export function snapPoint(context: ToolContext, point: Point, targets: SnapTargets): Snap {
-  const corner = findNearest(
+  const corner = findMinBy(
     getEndPoints(targets.faces),
     (endPoint) => getDistance(endPoint, point),
     getSnapToleranceMm('corner', context.mmPerPt),

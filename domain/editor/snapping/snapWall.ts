@@ -3,7 +3,7 @@ import { getDotProduct, getMidpoint, offsetPoint } from '@/domain/geometry/point
 import { convertToRadians } from '@/domain/geometry/scalar';
 import type { Segment } from '@/domain/geometry/segment';
 import type { Project } from '@/domain/plan/schema';
-import { findNearest } from '../findNearest';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import type { ToolContext } from '../tool';
 import { snapValueToGrid } from './grid';
 import { getSnapToleranceMm } from './tolerances';
@@ -48,7 +48,7 @@ export function snapWall(context: ToolContext, face: WallFace, distanceMm: numbe
   const ends = [face.start, face.end].map((end) => offsetPoint(end, face.normal, distanceMm));
   const neighborFaces = findNeighbors(context, getBounds(ends), face.room).flatMap(getWallFaces);
   const ownFaces = getWallFaces(face.room).filter(({ edgeIndex }) => edgeIndex !== face.edgeIndex);
-  const target = findNearest(
+  const target = findMinBy(
     [
       ...findOpposingFaces(face, neighborFaces, project),
       ...findCodirectionalFaces(face, [...neighborFaces, ...ownFaces]),

@@ -1,7 +1,13 @@
 import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
-import { getEdgeVectors, normalizeVector } from '@/domain/geometry/edgeVectors';
-import { getDotProduct, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
-import { findDominantIndex } from '@/domain/geometry/skew';
+import {
+  getDotProduct,
+  normalizeVector,
+  offsetPoint,
+  subtractPoints,
+  type Point,
+} from '@/domain/geometry/point';
+import { getEdgeVectors } from '@/domain/geometry/polygon';
+import { findDominantVector } from '@/domain/geometry/skew';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getRoomGeometry, hasWalls, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
@@ -27,10 +33,9 @@ export function getWallFaces(room: Room): readonly WallFace[] {
 }
 
 /** Returns the direction to which most of the room's perimeter is parallel or perpendicular. */
-export const getRoomAxis = memoizeByIdentity(({ corners, closed }: Room): Point => {
-  const edgeVectors = getEdgeVectors(corners, closed);
-  return normalizeVector(edgeVectors[findDominantIndex(edgeVectors)]);
-});
+export const getRoomAxis = memoizeByIdentity(({ corners, closed }: Room): Point =>
+  normalizeVector(findDominantVector(getEdgeVectors(corners, closed))),
+);
 
 /** Returns the distance from the line of face to point; positive outside the face's room. */
 export function getSignedDistance(face: WallFace, point: Point): number {

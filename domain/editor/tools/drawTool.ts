@@ -1,4 +1,5 @@
 import { getDistance, type Point } from '@/domain/geometry/point';
+import { MIN_CLOSED_CORNER_COUNT } from '@/domain/geometry/polygon';
 import { validateOutline } from '@/domain/plan/edits/validateOutline';
 import { MIN_CORNER_DISTANCE_MM } from '@/domain/plan/limits';
 import { finishDraft } from '../draft';
@@ -20,7 +21,7 @@ function placeCorner(context: ToolContext, point: Point): DragStep {
   const [first] = draft.points;
   const lastCorners = draft.points.slice(-1);
   const closesShape =
-    draft.points.length >= 3 &&
+    draft.points.length >= MIN_CLOSED_CORNER_COUNT &&
     (getDistance(first, point) <= TOUCH_RADIUS_PT * mmPerPt || isTooClose(first, corner));
   if (closesShape) {
     return {

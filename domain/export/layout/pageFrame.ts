@@ -1,5 +1,6 @@
 import type { Primitive } from '@/domain/drawing/primitives';
 import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
+import { ZERO_VECTOR } from '@/domain/geometry/point';
 import type { Level, Plan } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { formatDate } from '@/domain/units/formatDate';
@@ -78,7 +79,7 @@ export function createPageFrame(plan: Plan, setup: PageSetup): PageFrame {
 function drawScaleCell(scaleDenominator: number, { plan, paperSize }: PageFrame): Primitive[] {
   const label = `${formatScale(scaleDenominator)} on ${paperSize}`;
   return [
-    ...drawTextLines([label], { x: 0, y: 0 }, TEXT_STYLES.heading),
+    ...drawTextLines([label], ZERO_VECTOR, TEXT_STYLES.heading),
     ...drawScaleBar({ x: 0, y: SCALE_BAR_TOP_PT }, scaleDenominator, plan.project.units),
   ];
 }

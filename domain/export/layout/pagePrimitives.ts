@@ -6,7 +6,7 @@ import {
 } from '@/domain/drawing/primitives';
 import { createPolyline, LINE_HEIGHT_EM } from '@/domain/drawing/shapes';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
-import type { Bounds } from '@/domain/geometry/bounds';
+import { getBoundsCorners, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import type { FontStyle } from '@/domain/text/textMeasurer';
 
@@ -51,14 +51,9 @@ export function drawLine(start: Point, end: Point, stroke: Stroke): PathPrimitiv
 }
 
 export function drawRectangle(
-  { minX, minY, maxX, maxY }: Bounds,
+  bounds: Bounds,
   paint: Pick<PathPrimitive, 'fillColor' | 'stroke'>,
 ): PathPrimitive {
-  const points = [
-    { x: minX, y: minY },
-    { x: maxX, y: minY },
-    { x: maxX, y: maxY },
-    { x: minX, y: maxY },
-  ];
+  const points = getBoundsCorners(bounds);
   return { kind: 'path', layer: 'page', contours: [{ points, isClosed: true }], ...paint };
 }

@@ -1,5 +1,6 @@
 import { drawNoteMarker } from '@/domain/drawing/notes/drawNoteMarker';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
+import { ZERO_VECTOR } from '@/domain/geometry/point';
 import { getLevelTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
@@ -34,7 +35,7 @@ export function createKeyNotesTable(plan: Plan, levelId: string): Table {
     .sort((a, b) => a.noteNumber - b.noteNumber)
     .map((note) => ({
       cells: ['', formatKeyNote(plan, note)],
-      symbol: drawNoteMarker(note, { x: 0, y: 0 }, { style: PAPER_STYLE, mmPerPt: 1 }),
+      symbol: drawNoteMarker(note, ZERO_VECTOR, { style: PAPER_STYLE, mmPerPt: 1 }),
     }));
   const columns = [{ header: '', widthPt: MARKER_COLUMN_WIDTH_PT }, { header: '' }];
   return { title: 'Key notes', columns, rows };

@@ -1,7 +1,8 @@
 import type { Contour, Primitive } from '@/domain/drawing/primitives';
-import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { getBounds, getPointBounds, type Bounds } from '@/domain/geometry/bounds';
 import { createSpatialSearch, type SpatialSearch } from '@/domain/geometry/spatialIndex';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
+import { getOrCreate } from '@/domain/utils/getOrCreate';
 
 /** A path has one entry for each contour, because one path can hold every wall of a level. */
 interface Entry {
@@ -19,11 +20,11 @@ function createEntries(primitive: Primitive, measureText: TextMeasurer): Entry[]
     }));
   }
   if (primitive.kind === 'arc') {
-    return [{ primitive, bounds: expandBounds(getBounds([primitive.center]), primitive.radius) }];
+    return [{ primitive, bounds: getPointBounds(primitive.center, primitive.radius) }];
   }
   const { text, fontSizePt, isBold, position } = primitive;
   const reachPt = measureText(text, fontSizePt, isBold) + fontSizePt;
-  return [{ primitive, bounds: expandBounds(getBounds([position]), reachPt) }];
+  return [{ primitive, bounds: getPointBounds(position, reachPt) }];
 }
 
 /** Returns a search for the parts of primitives, which are in points, that may touch an area. */
@@ -37,9 +38,8 @@ export function createPrimitiveSearch(
   return (area) => {
     const contoursByPrimitive = new Map<Primitive, Contour[]>();
     for (const { primitive, contour } of findEntries(area)) {
-      const contours = contoursByPrimitive.get(primitive) ?? [];
+      const contours = getOrCreate(contoursByPrimitive, primitive, () => []);
       if (contour) contours.push(contour);
-      contoursByPrimitive.set(primitive, contours);
     }
     return [...contoursByPrimitive].map(([primitive, contours]) =>
       primitive.kind === 'path' ? { ...primitive, contours } : primitive,

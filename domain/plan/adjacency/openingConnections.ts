@@ -1,6 +1,7 @@
 import { getDistanceAlong } from '@/domain/geometry/segment';
+import { findMinBy } from '@/domain/utils/findMinBy';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import type { Opening, Plan, Room } from '../schema';
-import { groupByKey } from './groupByKey';
 import { memoizeByIdentity } from './memoizeByIdentity';
 import { getEdgePoint, getRoomGeometry, hasWalls } from './roomGeometry';
 import { getSharedWalls, type SharedWall } from './sharedWalls';
@@ -40,7 +41,7 @@ function findOpeningWall(opening: Opening, sharedWalls: SharedWall[]): SharedWal
       edgeIndex === opening.edgeIndex &&
       getOverlapMm(opening, startMm, endMm) >= opening.widthMm * MIN_OVERLAP_RATIO,
   );
-  return facedWalls.sort((a, b) => a.thicknessMm - b.thicknessMm).at(0) ?? null;
+  return findMinBy(facedWalls, (wall) => wall.thicknessMm) ?? null;
 }
 
 const findOpeningWalls = memoizeByIdentity((sharedWalls: SharedWall[], openings: Opening[]) =>

@@ -1,10 +1,11 @@
-import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { expandBounds, getPointBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { createSpatialSearch } from '@/domain/geometry/spatialIndex';
+import { findMinBy } from '@/domain/utils/findMinBy';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import { MAX_WALL_THICKNESS_MM } from '../limits';
 import type { Plan, Room } from '../schema';
-import { groupByKey } from './groupByKey';
 import { memoizeByIdentity } from './memoizeByIdentity';
 import { getRoomGeometry } from './roomGeometry';
 
@@ -49,8 +50,8 @@ export function findNearbyRooms(plan: Plan, room: Room): Room[] {
 
 /** Returns the smallest closed room that contains point. */
 export function findRoomAtPoint(plan: Plan, levelId: string, point: Point): Room | null {
-  const rooms = findRoomsInBounds(plan, levelId, getBounds([point])).filter(
+  const rooms = findRoomsInBounds(plan, levelId, getPointBounds(point)).filter(
     (room) => room.closed && isPointInPolygon(point, room.corners),
   );
-  return rooms.sort((a, b) => a.areaMm2 - b.areaMm2).at(0) ?? null;
+  return findMinBy(rooms, (room) => room.areaMm2) ?? null;
 }

@@ -1,3 +1,5 @@
+import { getBoundsCorners } from '@/domain/geometry/bounds';
+import { ZERO_VECTOR } from '@/domain/geometry/point';
 import type { EditResult, IdFactory } from '../edit';
 import { MAX_ROOM_COUNT } from '../limits';
 import { createAutoDimensions, createRoom, ROOM_FILL_COLORS } from '../records';
@@ -44,12 +46,7 @@ export function addRectangleRoom(
   { id, levelId, widthMm, lengthMm }: RectangleFields,
   createId: IdFactory,
 ): EditResult {
-  const { x, y } = getFreeTranslation(plan, levelId, [{ x: 0, y: 0 }]);
-  const corners = [
-    { x, y },
-    { x: x + widthMm, y },
-    { x: x + widthMm, y: y + lengthMm },
-    { x, y: y + lengthMm },
-  ];
+  const { x, y } = getFreeTranslation(plan, levelId, [ZERO_VECTOR]);
+  const corners = getBoundsCorners({ minX: x, minY: y, maxX: x + widthMm, maxY: y + lengthMm });
   return addRoom(plan, { id, levelId, corners, closed: true }, createId);
 }

@@ -1,6 +1,12 @@
 import type { Point } from '@/domain/geometry/point';
-import { getEdge, getEdges, isPointInPolygon } from '@/domain/geometry/polygon';
-import { getDistanceToSegment, type Segment } from '@/domain/geometry/segment';
+import {
+  getDistanceToOutline,
+  getEdge,
+  getEdges,
+  isPointInPolygon,
+} from '@/domain/geometry/polygon';
+import type { Segment } from '@/domain/geometry/segment';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import type { EditRejection, EditResult, IdFactory } from '../edit';
 import { MAX_COORDINATE_MM } from '../limits';
 import { createAutoDimension, createDimension } from '../records';
@@ -17,9 +23,7 @@ type DimensionChanges = Partial<
 
 function isPointInRoom(point: Point, { corners, closed }: Room): boolean {
   if (closed && isPointInPolygon(point, corners)) return true;
-  return getEdges(corners, closed).some(
-    (edge) => getDistanceToSegment(edge, point) <= OUTLINE_TOLERANCE_MM,
-  );
+  return getDistanceToOutline(point, corners, closed) <= OUTLINE_TOLERANCE_MM;
 }
 
 /** Returns the id of the smallest room that contains both end points. */
@@ -27,7 +31,7 @@ function findOwnerRoomId(plan: Plan, { levelId, start, end }: Dimension): string
   const rooms = plan.rooms.filter(
     (room) => room.levelId === levelId && isPointInRoom(start, room) && isPointInRoom(end, room),
   );
-  return rooms.sort((a, b) => a.areaMm2 - b.areaMm2).at(0)?.id ?? null;
+  return findMinBy(rooms, (room) => room.areaMm2)?.id ?? null;
 }
 
 function validateDimension({ start, end, offsetMm }: Dimension): EditRejection | null {

@@ -1,5 +1,5 @@
 import { getBounds } from '@/domain/geometry/bounds';
-import { subtractPoints, type Point } from '@/domain/geometry/point';
+import { subtractPoints, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { roundToIncrement } from '@/domain/geometry/scalar';
 import type { Plan } from '../schema';
 
@@ -8,7 +8,7 @@ const ROOM_GAP_MM = 2000;
 
 function getFreeGridNode({ project, rooms }: Plan, levelId: string): Point {
   const corners = rooms.filter((room) => room.levelId === levelId).flatMap((room) => room.corners);
-  if (corners.length === 0) return { x: 0, y: 0 };
+  if (corners.length === 0) return ZERO_VECTOR;
   const { maxX, minY } = getBounds(corners);
   return {
     x: roundToIncrement(maxX + ROOM_GAP_MM, project.gridSpacingMm),

@@ -1,5 +1,11 @@
-import { getDirection, getDotProduct, offsetPoint, type Point } from '@/domain/geometry/point';
-import { getEdge, getSignedArea } from '@/domain/geometry/polygon';
+import {
+  getDirection,
+  getDotProduct,
+  getLeftNormal,
+  offsetPoint,
+  type Point,
+} from '@/domain/geometry/point';
+import { getEdge, isWindingReversed } from '@/domain/geometry/polygon';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import type { EditResult } from '../edit';
 import type { Plan } from '../schema';
@@ -31,8 +37,7 @@ export function moveEdge(
 ): EditResult {
   const room = getRecord(plan.rooms, roomId);
   const { start, end } = getEdge(room.corners, edgeIndex);
-  const direction = getDirection(start, end);
-  const normal = { x: direction.y, y: -direction.x };
+  const normal = getLeftNormal(getDirection(start, end));
   const distanceMm = getDotProduct(translation, normal);
   if (Math.abs(distanceMm) < EPSILON_MM) return plan;
 
@@ -41,7 +46,7 @@ export function moveEdge(
     .with(edgeIndex, slideCorner(start, findCorner(room, edgeIndex - 1), normal, distanceMm))
     .with(endIndex, slideCorner(end, findCorner(room, endIndex + 1), normal, distanceMm));
   // The winding reverses when the edge has passed through the opposite side of the room.
-  if (room.closed && getSignedArea(corners) * getSignedArea(room.corners) <= 0) {
+  if (room.closed && isWindingReversed(corners, room.corners)) {
     return { rejection: 'selfIntersection' };
   }
   return replaceCorners(plan, roomId, corners);

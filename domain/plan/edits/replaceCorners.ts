@@ -1,11 +1,12 @@
 import type { Point } from '@/domain/geometry/point';
-import { getEdge } from '@/domain/geometry/polygon';
+import { getEdge, getEdgeLength } from '@/domain/geometry/polygon';
 import {
   getDistanceAlong,
   getDistanceToSegment,
   getPointAlong,
   getSegmentLength,
 } from '@/domain/geometry/segment';
+import { findMinBy } from '@/domain/utils/findMinBy';
 import type { EditResult } from '../edit';
 import { measureOutline } from '../records';
 import type { Dimension, MeasuredLength, Opening, Plan, Room } from '../schema';
@@ -40,9 +41,7 @@ function remapOpening(
   const center = getPointAlong(oldEdge, opening.positionMm + opening.widthMm / 2);
   const getDistanceMm = (edgeIndex: number): number =>
     getDistanceToSegment(getEdge(corners, edgeIndex), center);
-  const edgeIndex = mapEdgeIndex(opening.edgeIndex)
-    .sort((a, b) => getDistanceMm(a) - getDistanceMm(b))
-    .at(0);
+  const edgeIndex = findMinBy(mapEdgeIndex(opening.edgeIndex), getDistanceMm);
   if (edgeIndex === undefined) return null;
 
   const edge = getEdge(corners, edgeIndex);
@@ -75,9 +74,9 @@ function remapDimensions(
 
 function remapMeasuredLengths({ room, corners, mapEdgeIndex }: OutlineChange): MeasuredLength[] {
   return room.measuredLengths.flatMap((measuredLength) => {
-    const oldLengthMm = getSegmentLength(getEdge(room.corners, measuredLength.edgeIndex));
+    const oldLengthMm = getEdgeLength(room.corners, measuredLength.edgeIndex);
     const hasSameLength = (edgeIndex: number): boolean =>
-      Math.abs(getSegmentLength(getEdge(corners, edgeIndex)) - oldLengthMm) < EPSILON_MM;
+      Math.abs(getEdgeLength(corners, edgeIndex) - oldLengthMm) < EPSILON_MM;
     return mapEdgeIndex(measuredLength.edgeIndex)
       .filter(hasSameLength)
       .map((edgeIndex) => ({ ...measuredLength, edgeIndex }));

@@ -1,5 +1,5 @@
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
-import { addPoints, rotatePoint, type Point } from '@/domain/geometry/point';
+import { addPoints, rotatePoint, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { findRoomAtPoint } from '../adjacency/roomIndex';
 import type { EditResult } from '../edit';
@@ -25,7 +25,7 @@ export function isNoteInRoom(plan: Plan, { levelId, position }: Note, room: Room
 
 /** Moves a room rigidly, with its openings, its dimensions and the notes that lie in it. */
 export function transformRoom(plan: Plan, transform: RoomTransform): EditResult {
-  const { roomId, rotationRad = 0, translation = { x: 0, y: 0 } } = transform;
+  const { roomId, rotationRad = 0, translation = ZERO_VECTOR } = transform;
   if (rotationRad === 0 && translation.x === 0 && translation.y === 0) return plan;
 
   const room = getRecord(plan.rooms, roomId);

@@ -1,5 +1,6 @@
 import { getDistance, type Point } from '@/domain/geometry/point';
-import { getEdges, hasSelfIntersection } from '@/domain/geometry/polygon';
+import { getEdges, getMinCornerCount } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import type { EditRejection } from '../edit';
 import { MAX_COORDINATE_MM, MAX_CORNER_COUNT } from '../limits';
 
@@ -19,7 +20,7 @@ export function validateOutline(
   corners: readonly Point[],
   isClosed: boolean,
 ): EditRejection | null {
-  if (corners.length < (isClosed ? 3 : 2)) return 'tooFewCorners';
+  if (corners.length < getMinCornerCount(isClosed)) return 'tooFewCorners';
   if (corners.length > MAX_CORNER_COUNT) return 'cornerLimit';
   if (!corners.every(isWithinCoordinateLimit)) return 'coordinateLimit';
   if (getEdges(corners, isClosed).some(({ start, end }) => arePointsEqual(start, end))) {

@@ -2,7 +2,7 @@ import type { CapturedOpening, CapturedRoom } from '@/domain/capture/capturedRoo
 import { fitRoom } from '@/domain/capture/fit/fitRoom';
 import { convertToPlanPoint } from '@/domain/capture/worldSpace';
 import type { Point } from '@/domain/geometry/point';
-import { getEdge } from '@/domain/geometry/polygon';
+import { getEdge, getMinCornerCount } from '@/domain/geometry/polygon';
 import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
 import { findNearbyRooms } from '../adjacency/roomIndex';
 import { isRejected, type EditResult, type IdFactory, type PlanEdit } from '../edit';
@@ -41,7 +41,7 @@ function addCapturedRoom(
   createId: IdFactory,
 ): EditResult {
   const { observations, closingObservation, isClosed, openings, ceilingHeightMm } = capturedRoom;
-  if (observations.length < (isClosed ? 3 : 2)) return { rejection: 'tooFewCorners' };
+  if (observations.length < getMinCornerCount(isClosed)) return { rejection: 'tooFewCorners' };
   if (observations.length > MAX_CORNER_COUNT) return { rejection: 'cornerLimit' };
 
   const earlierRooms = getCaptureRooms(plan, captureId);

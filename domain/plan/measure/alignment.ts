@@ -1,14 +1,17 @@
-import { getEdgeVectors, getMagnitude, getMeanPoint } from '@/domain/geometry/edgeVectors';
+import { intersectLines, projectOntoLine, type Line } from '@/domain/geometry/line';
 import {
   addPoints,
   getCrossProduct,
+  getDirection,
+  getMeanPoint,
+  getRotationBetween,
   rotatePoint,
   subtractPoints,
+  X_AXIS,
   type Point,
 } from '@/domain/geometry/point';
-import { getEdge } from '@/domain/geometry/polygon';
-import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
-import { areSquare, getRotationBetween, X_AXIS } from '@/domain/geometry/skew';
+import { getEdge, getEdgeVectors } from '@/domain/geometry/polygon';
+import { areSquare } from '@/domain/geometry/skew';
 import { getRoomGeometry } from '../adjacency/roomGeometry';
 import { getSharedWalls } from '../adjacency/sharedWalls';
 import type { Plan, Room } from '../schema';
@@ -43,16 +46,12 @@ export function selectFixedEdges(plan: Plan, room: Room): number[] {
 /** Returns the point that lies on the line of every fixed edge and is nearest to the centre. */
 export function getPivot(corners: readonly Point[], fixedIndexes: readonly number[]): Point {
   const center = getMeanPoint(corners);
-  const [first, second] = fixedIndexes.map((index) => getEdge(corners, index));
+  const [first, second] = fixedIndexes.map((index): Line => {
+    const { start, end } = getEdge(corners, index);
+    return { start, direction: getDirection(start, end) };
+  });
   if (!first) return center;
-  if (!second) return getPointAlong(first, getDistanceAlong(first, center));
-
-  const firstVector = subtractPoints(first.end, first.start);
-  const secondVector = subtractPoints(second.end, second.start);
-  const fraction =
-    getCrossProduct(subtractPoints(second.start, first.start), secondVector) /
-    getCrossProduct(firstVector, secondVector);
-  return getPointAlong(first, fraction * getMagnitude(firstVector));
+  return second ? intersectLines(first, second) : projectOntoLine(first, center);
 }
 
 /**

@@ -1,16 +1,18 @@
 import { Matrix } from 'ml-matrix';
 import { getClosureConstraints, getLengthConstraints } from '@/domain/capture/fit/constraints';
 import { solveConstraints } from '@/domain/capture/fit/solver';
-import { getMagnitude, normalizeVector, sumPoints } from '@/domain/geometry/edgeVectors';
 import {
   getCrossProduct,
   getDotProduct,
+  getMagnitude,
+  getRotationBetween,
+  normalizeVector,
   offsetPoint,
   subtractPoints,
+  sumPoints,
   type Point,
 } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
-import { getRotationBetween } from '@/domain/geometry/skew';
 
 /** Edges that cross at less than 20° would stretch by several times the gap. */
 const MIN_CROSSING_SINE = Math.sin(convertToRadians(20));

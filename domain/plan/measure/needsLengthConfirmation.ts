@@ -1,5 +1,4 @@
-import { getEdge } from '@/domain/geometry/polygon';
-import { getSegmentLength } from '@/domain/geometry/segment';
+import { getEdgeLength } from '@/domain/geometry/polygon';
 import type { MeasuredLength, Room } from '../schema';
 import { getCameraOnlyFit, hasCapture, type RoomWithCapture } from './roomCapture';
 
@@ -10,7 +9,7 @@ const MAX_SHORT_WALL_ERROR_MM = 300;
 const MAX_HALF_WIDTH_COUNT = 2;
 
 function getCapturedLengthMm(room: RoomWithCapture, edgeIndex: number): number {
-  return getSegmentLength(getEdge(getCameraOnlyFit(room).corners, edgeIndex));
+  return getEdgeLength(getCameraOnlyFit(room).corners, edgeIndex);
 }
 
 /** True when lengthMm is more than 10% from what the camera measured, so possibly mistyped. */

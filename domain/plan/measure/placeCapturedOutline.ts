@@ -1,14 +1,17 @@
 import { fitRoom } from '@/domain/capture/fit/fitRoom';
-import { getEdgeVectors, getMeanPoint } from '@/domain/geometry/edgeVectors';
 import {
   addPoints,
+  getMeanPoint,
+  getRotationBetween,
   offsetPoint,
   rotatePoint,
   subtractPoints,
+  X_AXIS,
   type Point,
 } from '@/domain/geometry/point';
+import { getEdgeVectors } from '@/domain/geometry/polygon';
 import { convertToRadians } from '@/domain/geometry/scalar';
-import { findDominantIndex, getRotationBetween, getSkew, X_AXIS } from '@/domain/geometry/skew';
+import { findDominantVector, getSkew } from '@/domain/geometry/skew';
 import type { Room } from '../schema';
 import type { RoomWithCapture } from './roomCapture';
 
@@ -18,8 +21,7 @@ const MAX_HEADING_ERROR_RAD = convertToRadians(5);
 type Outline = Pick<Room, 'corners' | 'closed'>;
 
 function getDominantVector({ corners, closed }: Outline): Point {
-  const vectors = getEdgeVectors(corners, closed);
-  return vectors[findDominantIndex(vectors)];
+  return findDominantVector(getEdgeVectors(corners, closed));
 }
 
 function getSquaringRotation(vector: Point, axis: Point): number {

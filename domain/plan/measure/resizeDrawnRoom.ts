@@ -1,16 +1,21 @@
-import { getEdgeVectors, getMagnitude, traceCorners } from '@/domain/geometry/edgeVectors';
 import {
   addPoints,
   getDistance,
   getDotProduct,
+  getMagnitude,
+  getRotationBetween,
   scalePoint,
   subtractPoints,
   type Point,
 } from '@/domain/geometry/point';
-import { getEdge, getSignedArea } from '@/domain/geometry/polygon';
+import {
+  getEdge,
+  getEdgeVectors,
+  isWindingReversed,
+  traceCorners,
+} from '@/domain/geometry/polygon';
 import { sumValues } from '@/domain/geometry/scalar';
 import { isSimpleOutline } from '@/domain/geometry/simpleOutline';
-import { getRotationBetween } from '@/domain/geometry/skew';
 import { getRoomGeometry } from '../adjacency/roomGeometry';
 import { getSharedWalls } from '../adjacency/sharedWalls';
 import type { MeasuredLength, Plan, Room } from '../schema';
@@ -60,7 +65,7 @@ function compareCosts(a: number[], b: number[]): number {
 }
 
 function isValidOutline(room: Room, corners: Point[]): boolean {
-  const isInverted = room.closed && getSignedArea(corners) * getSignedArea(room.corners) <= 0;
+  const isInverted = room.closed && isWindingReversed(corners, room.corners);
   return !isInverted && isSimpleOutline(corners, room.closed);
 }
 

@@ -1,5 +1,4 @@
-import { getMeanPoint } from '@/domain/geometry/edgeVectors';
-import { offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
+import { getMeanPoint, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { isRejected, type EditResult, type PlanEdit } from '../edit';
 import { combineEdits } from '../edits/combineEdits';
 import { getRecord } from '../edits/recordLists';

@@ -1,6 +1,12 @@
-import { getMagnitude, getMeanPoint, ZERO_VECTOR } from '@/domain/geometry/edgeVectors';
 import { createSegmentBox, expandBox, overlapsAnyBox } from '@/domain/geometry/orientedBox';
-import { addPoints, getDistance, type Point } from '@/domain/geometry/point';
+import {
+  addPoints,
+  compareMagnitudes,
+  getDistance,
+  getMeanPoint,
+  ZERO_VECTOR,
+  type Point,
+} from '@/domain/geometry/point';
 import { getRoomGeometry, hasFloor } from '../adjacency/roomGeometry';
 import type { EditResult, PlanEdit } from '../edit';
 import { combineEdits } from '../edits/combineEdits';
@@ -20,9 +26,7 @@ function listTranslations(): Point[] {
     { length: (2 * MAX_SHIFT_MM) / SEARCH_STEP_MM + 1 },
     (_, index) => index * SEARCH_STEP_MM - MAX_SHIFT_MM,
   );
-  return offsetsMm
-    .flatMap((x) => offsetsMm.map((y) => ({ x, y })))
-    .sort((a, b) => getMagnitude(a) - getMagnitude(b));
+  return offsetsMm.flatMap((x) => offsetsMm.map((y) => ({ x, y }))).sort(compareMagnitudes);
 }
 
 /** Returns the shortest translation that leaves space for a wall, or zero when there is none. */

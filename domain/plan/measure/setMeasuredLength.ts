@@ -1,4 +1,4 @@
-import { getEdges } from '@/domain/geometry/polygon';
+import { getEdgeCount } from '@/domain/geometry/polygon';
 import { isRejected, type EditResult } from '../edit';
 import { getRecord, removeRecords, updateRecord } from '../edits/recordLists';
 import { replaceCorners } from '../edits/replaceCorners';
@@ -41,7 +41,7 @@ function resizeRoom(plan: Plan, room: Room, length: MeasuredLength): EditResult 
 export function setMeasuredLength(plan: Plan, fields: LengthFields): EditResult {
   const { roomId, edgeIndex, lengthMm, shouldCorrectOthers } = fields;
   const room = getRecord(plan.rooms, roomId);
-  const edgeCount = getEdges(room.corners, room.closed).length;
+  const edgeCount = getEdgeCount(room.corners.length, room.closed);
   if (edgeIndex < 0 || edgeIndex >= edgeCount) {
     throw new RangeError(`edgeIndex ${edgeIndex} is out of range for ${edgeCount} edges`);
   }

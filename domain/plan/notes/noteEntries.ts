@@ -1,10 +1,11 @@
+import { getPointBounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
-import { findRoomAtPoint, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
-import { expandBounds, getBounds } from '@/domain/geometry/bounds';
-import { getEdges } from '@/domain/geometry/polygon';
-import { getDistanceToSegment } from '@/domain/geometry/segment';
-import { getRecord } from '@/domain/plan/edits/recordLists';
-import type { Level, Note, Plan, Room } from '@/domain/plan/schema';
+import { getDistanceToOutline } from '@/domain/geometry/polygon';
+import { findMinBy } from '@/domain/utils/findMinBy';
+import { hasWalls } from '../adjacency/roomGeometry';
+import { findRoomAtPoint, findRoomsInBounds } from '../adjacency/roomIndex';
+import { getRecord } from '../edits/recordLists';
+import type { Level, Note, Plan, Room } from '../schema';
 
 export interface NoteLocation {
   level: Level;
@@ -17,21 +18,15 @@ export interface NoteEntry extends NoteLocation {
 
 export const NOTE_STATUS_LABELS: Record<Note['status'], string> = { open: 'Open', done: 'Done' };
 
-function getDistanceToOutline(room: Room, position: Point): number {
-  return Math.min(
-    ...getEdges(room.corners, true).map((edge) => getDistanceToSegment(edge, position)),
-  );
-}
-
 /** Returns the nearest interior room whose outline is within one wall thickness of position. */
 function findRoomAtWall(plan: Plan, levelId: string, position: Point): Room | undefined {
   const thicknessMm = plan.project.exteriorWallThicknessMm;
-  return findRoomsInBounds(plan, levelId, expandBounds(getBounds([position]), thicknessMm))
-    .filter((room) => room.closed && room.kind === 'interior')
-    .map((room) => ({ room, distanceMm: getDistanceToOutline(room, position) }))
-    .filter(({ distanceMm }) => distanceMm <= thicknessMm)
-    .sort((a, b) => a.distanceMm - b.distanceMm)
-    .at(0)?.room;
+  const rooms = findRoomsInBounds(plan, levelId, getPointBounds(position, thicknessMm));
+  return findMinBy(
+    rooms.filter(hasWalls),
+    ({ corners }) => getDistanceToOutline(position, corners, true),
+    thicknessMm,
+  );
 }
 
 /** A note on a wall, a door or a window belongs to the nearest room. */

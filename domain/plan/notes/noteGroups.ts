@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
-import type { Plan } from '@/domain/plan/schema';
+import { groupByKey } from '@/domain/utils/groupByKey';
+import type { Plan } from '../schema';
 import { formatNoteLocation, getNoteEntries, type NoteEntry } from './noteEntries';
 import { filterNoteEntries, type NoteFilter } from './noteFilter';
 

@@ -3,7 +3,7 @@ import { generateStorey } from '@/dev/samples/generateStorey';
 import { createDragSession } from '@/domain/editor/dragSession';
 import { buildDragLayer } from '@/domain/editor/layers/buildDragLayer';
 import { TOOLS } from '@/domain/editor/tools/tools';
-import { hasSelfIntersection } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import { planSchema } from '@/domain/plan/schema';
 import { applyResult, createContext, tapPoints } from './toolHarness';
 

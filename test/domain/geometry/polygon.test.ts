@@ -3,9 +3,9 @@ import {
   getEdge,
   getOutwardNormals,
   getPerimeter,
-  hasSelfIntersection,
   isPointInPolygon,
 } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 
 const createCorners = (coordinates) =>
   coordinates.split(' ').map((pair) => {

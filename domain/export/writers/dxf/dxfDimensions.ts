@@ -2,9 +2,9 @@ import { AlignedDimension, BlockFlags, DimensionType, type DxfWriter } from '@ta
 import type { Drawing, Region } from '@/domain/drawing/drawing';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
 import { offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import type { Dimension, Project } from '@/domain/plan/schema';
 import { MM_PER_INCH, MM_PER_METRE } from '@/domain/units/units';
+import { groupByKey } from '@/domain/utils/groupByKey';
 import { addPrimitive, convertFontSize, convertPoint, type DxfScale } from './dxfEntities';
 
 const GROUP_CODES = { real: 40, integer: 70 };

@@ -11,8 +11,9 @@ import type { ArcPrimitive, Contour, Primitive, TextPrimitive } from '@/domain/d
 import type { Point } from '@/domain/geometry/point';
 import { getSignedArea, isPointInPolygon } from '@/domain/geometry/polygon';
 import { convertToDegrees } from '@/domain/geometry/scalar';
-import { groupByKey } from '@/domain/plan/adjacency/groupByKey';
 import { replaceControlCharacters } from '@/domain/text/replaceControlCharacters';
+import { findMinBy } from '@/domain/utils/findMinBy';
+import { groupByKey } from '@/domain/utils/groupByKey';
 
 const TEXT_ALIGNMENTS = {
   start: TextHorizontalAlignment.Left,
@@ -94,10 +95,11 @@ export function addPrimitive(block: DxfBlock, primitive: Primitive, scale: DxfSc
 /** Returns each outer contour followed by its holes. */
 function groupContours(contours: Contour[]): Contour[][] {
   const outerContours = contours.filter(({ points }) => getSignedArea(points) > 0);
-  const findParent = (hole: Contour): Contour =>
-    outerContours
-      .filter(({ points }) => isPointInPolygon(hole.points[0], points))
-      .sort((a, b) => getSignedArea(a.points) - getSignedArea(b.points))[0];
+  const findParent = (hole: Contour): Contour | undefined =>
+    findMinBy(
+      outerContours.filter(({ points }) => isPointInPolygon(hole.points[0], points)),
+      ({ points }) => getSignedArea(points),
+    );
   const holes = contours.filter(({ points }) => getSignedArea(points) < 0);
   const holesByParent = groupByKey(holes, findParent);
   return outerContours.map((contour) => [contour, ...(holesByParent.get(contour) ?? [])]);

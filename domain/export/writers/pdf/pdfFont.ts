@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 import type { FontFace, ShapedGlyph } from '@/domain/text/fontFace';
+import { getOrCreate } from '@/domain/utils/getOrCreate';
 import { formatHexUint16, formatHexUtf16, type PdfFileWriter } from './pdfFileWriter';
 
 const MAX_CMAP_BLOCK_LENGTH = 100;
@@ -17,15 +18,14 @@ export interface PdfFont {
   hexCidsByKey: Map<string, string>;
 }
 
+export function createPdfFont(face: FontFace): PdfFont {
+  return { face, glyphs: [], hexCidsByKey: new Map() };
+}
+
 /** Returns the CID of glyph as four hexadecimal digits, adding it to font if it is new. */
 export function encodeGlyph(font: PdfFont, glyph: ShapedGlyph): string {
   const key = `${glyph.glyphId} ${glyph.text}`;
-  let hexCid = font.hexCidsByKey.get(key);
-  if (hexCid === undefined) {
-    hexCid = formatHexUint16(font.glyphs.push(glyph));
-    font.hexCidsByKey.set(key, hexCid);
-  }
-  return hexCid;
+  return getOrCreate(font.hexCidsByKey, key, () => formatHexUint16(font.glyphs.push(glyph)));
 }
 
 /** Returns the advance that the font declares, before shaping adjusts it. */

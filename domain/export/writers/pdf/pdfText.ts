@@ -1,19 +1,14 @@
 import type { TextPrimitive } from '@/domain/drawing/primitives';
 import { UNITS_PER_EM, type FontFace } from '@/domain/text/fontFace';
 import type { ShapedLine } from '@/domain/text/lineShaper';
+import { getOrCreate } from '@/domain/utils/getOrCreate';
 import { formatNumber, formatNumbers } from '../formatNumber';
 import { formatColor, formatGlyphOutline } from '../graphicsOperators';
 import { formatLineMatrix, positionGlyphs } from '../textPlacement';
-import { encodeGlyph, getNominalAdvance, type PdfFont } from './pdfFont';
+import { createPdfFont, encodeGlyph, getNominalAdvance, type PdfFont } from './pdfFont';
 import { separateLeadingMarks } from './separateLeadingMarks';
 
 export type PdfFonts = Map<FontFace, PdfFont>;
-
-function getOrCreateFont(fonts: PdfFonts, face: FontFace): PdfFont {
-  const font = fonts.get(face) ?? { face, glyphs: [], hexCidsByKey: new Map() };
-  fonts.set(face, font);
-  return font;
-}
 
 /**
  * Formats one text object, and adds its glyphs to fonts. Marks are filled as outlines: their
@@ -32,7 +27,8 @@ export function formatPdfText(text: TextPrimitive, line: ShapedLine, fonts: PdfF
     }
     let run = runs.at(-1);
     if (run?.font.face !== glyph.face || run.rise !== origin.y) {
-      run = { font: getOrCreateFont(fonts, glyph.face), rise: origin.y, elements: '' };
+      const font = getOrCreate(fonts, glyph.face, () => createPdfFont(glyph.face));
+      run = { font, rise: origin.y, elements: '' };
       runs.push(run);
     }
     if (origin.x !== penX) run.elements += formatNumber(penX - origin.x);

@@ -1,6 +1,6 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getDistance } from '@/domain/geometry/point';
-import { hasSelfIntersection } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import {
   captureOutline,
   fitCapture,

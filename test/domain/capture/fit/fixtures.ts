@@ -2,10 +2,15 @@ import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import type { CapturedRoom } from '@/domain/capture/capturedRoom';
 import { fitRoom, type FitInput } from '@/domain/capture/fit/fitRoom';
 import { convertToWorldPoint } from '@/domain/capture/worldSpace';
-import { getEdgeVectors, getMagnitude, getMeanPoint } from '@/domain/geometry/edgeVectors';
-import { rotatePoint, type Point } from '@/domain/geometry/point';
+import {
+  getMagnitude,
+  getMeanPoint,
+  getRotationBetween,
+  rotatePoint,
+  type Point,
+} from '@/domain/geometry/point';
+import { getEdgeVectors } from '@/domain/geometry/polygon';
 import { convertToDegrees, convertToRadians } from '@/domain/geometry/scalar';
-import { getRotationBetween } from '@/domain/geometry/skew';
 
 export const RECTANGLE = getRectangleCorners(0, 0, 4000, 3000);
 /** Corner 2 is 25 mm too far right. */

@@ -5,7 +5,7 @@ import { createRandomSource } from '@/dev/samples/random';
 import { simulateCapture } from '@/dev/samples/simulateCapture';
 import { convertToPlanPoint } from '@/domain/capture/worldSpace';
 import { rotatePoint } from '@/domain/geometry/point';
-import { hasSelfIntersection } from '@/domain/geometry/polygon';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import { fitCapture, getTurnsDeg, matchNumbers } from './fixtures';
 
 function simulateWallErrors({ noiseLevel = 1, isOblique = false, hasMeasuredLength = false }) {

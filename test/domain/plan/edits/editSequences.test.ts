@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { createIdSequence } from '@/dev/samples/createIdSequence';
-import { getEdges, hasSelfIntersection } from '@/domain/geometry/polygon';
+import { getEdges } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
+import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import { isRejected } from '@/domain/plan/edit';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { isPlanValid } from '@/domain/plan/projectFile';

@@ -1,3 +1,5 @@
+import { getDistanceAlong, type Segment } from './segment';
+
 /** Empty when endMm <= startMm. */
 export interface Interval {
   startMm: number;
@@ -18,6 +20,13 @@ export function intersectIntervals(intervals: readonly Interval[]): Interval {
     startMm: Math.max(...intervals.map((interval) => interval.startMm)),
     endMm: Math.min(...intervals.map((interval) => interval.endMm)),
   };
+}
+
+/** Returns the distances along axis between which the projection of a segment lies. */
+export function getProjectedInterval(axis: Segment, { start, end }: Segment): Interval {
+  const startMm = getDistanceAlong(axis, start);
+  const endMm = getDistanceAlong(axis, end);
+  return { startMm: Math.min(startMm, endMm), endMm: Math.max(startMm, endMm) };
 }
 
 export function getUnionLength(intervals: readonly Interval[]): number {

@@ -1,0 +1,13 @@
+/** Returns the value of key, after storing createValue() in map if key is absent. */
+export function getOrCreate<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
+}
