@@ -5,8 +5,10 @@ import { openMenuItem } from '../support/openMenuItem';
 
 /** The Room list is virtualized, so a row exists only once its predecessor is on screen. */
 async function scrollPastWalls(page) {
-  for (const wallNumber of [2, 3, 4])
-    await page.getByLabel(`Add door or window to Wall ${wallNumber}`).scrollIntoViewIfNeeded();
+  for (const wallNumber of [1, 2, 3, 4])
+    await page
+      .getByLabel(`Add door or window to Wall ${wallNumber}`)
+      .evaluate((button) => button.scrollIntoView());
 }
 
 test('Editor menu', async ({ page, auditScreen }) => {
