@@ -13,7 +13,7 @@ import { sumValues } from '@/domain/geometry/scalar';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import type { Plan } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
-import { PT_PER_MM } from '@/domain/units/units';
+import { getMmPerPt } from '@/domain/units/scales';
 import { groupByKey } from '@/domain/utils/groupByKey';
 import { readPlansFile } from './readPlansFile';
 
@@ -86,7 +86,7 @@ for (const [kind, entries] of groupByKey(
   readPlansFile(plansFile),
   (entry) => entry.kind ?? 'plan',
 )) {
-  const counts = entries.map(({ plan }) => countLabels(plan, Number(scaleDenominator) / PT_PER_MM));
+  const counts = entries.map(({ plan }) => countLabels(plan, getMmPerPt(Number(scaleDenominator))));
   totalsByKind[kind] = Object.fromEntries(
     Object.keys(counts[0]).map((key) => [key, sumValues(counts.map((count) => count[key]))]),
   );

@@ -4,7 +4,7 @@ import { buildPlan } from '@/dev/samples/buildPlan';
 import { createFileName } from '@/domain/export/createFileName';
 import { validateOutline } from '@/domain/plan/edits/validateOutline';
 import { normalizePlan } from '@/domain/plan/normalizePlan';
-import { planSchema, type Plan } from '@/domain/plan/schema';
+import { colorSchema, type Plan } from '@/domain/plan/schema';
 
 type Corner = [number, number];
 
@@ -28,7 +28,7 @@ const roomSchema = z
       .array(z.tuple([z.number(), z.number()]))
       .min(3, { abort: true })
       .transform(removeClosingCorner),
-    fillColor: planSchema.shape.rooms.element.shape.fillColor.optional(),
+    fillColor: colorSchema.optional(),
     openings: z.array(openingSchema).default([]),
   })
   .superRefine(({ cornersMm, openings }, context) => {

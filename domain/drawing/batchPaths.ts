@@ -1,10 +1,5 @@
 import { formatPathData, type OutputTransform } from './pathData';
-import type { Primitive, Stroke } from './primitives';
-
-interface Paint {
-  fillColor?: string;
-  stroke?: Stroke;
-}
+import type { Paint, Primitive } from './primitives';
 
 export interface PathBatch extends Paint {
   pathData: string;

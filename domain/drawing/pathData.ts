@@ -1,5 +1,7 @@
 import { ZERO_VECTOR, type Point } from '@/domain/geometry/point';
+import { RIGHT_ANGLE_RAD } from '@/domain/geometry/skew';
 import type { ArcPrimitive, PathPrimitive } from './primitives';
+import { getArcPoint } from './shapes';
 
 /** Maps drawing coordinates to output points: (point - origin) / unitsPerPt. */
 export interface OutputTransform {
@@ -19,19 +21,15 @@ function formatPoint({ x, y }: Point, { origin, unitsPerPt }: OutputTransform): 
 }
 
 function formatArc(arc: ArcPrimitive, transform: OutputTransform): string {
-  const { center, radius, startAngleRad, sweepRad } = arc;
+  const { radius, startAngleRad, sweepRad } = arc;
   const radiusPt = Math.round((radius / transform.unitsPerPt) * STEPS_PER_PT) / STEPS_PER_PT;
   // An SVG arc is defined by its end points, which is ill-conditioned near a half or full turn.
-  const segmentCount = Math.ceil(sweepRad / (Math.PI / 2));
+  const segmentCount = Math.ceil(sweepRad / RIGHT_ANGLE_RAD);
   let pathData = '';
   for (let index = 0; index <= segmentCount; index++) {
     const angleRad = startAngleRad + (sweepRad * index) / segmentCount;
-    const point = {
-      x: center.x + radius * Math.cos(angleRad),
-      y: center.y + radius * Math.sin(angleRad),
-    };
     pathData += index === 0 ? 'M' : `A${radiusPt} ${radiusPt} 0 0 1 `;
-    pathData += formatPoint(point, transform);
+    pathData += formatPoint(getArcPoint(arc, angleRad), transform);
   }
   return pathData;
 }

@@ -18,6 +18,11 @@ export interface Stroke {
   isDashed?: boolean;
 }
 
+export interface Paint {
+  fillColor?: string;
+  stroke?: Stroke;
+}
+
 export interface Contour {
   points: Point[];
   isClosed: boolean;
@@ -27,26 +32,22 @@ export interface Contour {
  * Contours are filled together with the nonzero rule: outer contours run clockwise and holes
  * counterclockwise. On paper they do not overlap, so the even-odd rule gives the same result.
  */
-export interface PathPrimitive {
+export interface PathPrimitive extends Paint {
   kind: 'path';
   layer: DrawingLayer;
   contours: Contour[];
-  fillColor?: string;
-  stroke?: Stroke;
   /** Set on the line, the arrowheads and the text of a dimension. */
   dimensionId?: string;
 }
 
 /** Angles run clockwise from the x axis. sweepRad is in (0, 2π]; 2π is a circle. */
-export interface ArcPrimitive {
+export interface ArcPrimitive extends Paint {
   kind: 'arc';
   layer: DrawingLayer;
   center: Point;
   radius: number;
   startAngleRad: number;
   sweepRad: number;
-  fillColor?: string;
-  stroke?: Stroke;
 }
 
 /** One line of text. position is on the baseline; angleRad rotates clockwise about it. */

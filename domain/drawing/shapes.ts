@@ -1,7 +1,14 @@
 import { getBoxCorners, getBoxPoint, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { getAngleRad, type Point } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
-import { BASELINE_OFFSET_EM, type Contour, type TextPrimitive } from './primitives';
+import {
+  BASELINE_OFFSET_EM,
+  type ArcPrimitive,
+  type Contour,
+  type DrawingLayer,
+  type Paint,
+  type TextPrimitive,
+} from './primitives';
 
 /** Covers the ascent and descent of Noto Sans. */
 export const LINE_HEIGHT_EM = 1.4;
@@ -14,6 +21,19 @@ export function createPolyline(...points: Point[]): Contour {
 
 export function createBoxContour(box: OrientedBox): Contour {
   return { points: getBoxCorners(box), isClosed: true };
+}
+
+export function createCircle(
+  layer: DrawingLayer,
+  center: Point,
+  radius: number,
+  paint: Paint,
+): ArcPrimitive {
+  return { kind: 'arc', layer, center, radius, startAngleRad: 0, sweepRad: 2 * Math.PI, ...paint };
+}
+
+export function getArcPoint({ center, radius }: ArcPrimitive, angleRad: number): Point {
+  return { x: center.x + radius * Math.cos(angleRad), y: center.y + radius * Math.sin(angleRad) };
 }
 
 /** Returns the direction of upright text along direction. Near-vertical text always reads upward. */

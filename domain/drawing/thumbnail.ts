@@ -6,7 +6,7 @@ import { roundToIncrement } from '@/domain/geometry/scalar';
 import { compareRoomsBySize } from '@/domain/plan/adjacency/overlaps';
 import { hasFloor } from '@/domain/plan/adjacency/roomGeometry';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
-import type { Plan, Room } from '@/domain/plan/schema';
+import { colorSchema, type Plan, type Room } from '@/domain/plan/schema';
 import { formatPathData } from './pathData';
 
 /** Thumbnail coordinates are integers from 0 to this value. */
@@ -18,10 +18,7 @@ const SHAPE_JSON_LENGTH = JSON.stringify({ fillColor: '#000000', pathData: '' })
 
 export const thumbnailSchema = z.array(
   z.object({
-    fillColor: z
-      .string()
-      .regex(/^#[0-9a-fA-F]{6}$/)
-      .nullable(),
+    fillColor: colorSchema.nullable(),
     pathData: z
       .string()
       .max(MAX_JSON_LENGTH)

@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/geometry/point';
+import { findRoomById } from '@/domain/plan/adjacency/roomIndex';
 import { isRejected, type EditResult, type IdFactory } from '@/domain/plan/edit';
 import { addRoom } from '@/domain/plan/edits/addRoom';
 import { getRecord, updateRecord } from '@/domain/plan/edits/recordLists';
@@ -10,7 +11,7 @@ import { EMPTY_DRAFT, type Draft } from './toolState';
 
 /** Returns the number of points that would be lost with the draft. */
 export function countUnsavedPoints({ points, roomId }: Draft, plan: Plan): number {
-  const chain = roomId === null ? undefined : plan.rooms.find(({ id }) => id === roomId);
+  const chain = findRoomById(plan, roomId);
   return points.length - (chain?.corners.length ?? 0);
 }
 
@@ -39,7 +40,7 @@ export function finishDraft(
   const outline = { corners: draft.points, closed };
   return {
     edit(plan) {
-      const chain = plan.rooms.find((room) => room.id === id);
+      const chain = findRoomById(plan, id);
       return chain
         ? extendChain(plan, chain, outline, createId)
         : addRoom(plan, { id, levelId, ...outline }, createId);

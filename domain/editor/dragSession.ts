@@ -1,5 +1,5 @@
 import type { Plan } from '@/domain/plan/schema';
-import { splitPlan } from './splitPlan';
+import { NO_RECORDS, splitPlan } from './splitPlan';
 import type { Drag } from './tool';
 
 /** A drag in progress. Each step edits and draws `dragged`; the magnifier also shows `rest`. */
@@ -11,9 +11,5 @@ export interface DragSession {
 
 export function createDragSession(plan: Plan, drag: Drag): DragSession {
   if (drag.element) return { drag, ...splitPlan(plan, drag.element) };
-  return {
-    drag,
-    dragged: { ...plan, rooms: [], dimensions: [], openings: [], notes: [] },
-    rest: plan,
-  };
+  return { drag, dragged: { ...plan, ...NO_RECORDS }, rest: plan };
 }

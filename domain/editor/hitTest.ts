@@ -3,9 +3,8 @@ import { getOpeningSymbols } from '@/domain/drawing/openings/openingSymbols';
 import { doBoundsOverlap, getPointBounds } from '@/domain/geometry/bounds';
 import { getDistanceToBox } from '@/domain/geometry/orientedBox';
 import { getDistance, type Point } from '@/domain/geometry/point';
-import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { getDistanceToSegment, getNearestPoint } from '@/domain/geometry/segment';
-import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomGeometry, isPointInRoom } from '@/domain/plan/adjacency/roomGeometry';
 import { findNearbyRooms, findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
 import { findMinBy } from '@/domain/utils/findMinBy';
@@ -22,14 +21,14 @@ const GAP_TOLERANCE_MM = 1;
 /** Inside a room that is small on screen the radius shrinks, so that its floor can be touched. */
 function getTouchRadiusMm(room: Room, point: Point, mmPerPt: number): number {
   const radiusMm = TOUCH_RADIUS_PT * mmPerPt;
-  if (!room.closed || !isPointInPolygon(point, room.corners)) return radiusMm;
+  if (!isPointInRoom(point, room)) return radiusMm;
   // Area / perimeter is between a quarter and a half of a rectangle's width.
   return Math.min(radiusMm, room.areaMm2 / room.perimeterMm / 2);
 }
 
 export function findCornerIndexAt(room: Room, point: Point, mmPerPt: number): number | undefined {
   return findMinBy(
-    room.corners.map((_, cornerIndex) => cornerIndex),
+    [...room.corners.keys()],
     (cornerIndex) => getDistance(room.corners[cornerIndex], point),
     getTouchRadiusMm(room, point, mmPerPt),
   );

@@ -6,7 +6,7 @@ import type { Opening, Plan, Room } from '@/domain/plan/schema';
 
 type PlanRecords = Pick<Plan, 'rooms' | 'dimensions' | 'openings' | 'notes'>;
 
-const NO_RECORDS: PlanRecords = { rooms: [], dimensions: [], openings: [], notes: [] };
+export const NO_RECORDS: PlanRecords = { rooms: [], dimensions: [], openings: [], notes: [] };
 
 function getRoomRecords(plan: Plan, room: Room): PlanRecords {
   return {

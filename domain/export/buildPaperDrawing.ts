@@ -3,13 +3,8 @@ import type { Drawing } from '@/domain/drawing/drawing';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
 import type { Plan } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
-import { PT_PER_MM } from '@/domain/units/units';
+import { getMmPerPt } from '@/domain/units/scales';
 import type { ExportOptions } from './exportOptions';
-
-/** Returns the plan millimetres that one point on paper represents. */
-export function getMmPerPt(scaleDenominator: number): number {
-  return scaleDenominator / PT_PER_MM;
-}
 
 export function buildPaperDrawing(
   plan: Plan,

@@ -1,5 +1,5 @@
+import { getMmPerPt } from '@/domain/units/scales';
 import { buildModelDrawing } from './buildModelDrawing';
-import { getMmPerPt } from './buildPaperDrawing';
 import type { ExportFile } from './exportFile';
 import { getExportedLevels, type ExportFormat } from './exportOptions';
 import type { PlanDocument } from './planDocument';

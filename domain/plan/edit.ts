@@ -25,3 +25,15 @@ export type PlanEdit = (plan: Plan) => EditResult;
 export function isRejected(result: EditResult): result is RejectedEdit {
   return 'rejection' in result;
 }
+
+/** Applies editItem for each of items, in order. The first rejection rejects them all. */
+export function editEach<Item>(
+  plan: Plan,
+  items: readonly Item[],
+  editItem: (currentPlan: Plan, item: Item) => EditResult,
+): EditResult {
+  return items.reduce<EditResult>(
+    (result, item) => (isRejected(result) ? result : editItem(result, item)),
+    plan,
+  );
+}

@@ -1,6 +1,7 @@
 import { getUnionArea, getUnionLength, type Rectangle } from '@/domain/geometry/interval';
 import { sumValues } from '@/domain/geometry/scalar';
 import { getRoomOverlap } from '@/domain/plan/adjacency/overlaps';
+import { hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import type { Level, Opening, Plan, Room, TakeoffSettings } from '@/domain/plan/schema';
 import { convertQuantity } from '@/domain/units/formatQuantity';
@@ -118,7 +119,7 @@ export function computeTakeoff(plan: Plan): Takeoff {
 
   for (const level of plan.project.levels) {
     const measuredRooms = getLevelRooms(plan, level.id)
-      .filter((room) => room.closed && room.kind === 'interior')
+      .filter(hasWalls)
       .map((room) => measureRoom(plan, room, cutoutsByRoom.get(room) ?? []));
     if (measuredRooms.length === 0) continue;
 

@@ -1,9 +1,13 @@
 import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE } from './units';
 
-export type Unit = 'm' | 'cm' | 'mm' | 'yd' | 'ft' | 'in';
+const LENGTH_UNITS = ['m', 'cm', 'mm', 'yd', 'ft', 'in'] as const;
+export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
 /** subunits are the units that the next term may have. */
-export const UNITS: Record<Unit, { namePattern: RegExp; mmPerUnit: number; subunits: Unit[] }> = {
+export const UNIT_DEFINITIONS: Record<
+  LengthUnit,
+  { namePattern: RegExp; mmPerUnit: number; subunits: LengthUnit[] }
+> = {
   m: { namePattern: /^(m|met(re|er)s?)$/, mmPerUnit: MM_PER_METRE, subunits: ['cm', 'mm'] },
   cm: { namePattern: /^(cm|centimet(re|er)s?)$/, mmPerUnit: 10, subunits: ['mm'] },
   mm: { namePattern: /^(mm|millimet(re|er)s?)$/, mmPerUnit: 1, subunits: [] },
@@ -16,7 +20,7 @@ export const UNITS: Record<Unit, { namePattern: RegExp; mmPerUnit: number; subun
  * The separators that mean thousands in `3,500` and `3.500`. Metres often have three decimals, and
  * centimetres and millimetres never do. Imperial lengths follow US notation.
  */
-export const GROUP_SEPARATORS: Record<Unit, string[]> = {
+export const GROUP_SEPARATORS: Record<LengthUnit, string[]> = {
   m: [],
   cm: [',', '.'],
   mm: [',', '.'],
@@ -25,6 +29,6 @@ export const GROUP_SEPARATORS: Record<Unit, string[]> = {
   in: [','],
 };
 
-export function findUnit(unitName: string): Unit | undefined {
-  return (Object.keys(UNITS) as Unit[]).find((unit) => UNITS[unit].namePattern.test(unitName));
+export function findUnit(unitName: string): LengthUnit | undefined {
+  return LENGTH_UNITS.find((unit) => UNIT_DEFINITIONS[unit].namePattern.test(unitName));
 }

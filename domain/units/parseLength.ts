@@ -1,15 +1,15 @@
 import { sumValues } from '@/domain/geometry/scalar';
 import { splitLengthTerms, type LengthTerm } from './lengthTerms';
-import { findUnit, GROUP_SEPARATORS, UNITS, type Unit } from './lengthUnits';
+import { findUnit, GROUP_SEPARATORS, UNIT_DEFINITIONS, type LengthUnit } from './lengthUnits';
 import { normalizeNumericText } from './normalizeNumericText';
 import { parseDecimal } from './parseDecimal';
 
 export type DefaultUnit = 'm' | 'mm' | 'in';
 export type ParsedLength = { lengthMm: number } | { error: string };
 
-interface Quantity {
+interface UnitValue {
   value: number;
-  unit: Unit;
+  unit: LengthUnit;
 }
 
 const EXAMPLES: Record<DefaultUnit, string> = {
@@ -46,7 +46,7 @@ function joinDigitGroups(text: string, defaultUnit: DefaultUnit): string {
 }
 
 /** Returns the unit of each term, or undefined where none is named or implied. */
-function resolveUnits(terms: LengthTerm[], defaultUnit: DefaultUnit): (Unit | undefined)[] {
+function resolveUnits(terms: LengthTerm[], defaultUnit: DefaultUnit): (LengthUnit | undefined)[] {
   const units = terms.map(({ unitName }) => findUnit(unitName ?? ''));
   const [first, second] = units;
   if (units.length === 1) return [first ?? defaultUnit];
@@ -58,7 +58,7 @@ function resolveUnits(terms: LengthTerm[], defaultUnit: DefaultUnit): (Unit | un
   return isFeetAndInches ? ['ft', 'in'] : units;
 }
 
-function evaluateTerm(term: LengthTerm, unit: Unit): number | ErrorCause {
+function evaluateTerm(term: LengthTerm, unit: LengthUnit): number | ErrorCause {
   const { decimal = '0', numerator, denominator, unitName } = term;
   // `3m5` could be 3.05 m or 3.5 m.
   if (unit === 'cm' && !unitName && !/^\d\d/.test(decimal)) return 'ambiguousCentimetres';
@@ -78,20 +78,20 @@ function removeRoundingError(lengthMm: number): number {
   return Number(lengthMm.toFixed(6));
 }
 
-function convertToMm({ value, unit }: Quantity): number {
-  return removeRoundingError(value * UNITS[unit].mmPerUnit);
+function convertToMm({ value, unit }: UnitValue): number {
+  return removeRoundingError(value * UNIT_DEFINITIONS[unit].mmPerUnit);
 }
 
 /** next must be a remainder of previous, as `3"` is in `12' 3"`. */
-function validateRemainder(previous: Quantity, next: Quantity): ErrorCause | null {
-  const { subunits, mmPerUnit } = UNITS[previous.unit];
+function validateRemainder(previous: UnitValue, next: UnitValue): ErrorCause | null {
+  const { subunits, mmPerUnit } = UNIT_DEFINITIONS[previous.unit];
   if (!subunits.includes(next.unit) || !Number.isInteger(previous.value)) return 'unrelatedTerms';
   if (convertToMm(next) < mmPerUnit) return null;
   return previous.unit === 'ft' ? 'inchOverflow' : 'unrelatedTerms';
 }
 
 function sumTerms(terms: LengthTerm[], defaultUnit: DefaultUnit): number | ErrorCause {
-  const quantities: Quantity[] = [];
+  const quantities: UnitValue[] = [];
   for (const [index, unit] of resolveUnits(terms, defaultUnit).entries()) {
     if (!unit) return 'unrelatedTerms';
     const value = evaluateTerm(terms[index], unit);

@@ -1,4 +1,4 @@
-import type { Units } from './units';
+import { PT_PER_MM, type Units } from './units';
 
 interface DrawingScale {
   denominator: number;
@@ -27,4 +27,9 @@ export function formatScale(denominator: number): string {
     (candidate) => candidate.denominator === denominator,
   );
   return scale?.label ?? `1:${denominator}`;
+}
+
+/** Returns the plan millimetres that one point on paper represents. */
+export function getMmPerPt(scaleDenominator: number): number {
+  return scaleDenominator / PT_PER_MM;
 }

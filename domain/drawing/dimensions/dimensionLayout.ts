@@ -107,12 +107,6 @@ export function getAutoLabels(context: DrawingContext, room: Room): DimensionLab
   );
 }
 
-/** Returns the box along the whole of edge between two offsets. */
-export function createBandBox(edge: RoomEdge, offsetMm: number, endOffsetMm: number): OrientedBox {
-  const center = getEdgePoint(edge, edge.lengthMm / 2, (offsetMm + endOffsetMm) / 2);
-  return createBox(center, edge.direction, edge.lengthMm, Math.abs(endOffsetMm - offsetMm));
-}
-
 /** A shift of 0 centers the text above the line; -1 and 1 align it with the line's ends. */
 export function createLabelBox(
   { edge, widthEm, textDirection, textSide }: DimensionLabel,

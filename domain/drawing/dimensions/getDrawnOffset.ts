@@ -2,7 +2,7 @@ import { getBounds } from '@/domain/geometry/bounds';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomById } from '@/domain/plan/adjacency/roomIndex';
 import type { Dimension, Plan } from '@/domain/plan/schema';
-import { PT_PER_MM } from '@/domain/units/units';
+import { getMmPerPt } from '@/domain/units/scales';
 import { buildDrawing } from '../buildDrawing';
 import { LIGHT_SCREEN_STYLE } from '../styles';
 import { getLeftOffsetMm } from './dimensionLayout';
@@ -16,7 +16,7 @@ export function getDrawnOffsetMm(plan: Plan, dimension: Dimension): number {
   if (!dimension.auto || room === null || dimension.edgeIndex === null) return dimension.offsetMm;
 
   const style = LIGHT_SCREEN_STYLE;
-  const mmPerPt = plan.project.scaleDenominator / PT_PER_MM;
+  const mmPerPt = getMmPerPt(plan.project.scaleDenominator);
   const visibleBounds = getBounds([dimension.start, dimension.end]);
   const { regions } = buildDrawing(plan, { levelId: room.levelId, mmPerPt, style, visibleBounds });
   for (const region of regions) {

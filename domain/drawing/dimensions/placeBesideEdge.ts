@@ -1,12 +1,11 @@
 import { createBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
+import { createBandBox, getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
 import { COSTS, getLabelCost, type Obstacles } from '../labels/obstacles';
 import { LINE_HEIGHT_EM } from '../shapes';
 import {
-  createBandBox,
   createLabelBox,
   getEmMm,
   type DimensionLabel,

@@ -2,7 +2,7 @@ import { expandBounds } from '@/domain/geometry/bounds';
 import { createSegmentBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { getLeftNormal } from '@/domain/geometry/point';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
-import type { RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
+import { createBandBox, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import {
   findRoomAtPoint,
   findRoomById,
@@ -14,7 +14,6 @@ import { formatLength } from '@/domain/units/formatLength';
 import { isSelected, type DrawingContext } from '../drawing';
 import { getWallBoxes, isBlocked, type Obstacles } from '../labels/obstacles';
 import {
-  createBandBox,
   createDimensionLabel,
   createLabelBox,
   getEmMm,

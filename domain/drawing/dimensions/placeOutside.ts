@@ -2,16 +2,20 @@ import { expandBounds } from '@/domain/geometry/bounds';
 import { expandBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
-import { getRoomGeometry, hasFloor, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
+import {
+  createBandBox,
+  getRoomGeometry,
+  hasFloor,
+  hasWalls,
+} from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
-import type { ObstacleSearch } from '../labels/placeFixedLabels';
 import { addDoorSwings, COSTS, getLabelCost } from '../labels/obstacles';
+import type { ObstacleSearch } from '../labels/placeFixedLabels';
 import { LINE_HEIGHT_EM } from '../shapes';
 import {
-  createBandBox,
   createLabelBox,
   getAutoLabels,
   getEmMm,

@@ -1,8 +1,8 @@
 import { doBoundsOverlap, type Bounds } from '@/domain/geometry/bounds';
-import { createBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
-import { getEdgePoint, getRoomGeometry, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
+import { createBandBox, getRoomGeometry, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { getOpeningSymbols } from '../openings/openingSymbols';
 
@@ -62,9 +62,5 @@ export function getLabelCost(box: OrientedBox, obstacles: Obstacles): number {
 /** Returns a box for each edge of room, which is thicknessMm deep if the room has walls. */
 export const getWallBoxes = memoizeByIdentity((room: Room, thicknessMm: number): OrientedBox[] => {
   const { edges, edgeBoxes } = getRoomGeometry(room);
-  if (!hasWalls(room)) return edgeBoxes;
-  return edges.map((edge) => {
-    const center = getEdgePoint(edge, edge.lengthMm / 2, thicknessMm / 2);
-    return createBox(center, edge.direction, edge.lengthMm, thicknessMm);
-  });
+  return hasWalls(room) ? edges.map((edge) => createBandBox(edge, 0, thicknessMm)) : edgeBoxes;
 });

@@ -4,8 +4,8 @@ import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import type { Note } from '@/domain/plan/schema';
 import { getLegibleColor } from '../colors';
 import type { DrawingOptions } from '../drawing';
-import type { ArcPrimitive, Primitive, Stroke } from '../primitives';
-import { createBoxText, createPolyline } from '../shapes';
+import type { Primitive } from '../primitives';
+import { createBoxText, createCircle, createPolyline } from '../shapes';
 
 /** Relative to the style's noteFontSizePt. */
 export const MARKER_RADIUS_EM = 0.9;
@@ -23,25 +23,6 @@ const CHECK_MARK = [
 /** The distance from the center of a marker to the far side of its badge. */
 export const MARKER_EXTENT_EM = MARKER_RADIUS_EM * (BADGE_OFFSET.x + BADGE_RADIUS);
 
-export function createDisc(
-  center: Point,
-  radius: number,
-  fillColor: string,
-  stroke?: Stroke,
-): ArcPrimitive {
-  const sweepRad = 2 * Math.PI;
-  return {
-    kind: 'arc',
-    layer: 'notes',
-    center,
-    radius,
-    startAngleRad: 0,
-    sweepRad,
-    fillColor,
-    stroke,
-  };
-}
-
 /** Draws the note's number in a disc: solid while it is open, hollow with a check mark when done. */
 export function drawNoteMarker(
   note: Note,
@@ -49,7 +30,7 @@ export function drawNoteMarker(
   { style, mmPerPt }: Pick<DrawingOptions, 'style' | 'mmPerPt'>,
 ): Primitive[] {
   const { noteFontSizePt, noteBackgroundColor, mediumLineWidthPt, thickLineWidthPt } = style;
-  const radius = MARKER_RADIUS_EM * noteFontSizePt * mmPerPt;
+  const radiusMm = MARKER_RADIUS_EM * noteFontSizePt * mmPerPt;
   const categoryColor = NOTE_CATEGORY_STYLES[note.category].color;
   const text = String(note.noteNumber);
   const sizeEm = NUMBER_SIZES_EM[Math.min(text.length, NUMBER_SIZES_EM.length) - 1];
@@ -65,18 +46,24 @@ export function drawNoteMarker(
     });
 
   if (note.status === 'open') {
-    const rim = { color: OPEN_NUMBER_COLOR, widthPt: thickLineWidthPt };
-    return [createDisc(center, radius, categoryColor, rim), createNumber(OPEN_NUMBER_COLOR)];
+    const stroke = { color: OPEN_NUMBER_COLOR, widthPt: thickLineWidthPt };
+    return [
+      createCircle('notes', center, radiusMm, { fillColor: categoryColor, stroke }),
+      createNumber(OPEN_NUMBER_COLOR),
+    ];
   }
 
   const color = getLegibleColor(categoryColor, noteBackgroundColor);
+  const stroke = { color, widthPt: mediumLineWidthPt };
   const getBadgePoint = ({ x, y }: Point): Point => ({
-    x: center.x + (BADGE_OFFSET.x + x) * radius,
-    y: center.y + (BADGE_OFFSET.y + y) * radius,
+    x: center.x + (BADGE_OFFSET.x + x) * radiusMm,
+    y: center.y + (BADGE_OFFSET.y + y) * radiusMm,
   });
   return [
-    createDisc(center, radius, noteBackgroundColor, { color, widthPt: mediumLineWidthPt }),
-    createDisc(getBadgePoint(ZERO_VECTOR), BADGE_RADIUS * radius, color),
+    createCircle('notes', center, radiusMm, { fillColor: noteBackgroundColor, stroke }),
+    createCircle('notes', getBadgePoint(ZERO_VECTOR), BADGE_RADIUS * radiusMm, {
+      fillColor: color,
+    }),
     {
       kind: 'path',
       layer: 'notes',

@@ -6,8 +6,14 @@ import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import { getLegibleColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Primitive } from '../primitives';
-import { createBoxContour, createBoxText, createPolyline, LINE_HEIGHT_EM } from '../shapes';
-import { createDisc, drawNoteMarker, MARKER_RADIUS_EM } from './drawNoteMarker';
+import {
+  createBoxContour,
+  createBoxText,
+  createCircle,
+  createPolyline,
+  LINE_HEIGHT_EM,
+} from '../shapes';
+import { drawNoteMarker, MARKER_RADIUS_EM } from './drawNoteMarker';
 import { FIRST_LINE_EM, TEXT_INDENT_EM, type PlacedNote } from './layoutNotes';
 
 const LEADER_DOT_RADIUS_PT = 1.5;
@@ -72,7 +78,7 @@ function drawLeader(context: DrawingContext, placedNote: PlacedNote): Primitive[
   const contours = [createPolyline(note.position, getLeaderEnd(context, placedNote))];
   return [
     { kind: 'path', layer: 'notes', contours, stroke: { color, widthPt: style.mediumLineWidthPt } },
-    createDisc(note.position, LEADER_DOT_RADIUS_PT * mmPerPt, color),
+    createCircle('notes', note.position, LEADER_DOT_RADIUS_PT * mmPerPt, { fillColor: color }),
   ];
 }
 

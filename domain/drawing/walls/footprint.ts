@@ -1,12 +1,7 @@
 import { EndType, FillRule, inflatePaths, JoinType, union, type Paths64 } from 'clipper2-ts';
-import { getBoundsCenter } from '@/domain/geometry/bounds';
 import { CLIPPER_UNITS_PER_MM } from '@/domain/geometry/clipperPaths';
 import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
-import {
-  getRoomClipperPath,
-  getRoomGeometry,
-  hasWalls,
-} from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomCenter, getRoomClipperPath, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import { findNearbyRooms, getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { MAX_COORDINATE_MM, MAX_WALL_THICKNESS_MM } from '@/domain/plan/limits';
 import type { Plan, Room } from '@/domain/plan/schema';
@@ -36,7 +31,7 @@ const closeRooms = memoizeByIdentity((_cacheKey: Room, rooms: Room[], thicknessM
 
 /** Returns the row-major index of the square of sizeMm that contains the center of room. */
 export function getGridIndex(room: Room, sizeMm: number): number {
-  const { x, y } = getBoundsCenter(getRoomGeometry(room).bounds);
+  const { x, y } = getRoomCenter(room);
   const columnCount = 2 * Math.ceil(MAX_COORDINATE_MM / sizeMm) + 1;
   return Math.floor(y / sizeMm) * columnCount + Math.floor(x / sizeMm);
 }

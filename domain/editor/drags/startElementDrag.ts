@@ -1,6 +1,6 @@
 import { isPointInBounds } from '@/domain/geometry/bounds';
 import { getDistance, type Point } from '@/domain/geometry/point';
-import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { isPointInRoom } from '@/domain/plan/adjacency/roomGeometry';
 import type { Dimension, Room } from '@/domain/plan/schema';
 import { findMinBy } from '@/domain/utils/findMinBy';
 import {
@@ -44,8 +44,7 @@ function startRoomDrag(context: ToolContext, point: Point, room: Room): Drag | n
 
   // A room with no visible corner may fill the canvas, which must remain pannable.
   const isMovable =
-    room.closed &&
-    isPointInPolygon(point, room.corners) &&
+    isPointInRoom(point, room) &&
     room.corners.some((corner) => isPointInBounds(corner, visibleBounds));
   return isMovable ? createRoomDrag(context, point, room) : null;
 }

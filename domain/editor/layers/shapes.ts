@@ -1,6 +1,6 @@
 import { estimateTextWidth } from '@/domain/drawing/estimateTextWidth';
-import type { ArcPrimitive, Primitive, Stroke } from '@/domain/drawing/primitives';
-import { createBoxContour, createBoxText } from '@/domain/drawing/shapes';
+import type { ArcPrimitive, Paint, Primitive, Stroke } from '@/domain/drawing/primitives';
+import { createBoxContour, createBoxText, createCircle } from '@/domain/drawing/shapes';
 import { createBox } from '@/domain/geometry/orientedBox';
 import { getMidpoint, X_AXIS, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { getSegmentLength, type Segment } from '@/domain/geometry/segment';
@@ -20,18 +20,9 @@ export function drawCircle(
   { mmPerPt }: Scene,
   center: Point,
   radiusPt: number,
-  paint: Pick<ArcPrimitive, 'fillColor' | 'stroke'>,
+  paint: Paint,
 ): ArcPrimitive {
-  const radius = radiusPt * mmPerPt;
-  return {
-    kind: 'arc',
-    layer: 'page',
-    center,
-    radius,
-    startAngleRad: 0,
-    sweepRad: 2 * Math.PI,
-    ...paint,
-  };
+  return createCircle('page', center, radiusPt * mmPerPt, paint);
 }
 
 /** Draws the length of segment on a capsule at its midpoint. */

@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { createFileName } from '../createFileName';
 import type { ExportFile } from '../exportFile';
 
@@ -5,6 +6,6 @@ export function createCsvFile(title: string, csvText: string): ExportFile {
   return {
     fileName: createFileName(title, 'csv'),
     mimeType: 'text/csv',
-    writeContents: (sink) => sink(new TextEncoder().encode(csvText)),
+    writeContents: (sink) => sink(strToU8(csvText)),
   };
 }

@@ -2,7 +2,7 @@ import type { Drawing } from '@/domain/drawing/drawing';
 import type { Primitive } from '@/domain/drawing/primitives';
 import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import { offsetPoint } from '@/domain/geometry/point';
-import { getMmPerPt } from '../buildPaperDrawing';
+import { getMmPerPt } from '@/domain/units/scales';
 import { transformPrimitives } from './transformPrimitives';
 
 /** Converts drawing from plan millimetres to page coordinates at true scale, centred on area. */

@@ -1,5 +1,6 @@
 import {
   BASELINE_OFFSET_EM,
+  type Paint,
   type PathPrimitive,
   type Stroke,
   type TextPrimitive,
@@ -50,10 +51,7 @@ export function drawLine(start: Point, end: Point, stroke: Stroke): PathPrimitiv
   return { kind: 'path', layer: 'page', contours: [createPolyline(start, end)], stroke };
 }
 
-export function drawRectangle(
-  bounds: Bounds,
-  paint: Pick<PathPrimitive, 'fillColor' | 'stroke'>,
-): PathPrimitive {
+export function drawRectangle(bounds: Bounds, paint: Paint): PathPrimitive {
   const points = getBoundsCorners(bounds);
   return { kind: 'path', layer: 'page', contours: [{ points, isClosed: true }], ...paint };
 }

@@ -1,4 +1,3 @@
-import { sumValues } from '@/domain/geometry/scalar';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import type { PageContent } from '../page';
 import type { PageFrame } from './pageFrame';
@@ -6,7 +5,7 @@ import { getLineHeightPt, TEXT_STYLES } from './pagePrimitives';
 import type { Size } from './planSize';
 import type { Table } from './table';
 import { layoutTableRows } from './tableRows';
-import { layoutParagraphs, type Block } from './textBlock';
+import { getTotalHeightPt, layoutParagraphs, type Block } from './textBlock';
 import { transformPrimitives } from './transformPrimitives';
 
 export const TABLE_GAP_PT = 18;
@@ -27,7 +26,7 @@ export function flowTables(
   /** Appends blocks to the last column if they fit, and else newColumnBlocks to a new column. */
   function appendBlocks(blocks: Block[], newColumnBlocks: Block[]): void {
     const usedHeightPt = columns.at(-1)?.heightPt ?? Infinity;
-    const doesFit = usedHeightPt + sumValues(blocks.map((block) => block.heightPt)) <= heightPt;
+    const doesFit = usedHeightPt + getTotalHeightPt(blocks) <= heightPt;
     if (!doesFit) columns.push({ primitives: [], heightPt: 0 });
     const column = columns[columns.length - 1];
     for (const block of doesFit ? blocks : newColumnBlocks) {

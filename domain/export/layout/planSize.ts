@@ -1,5 +1,5 @@
 import { expandBounds, type Bounds } from '@/domain/geometry/bounds';
-import { getMmPerPt } from '../buildPaperDrawing';
+import { getMmPerPt } from '@/domain/units/scales';
 
 /** A plan may extend this far into the padding inside the border before it must be tiled. */
 const FIT_TOLERANCE_PT = 8;

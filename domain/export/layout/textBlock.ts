@@ -1,4 +1,5 @@
 import type { Primitive } from '@/domain/drawing/primitives';
+import { sumValues } from '@/domain/geometry/scalar';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { wrapText } from '@/domain/text/wrapText';
 import { drawTextLines, getLineHeightPt, type TextStyle } from './pagePrimitives';
@@ -12,6 +13,10 @@ export interface Block {
 export interface Paragraph {
   text: string;
   style: TextStyle;
+}
+
+export function getTotalHeightPt(blocks: readonly Block[]): number {
+  return sumValues(blocks.map(({ heightPt }) => heightPt));
 }
 
 /** Wraps and stacks paragraphs. An empty paragraph takes no space. */

@@ -1,4 +1,5 @@
 import type { ArcPrimitive, Contour, Primitive } from '@/domain/drawing/primitives';
+import { getArcPoint } from '@/domain/drawing/shapes';
 import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import { getEdges } from '@/domain/geometry/polygon';
@@ -37,12 +38,13 @@ function sampleSegment(segment: Segment): Point[] {
   return [...samples, segment.end];
 }
 
-function sampleArc({ center, radius, startAngleRad, sweepRad }: ArcPrimitive): Point[] {
+function sampleArc(arc: ArcPrimitive): Point[] {
+  const { radius, startAngleRad, sweepRad } = arc;
+
   const stepCount = Math.ceil((radius * sweepRad) / TILE_OVERLAP_PT);
-  return Array.from({ length: stepCount + 1 }, (_, index) => {
-    const angleRad = startAngleRad + (sweepRad * index) / stepCount;
-    return { x: center.x + radius * Math.cos(angleRad), y: center.y + radius * Math.sin(angleRad) };
-  });
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    getArcPoint(arc, startAngleRad + (sweepRad * index) / stepCount),
+  );
 }
 
 /** Centres a grid on bounds, and returns in reading order the tiles that hold a line or a label. */

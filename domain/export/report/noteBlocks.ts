@@ -1,6 +1,5 @@
 import { drawNoteMarker } from '@/domain/drawing/notes/drawNoteMarker';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
-import { sumValues } from '@/domain/geometry/scalar';
 import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import {
   formatNoteLocation,
@@ -20,7 +19,7 @@ import {
   TEXT_STYLES,
 } from '../layout/pagePrimitives';
 import { getSize } from '../layout/planSize';
-import { layoutParagraphs, type Block } from '../layout/textBlock';
+import { getTotalHeightPt, layoutParagraphs, type Block } from '../layout/textBlock';
 import { transformPrimitives } from '../layout/transformPrimitives';
 import type { ImageSource, PageImage } from '../page';
 
@@ -103,7 +102,7 @@ function layoutTextBesidePhotos(
 ): ReportBlock[] | null {
   const textWidthPt = getSize(frame.contentBounds).widthPt - photos.length * pitchPt;
   const textBlocks = layoutNoteText(entry, textWidthPt, frame);
-  const freeHeightPt = pitchPt - sumValues(textBlocks.map((block) => block.heightPt));
+  const freeHeightPt = pitchPt - getTotalHeightPt(textBlocks);
   if (freeHeightPt < 0) return null;
   // With no height of its own, the row starts level with the text; a spacer then clears it.
   const photoRow = { ...layoutPhotoRow(photos, textWidthPt + GAP_PT, pitchPt), heightPt: 0 };

@@ -1,11 +1,10 @@
 import { translateBounds } from '@/domain/geometry/bounds';
-import { sumValues } from '@/domain/geometry/scalar';
 import type { NoteGroup } from '@/domain/plan/notes/noteGroups';
 import { yieldToEventLoop } from '../exportFile';
 import type { PageFrame, Sheet } from '../layout/pageFrame';
 import { TEXT_STYLES } from '../layout/pagePrimitives';
 import { getSize } from '../layout/planSize';
-import { layoutParagraphs, type Paragraph } from '../layout/textBlock';
+import { getTotalHeightPt, layoutParagraphs, type Paragraph } from '../layout/textBlock';
 import { transformPrimitives } from '../layout/transformPrimitives';
 import type { ImageSource } from '../page';
 import { layoutNote, layoutNoteHeader, type ReportBlock } from './noteBlocks';
@@ -67,7 +66,7 @@ export async function layoutNoteSheets(
       if (entry === entries[0]) {
         blocks.unshift(layoutHeading([{ text: title, style: GROUP_TITLE_STYLE }]));
       }
-      const heightPt = sumValues(blocks.map((block) => block.heightPt));
+      const heightPt = getTotalHeightPt(blocks);
       const isFirstEntry = entry === groups[0].entries[0];
       if (cursorY + heightPt > maxY && !isFirstEntry) await startSheet();
 

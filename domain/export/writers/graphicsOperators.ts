@@ -7,6 +7,7 @@ import {
   type Stroke,
   type TextPrimitive,
 } from '@/domain/drawing/primitives';
+import { RIGHT_ANGLE_RAD } from '@/domain/geometry/skew';
 import type { ShapedGlyph } from '@/domain/text/fontFace';
 import type { Page, PageViewport } from '../page';
 import { formatNumber, formatNumbers } from './formatNumber';
@@ -32,7 +33,7 @@ function formatContour({ points, isClosed }: Contour): string {
 
 /** Approximates the arc with one cubic Bézier curve for each quarter turn. */
 function formatArc({ center, radius, startAngleRad, sweepRad }: ArcPrimitive): string {
-  const curveCount = Math.ceil(sweepRad / (Math.PI / 2));
+  const curveCount = Math.ceil(sweepRad / RIGHT_ANGLE_RAD);
   const stepRad = sweepRad / curveCount;
   const handleLength = (4 / 3) * Math.tan(stepRad / 4) * radius;
   const formatPoint = (angleRad: number, tangentOffset: number): string =>

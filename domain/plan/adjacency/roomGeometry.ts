@@ -1,8 +1,8 @@
 import { getBounds, getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import { convertToClipperPath } from '@/domain/geometry/clipperPaths';
-import { createSegmentBox, type OrientedBox } from '@/domain/geometry/orientedBox';
+import { createBox, createSegmentBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/point';
-import { getEdges, getOutwardNormals } from '@/domain/geometry/polygon';
+import { getEdges, getOutwardNormals, isPointInPolygon } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
 import type { Room } from '../schema';
 import { memoizeByIdentity } from './memoizeByIdentity';
@@ -58,6 +58,11 @@ export function hasFloor(room: Room): boolean {
   return room.closed && room.kind !== 'buildingOutline';
 }
 
+/** False for an open chain, which encloses nothing. */
+export function isPointInRoom(point: Point, { corners, closed }: Room): boolean {
+  return closed && isPointInPolygon(point, corners);
+}
+
 /** Returns the point at alongMm from the start of edge and outwardMm outside the room. */
 export function getEdgePoint(edge: RoomEdge, alongMm: number, outwardMm: number): Point {
   const { start, direction, normal } = edge;
@@ -65,4 +70,10 @@ export function getEdgePoint(edge: RoomEdge, alongMm: number, outwardMm: number)
     x: start.x + direction.x * alongMm + normal.x * outwardMm,
     y: start.y + direction.y * alongMm + normal.y * outwardMm,
   };
+}
+
+/** Returns the box along the whole of edge between two offsets. */
+export function createBandBox(edge: RoomEdge, offsetMm: number, endOffsetMm: number): OrientedBox {
+  const center = getEdgePoint(edge, edge.lengthMm / 2, (offsetMm + endOffsetMm) / 2);
+  return createBox(center, edge.direction, edge.lengthMm, Math.abs(endOffsetMm - offsetMm));
 }

@@ -1,13 +1,12 @@
 import { expandBounds, getPointBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
-import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { createSpatialSearch } from '@/domain/geometry/spatialIndex';
 import { findMinBy } from '@/domain/utils/findMinBy';
 import { groupByKey } from '@/domain/utils/groupByKey';
 import { MAX_WALL_THICKNESS_MM } from '../limits';
 import type { Plan, Room } from '../schema';
 import { memoizeByIdentity } from './memoizeByIdentity';
-import { getRoomGeometry } from './roomGeometry';
+import { getRoomGeometry, isPointInRoom } from './roomGeometry';
 
 const groupRoomsByLevel = memoizeByIdentity((rooms: Room[]) =>
   groupByKey(rooms, (room) => room.levelId),
@@ -50,8 +49,8 @@ export function findNearbyRooms(plan: Plan, room: Room): Room[] {
 
 /** Returns the smallest closed room that contains point. */
 export function findRoomAtPoint(plan: Plan, levelId: string, point: Point): Room | null {
-  const rooms = findRoomsInBounds(plan, levelId, getPointBounds(point)).filter(
-    (room) => room.closed && isPointInPolygon(point, room.corners),
+  const rooms = findRoomsInBounds(plan, levelId, getPointBounds(point)).filter((room) =>
+    isPointInRoom(point, room),
   );
   return findMinBy(rooms, (room) => room.areaMm2) ?? null;
 }

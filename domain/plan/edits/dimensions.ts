@@ -1,18 +1,15 @@
 import type { Point } from '@/domain/geometry/point';
-import {
-  getDistanceToOutline,
-  getEdge,
-  getEdges,
-  isPointInPolygon,
-} from '@/domain/geometry/polygon';
+import { getDistanceToOutline, getEdge, getEdges } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
 import { findMinBy } from '@/domain/utils/findMinBy';
+import { isPointInRoom } from '../adjacency/roomGeometry';
+import { getLevelRooms } from '../adjacency/roomIndex';
 import type { EditRejection, EditResult, IdFactory } from '../edit';
-import { MAX_COORDINATE_MM } from '../limits';
+import { isWithinCoordinateLimit, MAX_COORDINATE_MM } from '../limits';
 import { createAutoDimension, createDimension } from '../records';
 import type { Dimension, Plan, Room } from '../schema';
 import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
-import { arePointsEqual, isWithinCoordinateLimit } from './validateOutline';
+import { arePointsEqual } from './validateOutline';
 
 /** An end point this close to the outline of a room counts as inside it. */
 const OUTLINE_TOLERANCE_MM = 1;
@@ -21,15 +18,17 @@ type DimensionChanges = Partial<
   Omit<Dimension, 'id' | 'projectId' | 'levelId' | 'roomId' | 'edgeIndex' | 'auto'>
 >;
 
-function isPointInRoom(point: Point, { corners, closed }: Room): boolean {
-  if (closed && isPointInPolygon(point, corners)) return true;
-  return getDistanceToOutline(point, corners, closed) <= OUTLINE_TOLERANCE_MM;
+function isPointInOrOnRoom(point: Point, room: Room): boolean {
+  return (
+    isPointInRoom(point, room) ||
+    getDistanceToOutline(point, room.corners, room.closed) <= OUTLINE_TOLERANCE_MM
+  );
 }
 
 /** Returns the id of the smallest room that contains both end points. */
 function findOwnerRoomId(plan: Plan, { levelId, start, end }: Dimension): string | null {
-  const rooms = plan.rooms.filter(
-    (room) => room.levelId === levelId && isPointInRoom(start, room) && isPointInRoom(end, room),
+  const rooms = getLevelRooms(plan, levelId).filter(
+    (room) => isPointInOrOnRoom(start, room) && isPointInOrOnRoom(end, room),
   );
   return findMinBy(rooms, (room) => room.areaMm2)?.id ?? null;
 }

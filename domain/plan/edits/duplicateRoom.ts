@@ -1,6 +1,5 @@
-import type { EditResult, IdFactory } from '../edit';
+import { isRejected, type EditResult, type IdFactory } from '../edit';
 import type { Plan } from '../schema';
-import { combineEdits } from './combineEdits';
 import { copyRooms } from './copyRooms';
 import { getFreeTranslation } from './freePosition';
 import { getCopyName } from './names';
@@ -17,10 +16,10 @@ export function duplicateRoom(
   const usedNames = plan.rooms.map((room) => room.name);
   const copyFields = { id: copyId, levelId, name: getCopyName(name, usedNames) };
   const translation = getFreeTranslation(plan, levelId, corners);
-  return combineEdits([
-    (draft) => copyRooms(draft, new Map([[roomId, copyFields]]), createId),
-    (draft) => transformRoom(draft, { roomId: copyId, translation }),
-    // The copy starts on top of the original, so transformRoom can move the original's notes.
-    (draft) => ({ ...draft, notes: plan.notes }),
-  ])(plan);
+  const copiedPlan = copyRooms(plan, new Map([[roomId, copyFields]]), createId);
+  if (isRejected(copiedPlan)) return copiedPlan;
+
+  const result = transformRoom(copiedPlan, { roomId: copyId, translation });
+  // The copy starts on top of the original, so transformRoom can move the original's notes.
+  return isRejected(result) ? result : { ...result, notes: plan.notes };
 }

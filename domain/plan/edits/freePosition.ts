@@ -1,18 +1,20 @@
 import { getBounds } from '@/domain/geometry/bounds';
 import { subtractPoints, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { roundToIncrement } from '@/domain/geometry/scalar';
+import { getLevelRooms } from '../adjacency/roomIndex';
 import type { Plan } from '../schema';
 
 /** Leaves space for two exterior walls and their dimensions. */
 const ROOM_GAP_MM = 2000;
 
-function getFreeGridNode({ project, rooms }: Plan, levelId: string): Point {
-  const corners = rooms.filter((room) => room.levelId === levelId).flatMap((room) => room.corners);
+function getFreeGridNode(plan: Plan, levelId: string): Point {
+  const { gridSpacingMm } = plan.project;
+  const corners = getLevelRooms(plan, levelId).flatMap((room) => room.corners);
   if (corners.length === 0) return ZERO_VECTOR;
   const { maxX, minY } = getBounds(corners);
   return {
-    x: roundToIncrement(maxX + ROOM_GAP_MM, project.gridSpacingMm),
-    y: roundToIncrement(minY, project.gridSpacingMm),
+    x: roundToIncrement(maxX + ROOM_GAP_MM, gridSpacingMm),
+    y: roundToIncrement(minY, gridSpacingMm),
   };
 }
 

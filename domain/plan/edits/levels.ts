@@ -1,3 +1,4 @@
+import { getLevelRooms } from '../adjacency/roomIndex';
 import type { EditResult, IdFactory } from '../edit';
 import type { Level, Plan } from '../schema';
 import { copyRooms } from './copyRooms';
@@ -46,9 +47,10 @@ export function duplicateLevel(
     dimensions: [...plan.dimensions, ...roomlessDimensions],
   };
   const copyFieldsByRoomId = new Map(
-    plan.rooms
-      .filter((room) => room.levelId === levelId)
-      .map(({ id, name }) => [id, { id: createId(), levelId: copyId, name }]),
+    getLevelRooms(plan, levelId).map(({ id, name }) => [
+      id,
+      { id: createId(), levelId: copyId, name },
+    ]),
   );
   return copyRooms(planWithLevel, copyFieldsByRoomId, createId);
 }

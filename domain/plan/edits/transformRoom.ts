@@ -1,11 +1,11 @@
-import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { addPoints, rotatePoint, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { getRoomCenter } from '../adjacency/roomGeometry';
 import { findRoomAtPoint } from '../adjacency/roomIndex';
-import type { EditResult } from '../edit';
+import { editEach, type EditResult } from '../edit';
+import { isWithinCoordinateLimit } from '../limits';
 import type { Note, Plan, Room } from '../schema';
 import { getRecord, mapRecords, updateRecord } from './recordLists';
-import { isWithinCoordinateLimit } from './validateOutline';
 
 interface RoomTransform {
   roomId: string;
@@ -29,7 +29,7 @@ export function transformRoom(plan: Plan, transform: RoomTransform): EditResult 
   if (rotationRad === 0 && translation.x === 0 && translation.y === 0) return plan;
 
   const room = getRecord(plan.rooms, roomId);
-  const center = transform.center ?? getBoundsCenter(getBounds(room.corners));
+  const center = transform.center ?? getRoomCenter(room);
   let isWithinLimit = true;
   const transformPoint = (point: Point): Point => {
     const movedPoint = addPoints(rotatePoint(point, rotationRad, center), translation);
@@ -54,4 +54,10 @@ export function transformRoom(plan: Plan, transform: RoomTransform): EditResult 
     ),
   };
   return isWithinLimit ? movedPlan : { rejection: 'coordinateLimit' };
+}
+
+export function translateRooms(plan: Plan, rooms: readonly Room[], translation: Point): EditResult {
+  return editEach(plan, rooms, (currentPlan, { id }) =>
+    transformRoom(currentPlan, { roomId: id, translation }),
+  );
 }

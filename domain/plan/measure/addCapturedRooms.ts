@@ -5,17 +5,16 @@ import type { Point } from '@/domain/geometry/point';
 import { getEdge, getMinCornerCount } from '@/domain/geometry/polygon';
 import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
 import { findNearbyRooms } from '../adjacency/roomIndex';
-import { isRejected, type EditResult, type IdFactory, type PlanEdit } from '../edit';
+import { editEach, isRejected, type EditResult, type IdFactory } from '../edit';
 import { addRoom } from '../edits/addRoom';
-import { combineEdits } from '../edits/combineEdits';
 import { getFreeTranslation } from '../edits/freePosition';
 import { addOpening } from '../edits/openings';
+import { translateRooms } from '../edits/transformRoom';
 import { MAX_CORNER_COUNT } from '../limits';
 import type { Plan, Room } from '../schema';
 import { placeAfterRooms, rotateOntoGrid } from './placeCapturedOutline';
 import { getCaptureRooms, getScaleFactor } from './roomCapture';
 import { separateRooms, separateRoomsAround } from './separateRooms';
-import { translateRooms } from './translateRooms';
 
 interface CaptureFields extends Pick<Room, 'levelId' | 'kind'> {
   /** All observations with the same captureId are in one world frame. */
@@ -106,11 +105,12 @@ export function addCapturedRooms(
   createId: IdFactory,
 ): EditResult {
   if (fields.rooms.length === 0) return plan;
-  const edits = fields.rooms.flatMap((room): PlanEdit[] => [
-    (current) => addCapturedRoom(current, room, fields, createId),
-    (current) => separateLastRoom(current, fields.captureId),
-  ]);
-  const result = combineEdits(edits)(plan);
+  const result = editEach(plan, fields.rooms, (currentPlan, room) => {
+    const planWithRoom = addCapturedRoom(currentPlan, room, fields, createId);
+    return isRejected(planWithRoom)
+      ? planWithRoom
+      : separateLastRoom(planWithRoom, fields.captureId);
+  });
   if (isRejected(result)) return result;
 
   const isNewCapture = getCaptureRooms(plan, fields.captureId).length === 0;

@@ -1,13 +1,12 @@
 import { getDotProduct, scalePoint, type Point } from '@/domain/geometry/point';
 import { getRoomGeometry, type RoomEdge } from '../adjacency/roomGeometry';
 import { getGapMm, getSharedWalls, type SharedWall } from '../adjacency/sharedWalls';
-import type { EditResult, PlanEdit } from '../edit';
-import { combineEdits } from '../edits/combineEdits';
+import { editEach, type EditResult } from '../edit';
 import { getRecord } from '../edits/recordLists';
+import { translateRooms } from '../edits/transformRoom';
 import { EPSILON_MM } from '../edits/validateOutline';
 import type { Plan, Room } from '../schema';
 import { MIN_WALL_THICKNESS_MM } from './separateRooms';
-import { translateRooms } from './translateRooms';
 
 function getRoomEdge(plan: Plan, roomId: string, edgeIndex: number): RoomEdge {
   return getRoomGeometry(getRecord(plan.rooms, roomId)).edges[edgeIndex];
@@ -52,10 +51,8 @@ function restoreWall(oldPlan: Plan, plan: Plan, roomId: string, wall: SharedWall
  * behind that wall so that it has its old thickness.
  */
 export function pushNeighbors(oldPlan: Plan, plan: Plan, roomId: string): EditResult {
-  const edits = getSharedWalls(oldPlan, getRecord(oldPlan.rooms, roomId)).map(
-    (wall): PlanEdit =>
-      (current) =>
-        restoreWall(oldPlan, current, roomId, wall),
+  const walls = getSharedWalls(oldPlan, getRecord(oldPlan.rooms, roomId));
+  return editEach(plan, walls, (currentPlan, wall) =>
+    restoreWall(oldPlan, currentPlan, roomId, wall),
   );
-  return combineEdits(edits)(plan);
 }

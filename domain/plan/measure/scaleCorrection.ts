@@ -1,6 +1,5 @@
 import { getMeanPoint, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
-import { isRejected, type EditResult, type PlanEdit } from '../edit';
-import { combineEdits } from '../edits/combineEdits';
+import { editEach, isRejected, type EditResult } from '../edit';
 import { getRecord } from '../edits/recordLists';
 import { transformRoom } from '../edits/transformRoom';
 import type { Plan } from '../schema';
@@ -45,12 +44,9 @@ export function applyScaleCorrection(plan: Plan, roomId: string): EditResult {
   if (!hasCapture(room)) return plan;
   const scaleFactor = getScaleFactor(room);
   const pivot = getPivot(room.corners, selectFixedEdges(plan, room));
-  const edits = getScaleCorrectionTargets(plan, roomId).map(
-    (target): PlanEdit =>
-      (current) =>
-        rescaleRoom(current, target, scaleFactor, pivot),
+  const result = editEach(plan, getScaleCorrectionTargets(plan, roomId), (currentPlan, target) =>
+    rescaleRoom(currentPlan, target, scaleFactor, pivot),
   );
-  const result = combineEdits(edits)(plan);
   if (isRejected(result)) return result;
   return separateRoomsAround(result, room, getScaleCorrectionTargets(result, roomId));
 }

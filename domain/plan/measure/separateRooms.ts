@@ -8,8 +8,7 @@ import {
   type Point,
 } from '@/domain/geometry/point';
 import { getRoomGeometry, hasFloor } from '../adjacency/roomGeometry';
-import type { EditResult, PlanEdit } from '../edit';
-import { combineEdits } from '../edits/combineEdits';
+import { editEach, type EditResult } from '../edit';
 import { transformRoom } from '../edits/transformRoom';
 import type { Plan, Room } from '../schema';
 
@@ -53,15 +52,14 @@ export function separateRooms(
   movableRooms: readonly Room[],
 ): EditResult {
   const placedRooms = fixedRooms.filter(hasFloor);
-  const edits = movableRooms.filter(hasFloor).map((room): PlanEdit => {
+  return editEach(plan, movableRooms.filter(hasFloor), (currentPlan, room) => {
     const translation = findClearTranslation(room, placedRooms);
     placedRooms.push({
       ...room,
       corners: room.corners.map((corner) => addPoints(corner, translation)),
     });
-    return (current) => transformRoom(current, { roomId: room.id, translation });
+    return transformRoom(currentPlan, { roomId: room.id, translation });
   });
-  return combineEdits(edits)(plan);
 }
 
 /** Like separateRooms, working outward from fixedRoom so that no room is enclosed before its turn. */

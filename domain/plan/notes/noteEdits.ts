@@ -1,9 +1,8 @@
-import type { EditResult } from '@/domain/plan/edit';
-import { applyChanges, updateRecord } from '@/domain/plan/edits/recordLists';
-import { isWithinCoordinateLimit } from '@/domain/plan/edits/validateOutline';
-import { MAX_NOTE_COUNT } from '@/domain/plan/limits';
-import { createNote } from '@/domain/plan/records';
-import type { Note, Plan } from '@/domain/plan/schema';
+import type { EditResult } from '../edit';
+import { applyChanges, updateRecord } from '../edits/recordLists';
+import { isWithinCoordinateLimit, MAX_NOTE_COUNT } from '../limits';
+import { createNote } from '../records';
+import type { Note, Plan } from '../schema';
 
 /** The fields that the note form edits. */
 export type NoteContent = Pick<
