@@ -66,8 +66,8 @@ function loadStoredPlan(projectId: string): AppThunk<Promise<Plan | null>> {
 
 /**
  * Loads the project for editing if necessary, then selects its latest plan and calls handlePlan in
- * one step, so that no edit can intervene. Resolves with handlePlan's result, or with false when the
- * project cannot be read.
+ * one step, so that no edit can intervene. Resolves with handlePlan's result, or with false when
+ * the project cannot be read.
  */
 export function runWithLatestPlan(
   projectId: string,

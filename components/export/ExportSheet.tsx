@@ -28,7 +28,7 @@ const FORMAT_CHOICES = EXPORT_FORMATS.map((format) => ({
   label: format.toUpperCase(),
 }));
 
-export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
+function PlanExportSheet({ onClose }: { onClose: () => void }): ReactElement {
   const plan = useOpenPlan();
   const { settings, changeSettings } = useSettings();
   const [options, setOptions] = useState(() => getDefaultExportOptions(plan));
@@ -45,19 +45,6 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     if (changes.scaleDenominator || changes.paperSize || changes.orientation) {
       setIsTilingAccepted(false);
     }
-  }
-
-  const { rooms, dimensions, notes, quickMeasurements } = plan;
-  if ([rooms, dimensions, notes, quickMeasurements].every((records) => records.length === 0)) {
-    return (
-      <Sheet title="Export" onClose={onClose}>
-        <EmptyState
-          icon="document-outline"
-          title="Nothing to export yet"
-          message="Add a room first."
-        />
-      </Sheet>
-    );
   }
 
   return (
@@ -111,4 +98,20 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
       />
     </Sheet>
   );
+}
+
+export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { rooms, dimensions, notes, quickMeasurements } = useOpenPlan();
+  if ([rooms, dimensions, notes, quickMeasurements].every((records) => records.length === 0)) {
+    return (
+      <Sheet title="Export" onClose={onClose}>
+        <EmptyState
+          icon="document-outline"
+          title="Nothing to export yet"
+          message="Add a room first."
+        />
+      </Sheet>
+    );
+  }
+  return <PlanExportSheet onClose={onClose} />;
 }

@@ -11,7 +11,7 @@ import { useLengthFormatter } from '@/hooks/useOpenPlan';
 import { QuantityCard } from './QuantityCard';
 import { TakeoffSummary } from './TakeoffSummary';
 
-/** The project's summary, then a card for each room, preceded by its level's if there are several. */
+/** The project's summary, then a card for each room, and for each level if there are several. */
 export function TakeoffList({ takeoff }: { takeoff: Takeoff }): ReactElement {
   const formatLength = useLengthFormatter();
   const contentPadding = useContentPadding();

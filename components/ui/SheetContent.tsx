@@ -26,7 +26,7 @@ export function SheetContent({ footer, children }: SheetContentProps): ReactElem
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const [footerHeightPt, setFooterHeightPt] = useState(0);
-  // BottomSheet takes its height from the scrolling content, so that includes the footer's height.
+  // BottomSheet takes its height from the scrolling content, which must include the footer's.
   const paddingBottom = (footer ? footerHeightPt : insets.bottom) + SPACING.lg;
 
   function scrollToFocusedInput(): void {

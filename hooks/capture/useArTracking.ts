@@ -11,7 +11,7 @@ export interface ArTracking {
   sessionId: string;
   status: ArStatus;
   canPlacePoint: boolean;
-  /** True while placePoint is pending. Its applyPoint would overwrite any state change until then. */
+  /** True while placePoint is pending. Its applyPoint would overwrite an earlier state change. */
   isPlacingPoint: boolean;
   /** Anchors the aim, and calls applyPoint unless no point was placed. */
   placePoint: (applyPoint: (point: AnchoredPoint, world: TrackedWorld) => void) => Promise<void>;

@@ -15,7 +15,7 @@ export function useUnsavedCornerCount(): number {
   );
 }
 
-/** The result resolves to true, without a dialog, when there are no unsaved corners. */
+/** The result resolves with true, without a dialog, when there are no unsaved corners. */
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { system } = useServices();
   const unsavedCornerCount = useUnsavedCornerCount();

@@ -4,7 +4,7 @@ import { setSelection, updateToolState } from '@/store/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useConfirmDiscard } from './useDraftGuard';
 
-/** The result resolves to false when the user chooses to keep the corners of an unfinished room. */
+/** The result resolves with false when the user declines to discard an unfinished room. */
 export function useSelectTool(): (toolId: ToolId) => Promise<boolean> {
   const dispatch = useAppDispatch();
   const activeTool = useAppSelector((state) => state.editor.activeTool);

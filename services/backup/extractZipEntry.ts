@@ -43,8 +43,8 @@ function createDecompressor({ name, isEncrypted, compressionMethod }: ZipEntry):
 }
 
 /**
- * Streams at most entry.byteCount bytes to sink. Rejects with a BackupError when the contents differ
- * from the declared size or checksum, in which case the caller discards what sink has received.
+ * Streams at most entry.byteCount bytes to sink. Rejects with a BackupError when the contents
+ * differ from the declared size or checksum; the caller then discards what sink has received.
  */
 export async function extractZipEntry(
   archive: ZipArchive,

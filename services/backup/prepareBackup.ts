@@ -57,8 +57,8 @@ async function createPhotoEntries(
 }
 
 /**
- * Entries are stored: a JPEG does not compress, and deflating is slow without a JIT. fflate is pinned
- * to 0.8.3, because 7-Zip rejects the central directory that the Zip class of 0.8.4 writes.
+ * Entries are stored: a JPEG does not compress, and deflating is slow without a JIT. fflate is
+ * pinned to 0.8.3, because 7-Zip rejects the central directory that the Zip class of 0.8.4 writes.
  */
 async function writeArchive(
   entries: BackupEntry[],

@@ -21,8 +21,8 @@ export interface ArTracker {
   /** Calls listener after each frame. Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   /**
-   * Anchors the filtered aim. Resolves with null without an aim, for the second tap of a double tap,
-   * and when the session ends before the anchor is added.
+   * Anchors the filtered aim. Resolves with null without an aim, for the second tap of a double
+   * tap, and when the session ends before the anchor is added.
    */
   anchorAim(): Promise<AnchoredPoint | null>;
   /** Removes every anchor that none of points refers to. */

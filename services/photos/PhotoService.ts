@@ -15,7 +15,7 @@ export interface PhotoCameraViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Every photo is an upright JPEG of at most MAX_PHOTO_SIDE_PX a side, with no location metadata. */
+/** Every photo is an upright JPEG of at most MAX_PHOTO_SIDE_PX a side, with no metadata. */
 export interface PhotoService {
   /** Opens the system photo picker. Resolves with [] on cancellation. */
   pickPhotos(): Promise<Uint8Array[]>;

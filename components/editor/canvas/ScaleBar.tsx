@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/CompactTextScale';
+import { joinDetails } from '@/components/ui/joinDetails';
 import { Typography } from '@/components/ui/Typography';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -30,7 +31,7 @@ export function ScaleBar({ units, renderedViewport, liveViewport }: ScaleBarProp
     >
       <Animated.View style={[styles.bar, { borderColor: colors.foreground }, widthStyle]} />
       <Typography variant="caption" isMeasurement maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-        {`${label} · ${zoomPercent}%`}
+        {joinDetails([label, `${zoomPercent}%`])}
       </Typography>
     </View>
   );

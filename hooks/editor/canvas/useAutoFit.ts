@@ -20,7 +20,7 @@ function getAddedRooms(rooms: Room[], previousRooms: Room[]): Room[] {
   return rooms.filter(({ id }) => !previousIds.has(id));
 }
 
-/** Fits the viewport to a new level, a first capture, a room added off screen or a focus request. */
+/** Fits after a level change, a first capture, an off-screen new room or a focus request. */
 export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptions): void {
   const dispatch = useAppDispatch();
   const plan = useOpenPlan();
