@@ -9,7 +9,7 @@ import { isPlanValid } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
 import { createAppStore } from '@/store/createAppStore';
 import { editPlan, undoEdit } from '@/store/editThunks';
-import { projectOpened, selectCanUndo, selectOpenPlan } from '@/store/openProjectSlice';
+import { setOpenPlan, selectCanUndo, selectOpenPlan } from '@/store/openProjectSlice';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { applyNamedEdit, EDIT_NAMES, editArbitrary } from './editArbitrary';
 import { appendCapturedRooms, appendNote, buildSharedDoorPlan } from './fixtures';
@@ -105,7 +105,7 @@ it('restores the initial plan when every edit is undone', () => {
   const property = fc.property(sequenceArbitrary, (sequence) => {
     const store = createAppStore(createTestServices());
     const createId = createIdSequence('new');
-    store.dispatch(projectOpened(initialPlan));
+    store.dispatch(setOpenPlan(initialPlan));
     for (const [name, parameters] of sequence) {
       store.dispatch(editPlan((plan) => applyNamedEdit(plan, name, parameters, createId)));
     }
