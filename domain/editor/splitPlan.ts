@@ -1,6 +1,6 @@
-import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
 import { getRecord, mapRecords, removeRecords } from '@/domain/plan/edits/recordLists';
+import { isNoteInRoom } from '@/domain/plan/edits/transformRoom';
 import type { ElementRef } from '@/domain/plan/elementRef';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
 
@@ -13,10 +13,7 @@ function getRoomRecords(plan: Plan, room: Room): PlanRecords {
     rooms: [room],
     dimensions: plan.dimensions.filter(({ roomId }) => roomId === room.id),
     openings: plan.openings.filter(({ roomId }) => roomId === room.id),
-    notes: plan.notes.filter(
-      ({ levelId, position }) =>
-        room.closed && levelId === room.levelId && isPointInPolygon(position, room.corners),
-    ),
+    notes: plan.notes.filter((note) => isNoteInRoom(plan, note, room)),
   };
 }
 

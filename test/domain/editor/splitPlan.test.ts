@@ -1,6 +1,7 @@
-import { buildPlan } from '@/dev/samples/buildPlan';
+import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { appendNotes } from '@/dev/samples/createSampleFlat';
 import { splitPlan } from '@/domain/editor/splitPlan';
-import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from '../drawing/drawingQueries';
+import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from '@/test/domain/drawing/drawingQueries';
 
 const PLAN = buildPlan([
   { ...ROOM, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 500 }] },
@@ -24,6 +25,21 @@ describe('splitPlan', () => {
       openings: [{ id: 'opening-2' }],
       dimensions: PLAN.dimensions.slice(4),
     });
+  });
+
+  it('omits the note of a smaller room that lies inside the dragged one', () => {
+    const outline = {
+      kind: 'buildingOutline',
+      cornersMm: getRectangleCorners(-200, -200, 9000, 9000),
+    };
+    const plan = appendNotes(buildPlan([outline, ROOM]), [
+      { position: { x: 1000, y: 1000 } },
+      { position: { x: 8000, y: 8000 } },
+    ]);
+
+    expect(splitPlan(plan, { kind: 'room', id: 'room-1' }).dragged.notes).toMatchObject([
+      { id: 'note-2' },
+    ]);
   });
 
   it('keeps the identity of rooms for a dragged dimension', () => {
