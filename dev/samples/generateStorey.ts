@@ -18,7 +18,7 @@ function generateIntervals(intervalCount: number, getRandom: RandomSource): Inte
   });
 }
 
-/** Eight corners: edge 0 is the top, 1 the right and 7 the left; both bottom corners are notched. */
+/** Edge 0 is the top, 1 the right and 7 the left; both bottom corners are notched. */
 function getNotchedCorners(column: Interval, row: Interval): [number, number][] {
   const notchTopMm = row.endMm - NOTCH_SIZE_MM;
   return [
@@ -33,7 +33,7 @@ function getNotchedCorners(column: Interval, row: Interval): [number, number][] 
   ];
 }
 
-/** The two doors line up with those of the neighbours, as if recorded from both sides. */
+/** The two doors line up with those of the neighbors, as if recorded from both sides. */
 function getOpenings(row: Interval, hasWindow: boolean): OpeningDescription[] {
   const sideLengthMm = row.endMm - row.startMm - NOTCH_SIZE_MM;
   const leftDoorPositionMm = sideLengthMm - DOOR_POSITION_MM - DOOR_WIDTH_MM;

@@ -35,14 +35,14 @@ export interface ArFrame {
   timestampMs: number;
   trackingState: TrackingState;
   trackingFailureReason: TrackingFailureReason | null;
-  /** The nearest surface on the ray through the view's centre. */
+  /** The nearest surface on the ray through the view's center. */
   hitPoint: Vector3 | null;
   /** The plane that hitPoint is on, or null for an estimated surface or no hit. */
   planeId: string | null;
   /** Alignment of the surface at hitPoint; `horizontal` when there is no hit. */
   planeAlignment: PlaneAlignment;
   cameraPosition: Vector3;
-  /** Unit direction of the ray through the view's centre. */
+  /** Unit direction of the ray through the view's center. */
   cameraDirection: Vector3;
   /** 4 × 4, column-major, from world to clip space, for the view's size and rotation. */
   viewProjectionMatrix: number[];

@@ -3,7 +3,7 @@ import { addVectors, scaleVector, type Vector3 } from '@/domain/geometry/vector3
 import { MM_PER_METRE } from '@/domain/units/units';
 import type { ArFrame } from './arFrame';
 
-/** The ray through the centre of the view. */
+/** The ray through the center of the view. */
 export type CameraRay = Pick<ArFrame, 'cameraPosition' | 'cameraDirection'>;
 
 export function getRayPoint(ray: CameraRay, distanceM: number): Vector3 {

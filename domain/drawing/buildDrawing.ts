@@ -10,7 +10,7 @@ import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { getEmMm } from './dimensions/dimensionLayout';
 import { drawDimensions, getDimensionRegions, OVERSHOOT_EM } from './dimensions/drawDimensions';
-import { getOutsideReachMm } from './dimensions/placeOutside';
+import { getOutsideExtentMm } from './dimensions/placeOutside';
 import type { Drawing, DrawingContent, DrawingContext, DrawingOptions, Region } from './drawing';
 import { drawSelectionOutline } from './drawSelectionOutline';
 import { estimateTextWidth } from './estimateTextWidth';
@@ -42,9 +42,9 @@ const UNBOUNDED: Bounds = { minX: -Infinity, minY: -Infinity, maxX: Infinity, ma
 /** Includes rooms that are out of view, but whose walls, doors or dimensions may be in view. */
 function findVisibleRooms(context: DrawingContext): Room[] {
   const { plan, levelId, visibleBounds = UNBOUNDED } = context;
-  const doorReachMm = plan.project.exteriorWallThicknessMm + MAX_LEAF_WIDTH_MM;
-  const reachMm = Math.max(getOutsideReachMm(context), doorReachMm);
-  return findRoomsInBounds(plan, levelId, expandBounds(visibleBounds, reachMm));
+  const doorExtentMm = plan.project.exteriorWallThicknessMm + MAX_LEAF_WIDTH_MM;
+  const extentMm = Math.max(getOutsideExtentMm(context), doorExtentMm);
+  return findRoomsInBounds(plan, levelId, expandBounds(visibleBounds, extentMm));
 }
 
 function drawLevelBelow(context: DrawingContext): PathPrimitive[] {

@@ -9,7 +9,7 @@ const MIN_CONTRAST_ON_DARK = 4.5;
 /** Low, so that a color the user chose is changed only when it would be almost invisible. */
 const MIN_CONTRAST_ON_LIGHT = 1.6;
 const MIX_STEP_COUNT = 20;
-/** The smallest channel of a floor on a dark background, and the share of chroma it retains. */
+/** The smallest channel of a floor on a dark background, and the fraction of chroma it retains. */
 const DARK_FLOOR_MIN_CHANNEL = 30;
 const DARK_FLOOR_CHROMA_RATIO = 0.7;
 
@@ -65,8 +65,8 @@ export const getLegibleColor = memoizeByColors((color, backgroundColor) => {
   const [targetColor, minContrast] = isDark(backgroundColor)
     ? [WHITE, MIN_CONTRAST_ON_DARK]
     : [BLACK, MIN_CONTRAST_ON_LIGHT];
-  for (let step = 0; step < MIX_STEP_COUNT; step++) {
-    const mixedColor = mixColors(color, targetColor, step / MIX_STEP_COUNT);
+  for (let stepIndex = 0; stepIndex < MIX_STEP_COUNT; stepIndex++) {
+    const mixedColor = mixColors(color, targetColor, stepIndex / MIX_STEP_COUNT);
     if (getContrastRatio(mixedColor, backgroundColor) >= minContrast) return mixedColor;
   }
   return targetColor;

@@ -36,7 +36,7 @@ export function getArcPoint({ center, radius }: ArcPrimitive, angleRad: number):
   return { x: center.x + radius * Math.cos(angleRad), y: center.y + radius * Math.sin(angleRad) };
 }
 
-/** Returns the direction of upright text along direction. Near-vertical text always reads upward. */
+/** Returns the direction of upright text along direction. Near-vertical text reads upward. */
 export function getTextDirection(direction: Point): Point {
   if (Math.abs(direction.x) < VERTICAL_TOLERANCE) return UPWARD;
   return direction.x > 0 ? direction : { x: -direction.x, y: -direction.y };

@@ -16,7 +16,7 @@ function findSelectedPoint(context: SelectionContext): Point | undefined {
 
 /**
  * Returns the plan point that a zoom button keeps in position: the selected corner or room, else
- * the centre of the view or, where no room is, the nearest room.
+ * the center of the view or, where no room is, the nearest room.
  */
 export function getZoomCenter(context: SelectionContext, visibleBounds: Bounds): Point {
   const { plan, levelId } = context;

@@ -38,7 +38,7 @@ export interface ToolResult {
 export interface DragStep extends ToolResult {
   /** One for each active snap. */
   guides?: Segment[];
-  /** The centre of the magnifier. */
+  /** The center of the magnifier. */
   focusPoint?: Point;
   /** The corners of the shape that is being drawn. */
   draftPoints?: Point[];

@@ -67,7 +67,7 @@ export function zoomViewport(viewport: Viewport, factor: number, focalPoint: Poi
   return createViewport(ptPerMm, convertToPlan(viewport, focalPoint), focalPoint);
 }
 
-/** Centres planBounds in screenBounds. The zoom has no lower limit, so that any plan fits. */
+/** Centers planBounds in screenBounds. The zoom has no lower limit, so that any plan fits. */
 export function fitViewport(planBounds: Bounds, screenBounds: Bounds): Viewport {
   const ptPerMm = Math.min(
     Math.max(screenBounds.maxX - screenBounds.minX, 1) / (planBounds.maxX - planBounds.minX),

@@ -9,7 +9,7 @@ export interface ImageSource {
   loadJpeg: () => Promise<Uint8Array>;
 }
 
-/** The image is scaled to fit bounds and centred. Of the writers, only the PDF one draws images. */
+/** The image is scaled to fit bounds and centered. Only the PDF writer draws images. */
 export interface PageImage extends ImageSource {
   bounds: Bounds;
 }

@@ -14,7 +14,7 @@ export function areSquare(a: Point, b: Point): boolean {
   return Math.abs(getSkew(getRotationBetween(a, b))) < MAX_SQUARE_SKEW_RAD;
 }
 
-/** Returns the first vector of the set of mutually square vectors with the greatest total length. */
+/** Returns the first of the set of mutually square vectors with the greatest total length. */
 export function findDominantVector(vectors: readonly Point[]): Point {
   const totals = vectors.map((vector) =>
     sumValues(vectors.filter((other) => areSquare(vector, other)).map(getMagnitude)),

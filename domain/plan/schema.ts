@@ -132,7 +132,7 @@ const noteSchema = z.object({
   projectId: idSchema,
   levelId: idSchema,
   noteNumber: z.int().positive(),
-  /** The centre of the box or marker. */
+  /** The center of the box or marker. */
   position: pointSchema,
   text: z.string().max(MAX_NOTE_LENGTH),
   category: z.enum(NOTE_CATEGORIES),

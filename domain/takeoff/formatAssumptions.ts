@@ -21,5 +21,6 @@ export function formatPaintAssumption({ takeoffSettings, units }: Project): stri
   const coverage = Number(
     (takeoffSettings.paintCoverageM2PerLitre * getCoverageFactor(units)).toFixed(1),
   );
-  return `${formatCount(takeoffSettings.paintCoatCount, 'coat')} at ${coverage} ${formatCoverageUnit(units)}`;
+  const coats = formatCount(takeoffSettings.paintCoatCount, 'coat');
+  return `${coats} at ${coverage} ${formatCoverageUnit(units)}`;
 }

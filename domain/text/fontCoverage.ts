@@ -20,7 +20,7 @@ const SYMBOL_SUBSTITUTES = new Map([
   ['❓', '?'],
 ]);
 
-/** Unicode blocks for which only the listed fonts are worth loading. */
+/** Unicode blocks that only the listed fonts cover. */
 const FONT_IDS_BY_BLOCK: [RegExp, FontId[]][] = [
   [/^[\u0590-\u05FF\uFB1D-\uFB4F]/, ['hebrew']],
   [/^[\u0600-\u08FF\uFB50-\uFDFF\uFE70-\uFEFC]/, ['arabic']],

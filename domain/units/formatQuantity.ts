@@ -24,7 +24,8 @@ export function formatDecimal(value: number): string {
 }
 
 export function formatQuantity(value: number, quantity: Quantity, units: Units): string {
-  return `${formatDecimal(convertQuantity(value, quantity, units))} ${UNIT_SYMBOLS[units][quantity]}`;
+  const displayedValue = convertQuantity(value, quantity, units);
+  return `${formatDecimal(displayedValue)} ${UNIT_SYMBOLS[units][quantity]}`;
 }
 
 export function formatArea(areaMm2: number, units: Units): string {

@@ -53,7 +53,7 @@ function validateRange(
   return { value: lengthMm, interpretation: `= ${length}` };
 }
 
-/** Returns the length of digits in the field's alternative unit, or null when it is not in range. */
+/** Returns the length of digits in the field's alternative unit, or null when out of range. */
 function findAlternativeMm(
   digits: string,
   defaultUnit: DefaultUnit,

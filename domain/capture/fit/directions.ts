@@ -11,7 +11,7 @@ import { MIN_EDGE_LENGTH_MM } from '@/domain/geometry/simpleOutline';
 import { getSkew } from '@/domain/geometry/skew';
 import { CONSTRUCTION_DEVIATION_RAD } from './errorModel';
 import type { MergePrior } from './mergePrior';
-import { propagateCovariance, type Gradient, type Problem } from './solver';
+import { propagateCovariance, type FitProblem, type Gradient } from './solver';
 
 /** Keeps a 45° wall oblique even when it is so short that any direction is within its error. */
 const MAX_SKEW_RAD = convertToRadians(40);
@@ -38,7 +38,7 @@ function getAngleGradient(edge: Point, edgeIndex: number): Gradient {
 }
 
 /** edges is the solution of problem. */
-export function estimateDirections(problem: Problem, edges: readonly Point[]): Directions {
+export function estimateDirections(problem: FitProblem, edges: readonly Point[]): Directions {
   const covariance = propagateCovariance(problem, edges, getAngleGradient).to2DArray();
   covariance.forEach((row, index) => (row[index] += CONSTRUCTION_DEVIATION_RAD ** 2));
   return { anglesRad: edges.map(getAngleRad), covariance };
@@ -48,12 +48,12 @@ export function estimateDirections(problem: Problem, edges: readonly Point[]): D
  * Returns the pair that is most confidently square, or null when every skew exceeds
  * MAX_SKEW_RAD. The reference is the edge that comes first in edgeIndexes.
  */
-export function findSquarestPair(
+export function findMostProbablePair(
   { anglesRad, covariance }: Directions,
   edgeIndexes: readonly number[],
   { getLogOdds }: MergePrior,
 ): EdgePair | null {
-  let squarestPair: EdgePair | null = null;
+  let mostProbablePair: EdgePair | null = null;
   let maxLogDensity = -Infinity;
   for (const edgeIndex of edgeIndexes) {
     const row = covariance[edgeIndex];
@@ -68,11 +68,11 @@ export function findSquarestPair(
         logPriorOdds - (skewRad ** 2 / angleVariance + Math.log(angleVariance)) / 2;
       if (logDensity > maxLogDensity && Math.abs(skewRad) <= MAX_SKEW_RAD) {
         maxLogDensity = logDensity;
-        squarestPair = { edgeIndex, referenceIndex, angleRad, angleVariance, logPriorOdds };
+        mostProbablePair = { edgeIndex, referenceIndex, angleRad, angleVariance, logPriorOdds };
       }
     }
   }
-  return squarestPair;
+  return mostProbablePair;
 }
 
 /** A Kalman update, in place, of the directions at edgeIndexes, given that pair is square. */

@@ -12,7 +12,7 @@ import { findDominantVector, getSkew } from '@/domain/geometry/skew';
 import { getEdgeCovariance, getEdgeVariance } from './errorModel';
 import { fitOutline, type FitOptions, type RoomFit } from './fitOutline';
 import type { Sighting } from './sightings';
-import type { Problem } from './solver';
+import type { FitProblem } from './solver';
 
 const MAX_SECTION_EDGE_COUNT = 30;
 /** About three standard deviations of the heading error between two consecutive sections. */
@@ -20,7 +20,7 @@ const MAX_HEADING_ERROR_RAD = convertToRadians(3);
 /** Fixes directions in effect, but is not 0, because measured lengths can require a turn. */
 const DIRECTION_DEVIATION_RAD = 1e-6;
 
-interface LargeProblem extends Omit<Problem, 'covariance'> {
+interface LargeFitProblem extends Omit<FitProblem, 'covariance'> {
   sightings: Sighting[];
   scaleDeviation: number;
 }
@@ -30,7 +30,7 @@ function sliceSightings(sightings: Sighting[], startIndex: number, endIndex: num
   return [...sightings.slice(startIndex, endIndex), sightings[endIndex % sightings.length]];
 }
 
-function squareSection(problem: LargeProblem, startIndex: number, endIndex: number): Point[] {
+function squareSection(problem: LargeFitProblem, startIndex: number, endIndex: number): Point[] {
   const observedEdges = problem.observedEdges.slice(startIndex, endIndex);
   const sightings = sliceSightings(problem.sightings, startIndex, endIndex);
   const covariance = getEdgeCovariance(sightings, observedEdges.length, 0);
@@ -49,7 +49,7 @@ function alignSection(section: Point[], previousSection: Point[]): Point[] {
   return section.map((edge) => rotatePoint(edge, rotationRad));
 }
 
-function squareInSections(problem: LargeProblem): Point[] {
+function squareInSections(problem: LargeFitProblem): Point[] {
   const edgeCount = problem.observedEdges.length;
   const sectionCount = Math.ceil(edgeCount / MAX_SECTION_EDGE_COUNT);
   const getStartIndex = (index: number): number => Math.round((index * edgeCount) / sectionCount);
@@ -62,7 +62,10 @@ function squareInSections(problem: LargeProblem): Point[] {
 }
 
 /** The edges share the scale error, and otherwise have independent lengths and fixed directions. */
-function getLengthCovariance(edges: Point[], { sightings, scaleDeviation }: LargeProblem): Matrix {
+function getLengthCovariance(
+  edges: Point[],
+  { sightings, scaleDeviation }: LargeFitProblem,
+): Matrix {
   const scaleErrors = edges.flatMap(({ x, y }) => [x * scaleDeviation, y * scaleDeviation]);
   const covariance = Matrix.rowVector(scaleErrors).gram();
   edges.forEach((edge, index) => {
@@ -81,7 +84,7 @@ function getLengthCovariance(edges: Point[], { sightings, scaleDeviation }: Larg
  * Approximates fitOutline without its cubic cost. It squares the outline section by section, then
  * adjusts only the lengths to satisfy the constraints.
  */
-export function fitLargeOutline(problem: LargeProblem, options: FitOptions): RoomFit | null {
+export function fitLargeOutline(problem: LargeFitProblem, options: FitOptions): RoomFit | null {
   const adjustLengths = (edges: Point[]): RoomFit | null =>
     fitOutline(
       { ...problem, observedEdges: edges, covariance: getLengthCovariance(edges, problem) },

@@ -4,7 +4,7 @@ import { isSimpleOutline } from '@/domain/geometry/simpleOutline';
 import { getLengthGradient, getSquareConstraints } from './constraints';
 import { CONSTRUCTION_DEVIATION_RAD } from './errorModel';
 import { estimateVarianceFactor } from './noiseLevel';
-import { propagateCovariance, solveConstraints, type Problem } from './solver';
+import { propagateCovariance, solveConstraints, type FitProblem } from './solver';
 import { rankHypotheses, type Hypothesis } from './squaring';
 
 /** Exact in effect, but not 0, because measured lengths can make a right angle redundant. */
@@ -28,10 +28,10 @@ export interface RoomFit {
 }
 
 function addSquareConstraints(
-  problem: Problem,
+  problem: FitProblem,
   { relations }: Hypothesis,
   toleranceRad: number,
-): Problem {
+): FitProblem {
   return {
     ...problem,
     getConstraints: (edges) => [
@@ -42,17 +42,18 @@ function addSquareConstraints(
 }
 
 /** Makes the right angles exact or, where measured lengths do not allow that, nearly so. */
-function solveHypothesis(problem: Problem, hypothesis: Hypothesis): Point[] | null {
+function solveHypothesis(problem: FitProblem, hypothesis: Hypothesis): Point[] | null {
   const { chiSquare, constraintCount } = hypothesis.misfit;
   const exact = solveConstraints(addSquareConstraints(problem, hypothesis, SQUARE_TOLERANCE_RAD));
-  if (exact && exact.chiSquare <= MAX_MISFIT_RATIO * (chiSquare + constraintCount))
+  if (exact && exact.chiSquare <= MAX_MISFIT_RATIO * (chiSquare + constraintCount)) {
     return exact.edges;
+  }
   const asBuiltProblem = addSquareConstraints(problem, hypothesis, CONSTRUCTION_DEVIATION_RAD);
   return solveConstraints(asBuiltProblem)?.edges ?? null;
 }
 
 /** Allows for walls that are drawn square but were built slightly out of square. */
-function getHalfWidths(problem: Problem, hypothesis: Hypothesis, edges: Point[]): number[] {
+function getHalfWidths(problem: FitProblem, hypothesis: Hypothesis, edges: Point[]): number[] {
   const asBuiltProblem = addSquareConstraints(problem, hypothesis, CONSTRUCTION_DEVIATION_RAD);
   const varianceFactor = estimateVarianceFactor(hypothesis.misfit);
   return propagateCovariance(asBuiltProblem, edges, getLengthGradient)
@@ -64,7 +65,7 @@ function getHalfWidths(problem: Problem, hypothesis: Hypothesis, edges: Point[])
 
 /** Returns the most probable simple outline that solves problem, with corner 0 at the origin. */
 export function fitOutline(
-  problem: Problem,
+  problem: FitProblem,
   { isClosed, isSquaringEnabled }: FitOptions,
 ): RoomFit | null {
   const solution = solveConstraints(problem);

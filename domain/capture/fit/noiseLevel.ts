@@ -29,7 +29,9 @@ export function getLogLikelihood(misfit: Misfit): number {
 
 /** Returns the expected square of the noise level, given misfit. */
 export function estimateVarianceFactor(misfit: Misfit): number {
-  const total = getLogLikelihood(misfit);
-  const probabilities = getLevelLogLikelihoods(misfit).map((value) => Math.exp(value - total));
+  const totalLogLikelihood = getLogLikelihood(misfit);
+  const probabilities = getLevelLogLikelihoods(misfit).map((value) =>
+    Math.exp(value - totalLogLikelihood),
+  );
   return sumValues(NOISE_LEVELS.map((level, index) => probabilities[index] * level ** 2));
 }

@@ -1,7 +1,7 @@
-import type { Observation } from '@/domain/capture/observation';
-import { convertToPlanPoint } from '@/domain/capture/worldSpace';
 import { offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { MM_PER_METRE } from '@/domain/units/units';
+import type { Observation } from '../observation';
+import { convertToPlanPoint } from '../worldSpace';
 
 /** Below this height a ray is too close to horizontal to be intersected with the floor. */
 const MIN_CAMERA_HEIGHT_MM = 200;

@@ -17,7 +17,7 @@ export interface Constraint {
   toleranceMm: number;
 }
 
-export interface Problem {
+export interface FitProblem {
   /** The vector from the start to the end of each edge, before any constraint is applied. */
   observedEdges: Point[];
   /** Of observedEdges, in mm², ordered x0, y0, x1, y1 and so on. */
@@ -64,7 +64,7 @@ function createNormalEquations(
 
 /** One Gauss-Newton step: solves the constraints as linearized at currentEdges. */
 function solveLinearized(
-  { observedEdges, covariance, getConstraints }: Problem,
+  { observedEdges, covariance, getConstraints }: FitProblem,
   currentEdges: readonly Point[],
 ): Solution | null {
   const constraints = getConstraints(currentEdges);
@@ -98,16 +98,17 @@ function isViolated({ residualMm, toleranceMm }: Constraint): boolean {
  * Generalized least squares: returns the edge vectors that satisfy the constraints at the least
  * Mahalanobis distance from observedEdges, or null when the iteration finds none.
  */
-export function solveConstraints(problem: Problem): Solution | null {
+export function solveConstraints(problem: FitProblem): Solution | null {
   let edges = problem.observedEdges;
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+  for (let iterationIndex = 0; iterationIndex < MAX_ITERATION_COUNT; iterationIndex++) {
     const solution = solveLinearized(problem, edges);
     if (!solution) return null;
     const hasConverged = edges.every(
       (edge, index) => getDistance(edge, solution.edges[index]) < CONVERGENCE_STEP_MM,
     );
-    if (hasConverged)
+    if (hasConverged) {
       return problem.getConstraints(solution.edges).some(isViolated) ? null : solution;
+    }
     edges = solution.edges;
   }
   return null;
@@ -115,7 +116,7 @@ export function solveConstraints(problem: Problem): Solution | null {
 
 /** Returns the covariance of one scalar per edge, such as its length, at the solution edges. */
 export function propagateCovariance(
-  { covariance, getConstraints }: Problem,
+  { covariance, getConstraints }: FitProblem,
   edges: readonly Point[],
   getGradient: (edge: Point, edgeIndex: number) => Gradient,
 ): Matrix {

@@ -4,18 +4,18 @@ import type { SquareRelation } from './constraints';
 import {
   conditionDirections,
   estimateDirections,
-  findSquarestPair,
+  findMostProbablePair,
   type EdgePair,
 } from './directions';
 import { createMergePrior } from './mergePrior';
 import { getLogLikelihood, type Misfit } from './noiseLevel';
-import type { Problem } from './solver';
+import type { FitProblem } from './solver';
 
-/** A claim about which edges are square to each other. */
+/** A hypothesis about which edges are square to each other. */
 export interface Hypothesis {
   relations: SquareRelation[];
   misfit: Misfit;
-  /** Relative to the claim that no edges are square. */
+  /** Relative to the hypothesis that no edges are square. */
   logPriorOdds: number;
 }
 
@@ -48,12 +48,12 @@ function getLogPosterior({ misfit, logPriorOdds }: Hypothesis): number {
 
 /**
  * Each edge starts as its own group, and the two groups that are most confidently square merge
- * until none can. A merge sharpens the remaining directions, so long walls help to decide short
+ * until none can. A merge refines the remaining directions, so long walls help to decide short
  * ones. Returns every stage, including unsquared, from the most to the least probable. Comparing
  * whole stages distinguishes a noisy capture of a square room from an oblique room.
  */
 export function rankHypotheses(
-  problem: Problem,
+  problem: FitProblem,
   edges: readonly Point[],
   unsquared: Hypothesis,
   isClosed: boolean,
@@ -65,13 +65,13 @@ export function rankHypotheses(
   const referenceIndexes = [...edges.keys()].sort(
     (a, b) => getMagnitude(edges[b]) - getMagnitude(edges[a]),
   );
-  let pair = findSquarestPair(directions, referenceIndexes, mergePrior);
+  let pair = findMostProbablePair(directions, referenceIndexes, mergePrior);
   while (pair) {
     hypotheses.push(mergeGroups(hypotheses[hypotheses.length - 1], pair));
     referenceIndexes.splice(referenceIndexes.indexOf(pair.edgeIndex), 1);
     mergePrior.recordMerge(pair.edgeIndex, pair.referenceIndex);
     conditionDirections(directions, referenceIndexes, pair);
-    pair = findSquarestPair(directions, referenceIndexes, mergePrior);
+    pair = findMostProbablePair(directions, referenceIndexes, mergePrior);
   }
   return hypotheses.sort((a, b) => getLogPosterior(b) - getLogPosterior(a));
 }

@@ -16,10 +16,12 @@ interface Move {
 
 function findCrossingEdges(corners: readonly Point[], isClosed: boolean): [number, number] | null {
   const edges = getEdges(corners, isClosed);
-  for (let second = 2; second < edges.length; second++) {
-    const isClosingEdge = second === corners.length - 1;
-    for (let first = isClosingEdge ? 1 : 0; first < second - 1; first++) {
-      if (doSegmentsIntersect(edges[first], edges[second])) return [first, second];
+  for (let secondIndex = 2; secondIndex < edges.length; secondIndex++) {
+    const isClosingEdge = secondIndex === corners.length - 1;
+    for (let firstIndex = isClosingEdge ? 1 : 0; firstIndex < secondIndex - 1; firstIndex++) {
+      if (doSegmentsIntersect(edges[firstIndex], edges[secondIndex])) {
+        return [firstIndex, secondIndex];
+      }
     }
   }
   return null;
@@ -42,8 +44,8 @@ function getMaxErrorMm(sightings: readonly Sighting[]): number {
 
 /**
  * Noise can put a corner of a thin partition or a small notch on the wrong side of a nearby edge.
- * Moves such corners back, preferring the least total travel. Returns null when that needs a larger
- * displacement than noise explains, because then the corners were marked out of order.
+ * Moves such corners back, preferring the shortest total path. Returns null when that needs a
+ * larger displacement than noise explains, because then the corners were marked out of order.
  */
 export function uncrossOutline(
   points: readonly Point[],
@@ -51,19 +53,22 @@ export function uncrossOutline(
   isClosed: boolean,
 ): Point[] | null {
   const corners = [...points];
-  const travelsMm = corners.map(() => 0);
-  const getTravelMm = ({ cornerIndex, position }: Move): number =>
-    travelsMm[cornerIndex] + getDistance(corners[cornerIndex], position);
+  const pathLengthsMm = corners.map(() => 0);
+  const getPathLengthMm = ({ cornerIndex, position }: Move): number =>
+    pathLengthsMm[cornerIndex] + getDistance(corners[cornerIndex], position);
 
   for (let moveCount = 0; moveCount < MAX_MOVE_COUNT; moveCount++) {
     const crossing = findCrossingEdges(corners, isClosed);
     if (!crossing) return corners;
-    const [first, second] = crossing;
-    const moves = [...listMoves(corners, first, second), ...listMoves(corners, second, first)];
-    const [move] = moves.sort((a, b) => getTravelMm(a) - getTravelMm(b));
+    const [firstIndex, secondIndex] = crossing;
+    const moves = [
+      ...listMoves(corners, firstIndex, secondIndex),
+      ...listMoves(corners, secondIndex, firstIndex),
+    ];
+    const [move] = moves.sort((a, b) => getPathLengthMm(a) - getPathLengthMm(b));
     const maxErrorMm = getMaxErrorMm(moves.map(({ cornerIndex }) => sightings[cornerIndex]));
     if (getDistance(points[move.cornerIndex], move.position) > maxErrorMm) return null;
-    travelsMm[move.cornerIndex] = getTravelMm(move);
+    pathLengthsMm[move.cornerIndex] = getPathLengthMm(move);
     corners[move.cornerIndex] = move.position;
   }
   return null;

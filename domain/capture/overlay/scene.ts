@@ -41,7 +41,7 @@ export interface ProjectedScene {
   liveEdges: (ProjectedEdge | null)[];
 }
 
-export function createLabelledEdge(start: Vector3, end: Vector3): SceneEdge {
+export function createLabeledEdge(start: Vector3, end: Vector3): SceneEdge {
   return { start, end, lengthMm: getVectorDistance(start, end) * MM_PER_METRE };
 }
 

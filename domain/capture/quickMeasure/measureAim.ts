@@ -10,7 +10,7 @@ import type { AimContext, AimPolicy } from '../tracking/trackedWorld';
 import type { MeasureMode } from './measureState';
 
 const SNAP_DISTANCE_M = 0.06;
-/** Frames carry no plane outlines, so this radius stands in for a wall plane's extent. */
+/** Frames carry no plane outlines, so this radius approximates a wall plane's extent. */
 const WALL_PLANE_RADIUS_M = 3;
 /** The cosine of 30°. Planes at a smaller angle to each other are fragments of one wall. */
 const SAME_WALL_COSINE = 0.87;

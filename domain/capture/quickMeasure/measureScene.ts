@@ -1,7 +1,7 @@
 import { MAX_SCENE_ITEM_COUNT, type Scene } from '../overlay/scene';
 import { locatePoint } from '../tracking/anchoredPoint';
 import type { TrackedWorld } from '../tracking/trackedWorld';
-import { getLengthMm, type MeasureState } from './measureState';
+import { getMeasurementLengthMm, type MeasureState } from './measureState';
 
 export function buildMeasureScene(state: MeasureState, world: TrackedWorld): Scene {
   const { aimPoint, anchorPositions } = world;
@@ -17,7 +17,7 @@ export function buildMeasureScene(state: MeasureState, world: TrackedWorld): Sce
 
   const start = locatePoint(state.start, anchorPositions);
   const liveEdges = aimPoint
-    ? [{ start, end: aimPoint, lengthMm: getLengthMm(state.mode, start, aimPoint) }]
+    ? [{ start, end: aimPoint, lengthMm: getMeasurementLengthMm(state.mode, start, aimPoint) }]
     : [];
   return { markers: [...markers, start], edges, liveEdges };
 }

@@ -27,7 +27,7 @@ export interface MeasureState {
 export const EMPTY_MEASURE_STATE: MeasureState = { mode: 'line', start: null, measurements: [] };
 
 /** A wall's length is horizontal, at whatever heights its ends were marked. */
-export function getLengthMm(mode: MeasureMode, start: Vector3, end: Vector3): number {
+export function getMeasurementLengthMm(mode: MeasureMode, start: Vector3, end: Vector3): number {
   return mode === 'wall'
     ? getDistance(convertToPlanPoint(start), convertToPlanPoint(end))
     : getVectorDistance(start, end) * MM_PER_METRE;
@@ -42,7 +42,11 @@ export function addMeasurePoint(
   const { mode, start, measurements } = state;
   if (!start) return { ...state, start: point };
 
-  const lengthMm = getLengthMm(mode, locatePoint(start, anchorPositions), point.hitPoint);
+  const lengthMm = getMeasurementLengthMm(
+    mode,
+    locatePoint(start, anchorPositions),
+    point.hitPoint,
+  );
   if (lengthMm < MIN_LENGTH_MM) return { rejection: 'tooShort' };
   return {
     mode,

@@ -1,6 +1,6 @@
 import type { Vector3 } from '@/domain/geometry/vector3';
 import {
-  createLabelledEdge,
+  createLabeledEdge,
   MAX_SCENE_ITEM_COUNT,
   type Scene,
   type SceneEdge,
@@ -17,15 +17,15 @@ function createMarkEdges(
   end: Vector3,
   floorHeightM: number,
 ): SceneEdge[] {
-  if (kind === 'ceiling') return [createLabelledEdge({ ...end, y: floorHeightM }, end)];
+  if (kind === 'ceiling') return [createLabeledEdge({ ...end, y: floorHeightM }, end)];
 
   const topM = Math.max(start.y, end.y);
   const bottomM = kind === 'door' ? floorHeightM : Math.min(start.y, end.y);
   const [startTop, endTop] = [start, end].map((point) => ({ ...point, y: topM }));
   const [startBottom, endBottom] = [start, end].map((point) => ({ ...point, y: bottomM }));
   return [
-    createLabelledEdge(startTop, endTop),
-    createLabelledEdge(endBottom, endTop),
+    createLabeledEdge(startTop, endTop),
+    createLabeledEdge(endBottom, endTop),
     { start: startBottom, end: startTop, lengthMm: null },
     { start: startBottom, end: endBottom, lengthMm: null },
   ];
@@ -38,7 +38,7 @@ export function buildCaptureScene(state: CaptureState, world: TrackedWorld): Sce
 
   const outline = state.isClosed ? [...state.corners, state.corners[0]] : state.corners;
   const corners = outline.slice(-MAX_SCENE_ITEM_COUNT).map(locate);
-  const wallEdges = corners.slice(1).map((end, index) => createLabelledEdge(corners[index], end));
+  const wallEdges = corners.slice(1).map((end, index) => createLabeledEdge(corners[index], end));
   const markEdges = state.marks
     .flatMap(({ kind, start, end }) =>
       createMarkEdges(kind, locate(start), locate(end), floor.heightM),
@@ -48,7 +48,7 @@ export function buildCaptureScene(state: CaptureState, world: TrackedWorld): Sce
 
   let liveEdges: SceneEdge[] = [];
   if (aimPoint && !state.isClosed) {
-    liveEdges = [createLabelledEdge(corners[corners.length - 1], aimPoint)];
+    liveEdges = [createLabeledEdge(corners[corners.length - 1], aimPoint)];
   } else if (aimPoint && (markStart || state.markKind === 'ceiling')) {
     liveEdges = createMarkEdges(state.markKind, markStart ?? aimPoint, aimPoint, floor.heightM);
   }

@@ -76,7 +76,7 @@ export function locateObservation(
   return { ...locateSample(corner, anchorPositions), isOccluded: corner.isOccluded };
 }
 
-/** Noise can make the neighbours of a very short wall cross, which the fit is able to undo. */
+/** Noise can make the neighbors of a very short wall cross, which the fit is able to undo. */
 function rejectCrossingEdges(state: CaptureState, anchorPositions: AnchorPositions): CaptureResult {
   const { corners, closingCorner, isClosed } = state;
   const positions = getPlanCorners(corners, anchorPositions);

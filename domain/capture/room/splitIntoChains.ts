@@ -3,7 +3,7 @@ import type { CapturedRoom } from '../capturedRoom';
 import type { Observation } from '../observation';
 import { convertToPlanPoint } from '../worldSpace';
 
-/** Returns every corner of room in open chains, starting a new one at each edge that would cross. */
+/** Splits room into open chains, starting a new one at each edge that would cross. */
 export function splitIntoChains(room: CapturedRoom): CapturedRoom[] {
   const chains: Observation[][] = [[]];
   for (const observation of room.observations) {

@@ -6,8 +6,8 @@ const MIN_STOREY_HEIGHT_M = 1.9;
 const TYPICAL_STOREY_HEIGHT_M = 3;
 
 /**
- * Returns the index in levelIds, lowest first, of the storey whose floor is at floorHeightM, or null
- * before the first room. The index is out of range when the plan has no such level yet.
+ * Returns the index in levelIds, lowest first, of the storey whose floor is at floorHeightM, or
+ * null before the first room. The index is out of range when the plan has no such level yet.
  */
 export function findLevelIndex(
   floorHeightM: number,

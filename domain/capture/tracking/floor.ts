@@ -25,8 +25,9 @@ function findCurrentPlane(floor: Floor, planes: readonly ArPlane[]): ArPlane | u
 }
 
 /**
- * The first plane is often a table, and the next room may be a step higher, so the floor is selected
- * again on each frame until isLocked is true. Its height follows the tracker's refinements either way.
+ * The first plane is often a table, and the next room may be a step higher, so the floor is
+ * selected again on each frame until isLocked is true. Its height follows the tracker's refinements
+ * either way.
  */
 export function selectFloor(
   previousFloor: Floor | null,

@@ -41,7 +41,7 @@ function listPlanesBelow(frame: ArFrame, currentPlaneId: string | null): ArPlane
   });
 }
 
-/** A plane more than a step above the lowest is furniture, unless it is large or the user is on it. */
+/** A plane over a step above the lowest is furniture, unless it is large or the user is on it. */
 function isFurniture(plane: ArPlane, lowestHeightM: number, cameraPosition: Vector3): boolean {
   const { center, areaM2, isClassifiedAsFloor } = plane;
   if (isClassifiedAsFloor || center.y - lowestHeightM <= MAX_STEP_HEIGHT_M) return false;

@@ -9,7 +9,8 @@ import { getLeftOffsetMm } from './dimensionLayout';
 
 /**
  * Returns the offsetMm that keeps an auto dimension in position once it is edited: the one at which
- * it is drawn at the project's scale. A dimension that is omitted at that scale goes inside its room.
+ * it is drawn at the project's scale. A dimension that is omitted at that scale goes inside its
+ * room.
  */
 export function getDrawnOffsetMm(plan: Plan, dimension: Dimension): number {
   const room = findRoomById(plan, dimension.roomId);

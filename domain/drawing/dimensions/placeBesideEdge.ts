@@ -3,7 +3,7 @@ import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { createBandBox, getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
-import { COSTS, getLabelCost, type Obstacles } from '../labels/obstacles';
+import { getLabelCost, LABEL_COSTS, type Obstacles } from '../labels/obstacles';
 import { LINE_HEIGHT_EM } from '../shapes';
 import {
   createLabelBox,
@@ -20,10 +20,10 @@ const TEXT_GAP_EM = 0.1;
 export const LABEL_SHIFTS = [0, -0.3, 0.3, -0.6, 0.6, -0.9, 0.9];
 
 /** -1 is inside the room and 1 is outside. */
-type Side = -1 | 1;
+type EdgeSide = -1 | 1;
 
 /** Returns the offset at which the dimension is as near to its edge as its text allows. */
-function getNearOffsetMm({ textSide }: DimensionLabel, side: Side, emMm: number): number {
+function getNearOffsetMm({ textSide }: DimensionLabel, side: EdgeSide, emMm: number): number {
   return side * emMm * (textSide === side ? LINE_GAP_EM : LINE_HEIGHT_EM + TEXT_GAP_EM);
 }
 
@@ -52,10 +52,10 @@ export function placeBesideEdge(
   obstacles: Obstacles,
 ): PlacedDimension | null {
   const emMm = getEmMm(context);
-  const sides: Side[] = room.closed ? [-1] : [1, -1];
+  const sides: EdgeSide[] = room.closed ? [-1] : [1, -1];
   // On a screen the user can zoom in, so a label that would cross a door is omitted.
-  let bestCost = context.style.medium === 'screen' ? COSTS.crossesDoor : COSTS.blocked;
-  let best: PlacedDimension | null = null;
+  let bestCost = context.style.medium === 'screen' ? LABEL_COSTS.crossesDoor : LABEL_COSTS.blocked;
+  let bestPlacement: PlacedDimension | null = null;
 
   for (const side of sides) {
     const lineOffsetMm = getNearOffsetMm(label, side, emMm);
@@ -63,26 +63,26 @@ export function placeBesideEdge(
     if (isLineBlocked(lineBox, obstacles, emMm)) continue;
 
     for (const shift of LABEL_SHIFTS) {
-      if (bestCost === COSTS.clear) break;
+      if (bestCost === LABEL_COSTS.clear) break;
       const labelBox = createLabelBox(label, emMm, lineOffsetMm, shift);
       const cost = getLabelCost(labelBox, obstacles);
       if (cost >= bestCost) continue;
       if (room.closed && !isPointInPolygon(labelBox.center, room.corners)) continue;
       bestCost = cost;
-      best = {
+      bestPlacement = {
         label,
         lineOffsetMm,
         extensionOffsetMm: 0,
         lineBox,
         labelBox,
         backdropRoom: room,
-        needsMask: cost === COSTS.crossesDoor,
+        needsMask: cost === LABEL_COSTS.crossesDoor,
       };
     }
   }
-  if (best) {
-    obstacles.labels.push(best.labelBox);
-    obstacles.shapes.push(best.lineBox);
+  if (bestPlacement) {
+    obstacles.labels.push(bestPlacement.labelBox);
+    obstacles.shapes.push(bestPlacement.lineBox);
   }
-  return best;
+  return bestPlacement;
 }

@@ -12,7 +12,7 @@ import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
 import type { Room } from '@/domain/plan/schema';
 import type { DrawingContext } from '../drawing';
-import { addDoorSwings, COSTS, getLabelCost } from '../labels/obstacles';
+import { addDoorSwings, getLabelCost, LABEL_COSTS } from '../labels/obstacles';
 import type { ObstacleSearch } from '../labels/placeFixedLabels';
 import { LINE_HEIGHT_EM } from '../shapes';
 import {
@@ -45,7 +45,7 @@ function getSecondRowStartMm(context: DrawingContext): number {
 }
 
 /** Returns the greatest distance from a room at which one of its dimensions is drawn. */
-export function getOutsideReachMm(context: DrawingContext): number {
+export function getOutsideExtentMm(context: DrawingContext): number {
   return getSecondRowStartMm(context) + getBandDepthMm(context);
 }
 
@@ -87,7 +87,7 @@ function createCandidate(
 
   for (const shift of LABEL_SHIFTS) {
     const labelBox = createLabelBox(label, emMm, lineOffsetMm, shift);
-    if (getLabelCost(labelBox, obstacles) !== COSTS.clear) continue;
+    if (getLabelCost(labelBox, obstacles) !== LABEL_COSTS.clear) continue;
     if (!isClearOfRooms(context, labelBox, rooms)) continue;
     const placement = {
       label,
@@ -103,16 +103,16 @@ function createCandidate(
   return null;
 }
 
-/** True when the two candidates collide and rival has priority, by length and then by id. */
-function isDisplacedBy(candidate: Candidate, rival: Candidate): boolean {
+/** True when the two candidates collide and other has priority, by length and then by id. */
+function isDisplacedBy(candidate: Candidate, other: Candidate): boolean {
   const { label, labelBox } = candidate.placement;
-  const rivalLabel = rival.placement.label;
-  const excessMm = rivalLabel.edge.lengthMm - label.edge.lengthMm;
-  const hasPriority = excessMm === 0 ? rivalLabel.dimension.id < label.dimension.id : excessMm > 0;
+  const otherLabel = other.placement.label;
+  const excessMm = otherLabel.edge.lengthMm - label.edge.lengthMm;
+  const hasPriority = excessMm === 0 ? otherLabel.dimension.id < label.dimension.id : excessMm > 0;
   return (
     hasPriority &&
-    (overlapsAnyBox(labelBox, [rival.band]) ||
-      overlapsAnyBox(rival.placement.labelBox, [candidate.band]))
+    (overlapsAnyBox(labelBox, [other.band]) ||
+      overlapsAnyBox(other.placement.labelBox, [candidate.band]))
   );
 }
 
@@ -125,7 +125,7 @@ export function createOutsidePlacer(
   findObstacles: ObstacleSearch,
 ): (room: Room) => PlacedDimension[] {
   const { plan, levelId } = context;
-  const reachMm = getOutsideReachMm(context);
+  const extentMm = getOutsideExtentMm(context);
 
   const getCandidates = memoizeByIdentity((room: Room): Candidate[] => {
     const sharedWalls = getSharedWalls(plan, room);
@@ -137,8 +137,8 @@ export function createOutsidePlacer(
       .filter((candidate) => candidate !== null);
   });
   const isDisplaced = (candidate: Candidate): boolean =>
-    findRoomsInBounds(plan, levelId, expandBounds(candidate.band, reachMm)).some(
-      (room) => room.closed && getCandidates(room).some((rival) => isDisplacedBy(candidate, rival)),
+    findRoomsInBounds(plan, levelId, expandBounds(candidate.band, extentMm)).some(
+      (room) => room.closed && getCandidates(room).some((other) => isDisplacedBy(candidate, other)),
     );
 
   return (room) =>

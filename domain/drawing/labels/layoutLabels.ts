@@ -11,7 +11,7 @@ import {
   type PlacedDimension,
 } from '../dimensions/dimensionLayout';
 import { getPreferredBoxes, placeBesideEdge } from '../dimensions/placeBesideEdge';
-import { createOutsidePlacer, getOutsideReachMm } from '../dimensions/placeOutside';
+import { createOutsidePlacer, getOutsideExtentMm } from '../dimensions/placeOutside';
 import type { DrawingContext } from '../drawing';
 import type { PlacedNote } from '../notes/layoutNotes';
 import { placeRoomLabel, type PlacedRoomLabel } from '../rooms/placeRoomLabel';
@@ -48,7 +48,7 @@ function getRoomObstacles(
 }
 
 /**
- * Places the label of room and adds it to obstacles. On paper it makes way for insideLabels. On a
+ * Places the label of room and adds it to obstacles. On paper it avoids insideLabels. On a
  * screen it keeps its position and a margin, because zooming in reveals the omitted dimensions.
  */
 function placeName(
@@ -75,9 +75,9 @@ function placeName(
  */
 export function layoutLabels(context: DrawingContext, rooms: Room[], bounds: Bounds): LabelLayout {
   const { plan, levelId, style, content } = context;
-  const reachMm = getOutsideReachMm(context);
+  const extentMm = getOutsideExtentMm(context);
   const roomBounds = mergeBounds(rooms.map((room) => getRoomGeometry(room).bounds));
-  const layoutBounds = mergeBounds([bounds, expandBounds(roomBounds, 2 * reachMm)]);
+  const layoutBounds = mergeBounds([bounds, expandBounds(roomBounds, 2 * extentMm)]);
   const { notes, dimensions, findObstacles } = placeFixedLabels(context, layoutBounds);
   const placeOutside = createOutsidePlacer(context, findObstacles);
   const roomLabels: PlacedRoomLabel[] = [];
@@ -94,7 +94,7 @@ export function layoutLabels(context: DrawingContext, rooms: Room[], bounds: Bou
     const obstacles = getRoomObstacles(context, room, findObstacles);
     if (!hasFloor(room)) {
       // The outside dimensions of other rooms may lie inside a building outline.
-      const searchBounds = expandBounds(getRoomGeometry(room).bounds, reachMm);
+      const searchBounds = expandBounds(getRoomGeometry(room).bounds, extentMm);
       const others = findRoomsInBounds(plan, levelId, searchBounds).filter(({ closed }) => closed);
       for (const { labelBox, lineBox } of others.flatMap((other) => placeOutside(other))) {
         obstacles.labels.push(labelBox);

@@ -21,7 +21,7 @@ export interface Obstacles {
 }
 
 /** The cost of a label position; a lower value is better. */
-export const COSTS = { clear: 0, insideSwing: 1, crossesDoor: 2, blocked: 3 };
+export const LABEL_COSTS = { clear: 0, insideSwing: 1, crossesDoor: 2, blocked: 3 };
 
 export function createObstacles(): Obstacles {
   return { labels: [], shapes: [], rooms: [], swingAreas: [], swingLines: [] };
@@ -54,9 +54,11 @@ export function isBlocked(box: OrientedBox, { labels, shapes, rooms }: Obstacles
 }
 
 export function getLabelCost(box: OrientedBox, obstacles: Obstacles): number {
-  if (isBlocked(box, obstacles)) return COSTS.blocked;
-  if (!overlapsAnyBox(box, obstacles.swingAreas)) return COSTS.clear;
-  return overlapsAnyBox(box, obstacles.swingLines) ? COSTS.crossesDoor : COSTS.insideSwing;
+  if (isBlocked(box, obstacles)) return LABEL_COSTS.blocked;
+  if (!overlapsAnyBox(box, obstacles.swingAreas)) return LABEL_COSTS.clear;
+  return overlapsAnyBox(box, obstacles.swingLines)
+    ? LABEL_COSTS.crossesDoor
+    : LABEL_COSTS.insideSwing;
 }
 
 /** Returns a box for each edge of room, which is thicknessMm deep if the room has walls. */

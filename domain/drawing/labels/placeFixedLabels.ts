@@ -18,7 +18,7 @@ import { separateNotes } from '../notes/separateNotes';
 import { addDoorSwings, createObstacles, getWallBoxes, type Obstacles } from './obstacles';
 
 /** The text of a manual dimension or of an open chain is within this distance of its line. */
-const LABEL_REACH_EM = 4;
+const LABEL_EXTENT_EM = 4;
 
 /** Returns a new Obstacles that holds the fixed labels and lines near bounds. */
 export type ObstacleSearch = (bounds: Bounds) => Obstacles;
@@ -38,11 +38,11 @@ interface FixedElement {
   placements: PlacedDimension[];
 }
 
-function createChainElement(context: DrawingContext, chain: Room, reachMm: number): FixedElement {
+function createChainElement(context: DrawingContext, chain: Room, extentMm: number): FixedElement {
   const { plan, levelId } = context;
   const thicknessMm = plan.project.exteriorWallThicknessMm;
   const geometry = getRoomGeometry(chain);
-  const bounds = expandBounds(geometry.bounds, reachMm);
+  const bounds = expandBounds(geometry.bounds, extentMm);
   const placeDimensions = (obstacles: Obstacles): PlacedDimension[] => {
     const rooms = findRoomsInBounds(plan, levelId, expandBounds(bounds, thicknessMm));
     for (const room of rooms) obstacles.shapes.push(...getWallBoxes(room, thicknessMm));
@@ -60,22 +60,22 @@ function createChainElement(context: DrawingContext, chain: Room, reachMm: numbe
  */
 export function placeFixedLabels(context: DrawingContext, bounds: Bounds): FixedLabels {
   const { plan, levelId, content } = context;
-  const reachMm = LABEL_REACH_EM * getEmMm(context);
-  const searchBounds = expandBounds(bounds, reachMm);
+  const extentMm = LABEL_EXTENT_EM * getEmMm(context);
+  const searchBounds = expandBounds(bounds, extentMm);
   const notes = separateNotes(context, layoutNotes(context, searchBounds));
   const manualElements = (content.dimensions ? getManualDimensions(plan) : [])
     .filter((dimension) => dimension.levelId === levelId)
     .map((dimension) => getManualLine(dimension))
     .filter((line) => doBoundsOverlap(line.band, searchBounds) && !isTooSmallToShow(context, line))
     .map((line): FixedElement => ({
-      bounds: expandBounds(line.lineBox, reachMm),
+      bounds: expandBounds(line.lineBox, extentMm),
       shapes: [line.lineBox],
       placeDimensions: (obstacles) => [placeManualDimension(context, line, obstacles)],
       placements: [],
     }));
   const chainElements = findRoomsInBounds(plan, levelId, searchBounds)
     .filter((room) => !room.closed)
-    .map((chain) => createChainElement(context, chain, reachMm));
+    .map((chain) => createChainElement(context, chain, extentMm));
   const elements = [...manualElements, ...chainElements];
 
   const searchNotes = createSpatialSearch(notes, ({ box }) => box);

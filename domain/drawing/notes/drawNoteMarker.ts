@@ -23,7 +23,7 @@ const CHECK_MARK = [
 /** The distance from the center of a marker to the far side of its badge. */
 export const MARKER_EXTENT_EM = MARKER_RADIUS_EM * (BADGE_OFFSET.x + BADGE_RADIUS);
 
-/** Draws the note's number in a disc: solid while it is open, hollow with a check mark when done. */
+/** Draws the note's number in a disc: solid while open, hollow with a check mark when done. */
 export function drawNoteMarker(
   note: Note,
   center: Point,

@@ -24,8 +24,8 @@ function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Pr
   const { style, mmPerPt } = context;
   const emMm = style.noteFontSizePt * mmPerPt;
   const isDone = note.status === 'done';
-  const firstLineY = FIRST_LINE_EM * emMm - box.halfHeight;
-  const markerCenter = getBoxPoint(box, FIRST_LINE_EM * emMm - box.halfWidth, firstLineY);
+  const firstLineYMm = FIRST_LINE_EM * emMm - box.halfHeight;
+  const markerCenter = getBoxPoint(box, FIRST_LINE_EM * emMm - box.halfWidth, firstLineYMm);
   const frame: Primitive = {
     kind: 'path',
     layer: 'notes',
@@ -40,7 +40,7 @@ function drawNote(context: DrawingContext, { note, box, lines }: PlacedNote): Pr
   const texts = lines.map((text, lineIndex) => {
     const offset = {
       x: TEXT_INDENT_EM * emMm - box.halfWidth,
-      y: firstLineY + lineIndex * LINE_HEIGHT_EM * emMm,
+      y: firstLineYMm + lineIndex * LINE_HEIGHT_EM * emMm,
     };
     return createBoxText(box, offset, mmPerPt, {
       layer: 'notes',

@@ -70,8 +70,8 @@ export function layoutNotes(context: DrawingContext, bounds: Bounds): PlacedNote
   // Text is wrapped only for notes that are near enough for a box of the maximum size to matter.
   const maxSizeEm =
     TEXT_INDENT_EM + Math.max(MAX_WRAP_WIDTH_EM + 2, style.maxNoteLineCount * LINE_HEIGHT_EM);
-  const reachMm = (maxSizeEm / 2) * style.noteFontSizePt * mmPerPt;
-  const searchBounds = expandBounds(bounds, reachMm);
+  const extentMm = (maxSizeEm / 2) * style.noteFontSizePt * mmPerPt;
+  const searchBounds = expandBounds(bounds, extentMm);
   const getPaintRank = ({ id }: Note): number => (isSelected(context, 'note', id) ? 1 : 0);
   return plan.notes
     .filter((note) => note.levelId === levelId && isPointInBounds(note.position, searchBounds))

@@ -64,8 +64,9 @@ export function drawOpenings(
 export function getOpeningRegions(symbols: OpeningSymbol[]): Region[] {
   const regions: Region[] = [];
   for (const { opening, gap, leaves } of symbols) {
-    for (const leaf of leaves)
+    for (const leaf of leaves) {
       regions.push({ kind: 'opening', id: opening.id, box: leaf.swingBox });
+    }
     regions.push({ kind: 'opening', id: opening.id, box: gap });
   }
   return regions;

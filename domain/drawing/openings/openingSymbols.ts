@@ -26,7 +26,7 @@ export interface OpeningSymbol {
 }
 
 /** Returns the greatest thickness of the wall across the width of opening. */
-function getWallThicknessMm(plan: Plan, room: Room, opening: Opening): number {
+function getThicknessAtOpeningMm(plan: Plan, room: Room, opening: Opening): number {
   const { exteriorWallThicknessMm } = plan.project;
   const edge = getRoomGeometry(room).edges[opening.edgeIndex];
   let thicknessMm = 0;
@@ -76,7 +76,7 @@ function createRoomSymbols(plan: Plan, room: Room): OpeningSymbol[] {
   return getOpeningConnections(plan, room)
     .filter(({ isDuplicate }) => !isDuplicate)
     .map(({ opening, sharedWall }) => {
-      const outerFaceMm = getWallThicknessMm(plan, room, opening);
+      const outerFaceMm = getThicknessAtOpeningMm(plan, room, opening);
       // An outdoor area has no wall of its own; its opening cuts the neighbor's exterior wall.
       const cutsNeighborWall = !hasWalls(room) && sharedWall && hasWalls(sharedWall.neighbor);
       const innerFaceMm = cutsNeighborWall ? outerFaceMm - plan.project.exteriorWallThicknessMm : 0;

@@ -6,11 +6,11 @@ import { getRoomGeometry, type RoomEdge } from '@/domain/plan/adjacency/roomGeom
 import type { Room } from '@/domain/plan/schema';
 import { getTextDirection } from '../shapes';
 
-/** The precision of the pole, as a share of the room's area-to-perimeter ratio. */
+/** The precision of the pole, as a fraction of the room's area-to-perimeter ratio. */
 const POLE_PRECISION_RATIO = 0.3;
-/** Bounds the search in a sliver, as a share of the perimeter. */
+/** Bounds the search in a sliver, as a fraction of the perimeter. */
 const MIN_POLE_PRECISION_RATIO = 0.002;
-/** Centering may reduce the distance to the nearest wall to this share of the pole's. */
+/** Centering may reduce the distance to the nearest wall to this fraction of the pole's. */
 const MIN_CLEARANCE_RATIO = 0.75;
 /** A direction within about 3° of horizontal is not tried separately. */
 const MIN_ROTATION_SINE = 0.05;

@@ -9,7 +9,7 @@ import { LINE_HEIGHT_EM } from '../shapes';
 
 const AREA_SIZE_EM = 0.88;
 const PADDING_EM = 0.2;
-/** A name is also tried wrapped at these shares of its width. */
+/** A name is also tried wrapped at these fractions of its width. */
 const WRAP_RATIOS = [0.65, 0.35, 0.22];
 /** Only a longer word is broken; Chinese and Japanese names have no spaces. */
 const MAX_WORD_WIDTH_EM = 12;

@@ -12,13 +12,13 @@ import { isBlocked, type Obstacles } from '../labels/obstacles';
 import { getLabelAnchor, type LabelOrientation } from './labelAnchor';
 import { getLabelVariants, getTruncatedVariants, type LabelVariant } from './labelVariants';
 
-/** Displacements from the anchor, as shares of the space around the label, nearest first. */
+/** Displacements from the anchor, as fractions of the space around the label, nearest first. */
 const SHIFTS: Point[] = [0, -0.45, 0.45, -0.9, 0.9]
   .flatMap((y) => [0, -0.7, 0.7].map((x) => ({ x, y })))
   .sort(compareMagnitudes);
-/** With less space than this on each side, shifting the label is not worth trying. */
+/** With less space than this on each side, shifting the label is skipped. */
 const MIN_SLACK_PT = 4;
-/** A truncated name uses this share of the longest span, which leaves room for oblique walls. */
+/** A truncated name uses this fraction of the longest span, which allows for oblique walls. */
 const TRUNCATED_SPAN_RATIO = 0.9;
 
 export interface PlacedRoomLabel {
@@ -28,14 +28,14 @@ export interface PlacedRoomLabel {
   box: OrientedBox;
 }
 
-interface Search {
+interface LabelSearch {
   room: Room;
   mmPerPt: number;
   isAcceptable: (box: OrientedBox) => boolean;
 }
 
 function placeVariant(
-  { room, mmPerPt, isAcceptable }: Search,
+  { room, mmPerPt, isAcceptable }: LabelSearch,
   { direction, maxWidthMm, maxHeightMm }: LabelOrientation,
   variant: LabelVariant,
   fontSizePt: number,
@@ -59,28 +59,28 @@ function placeVariant(
 
 /** Tries the sizes from the smallest up, because a search that fails is the expensive case. */
 function placeLargest(
-  search: Search,
+  search: LabelSearch,
   variants: LabelVariant[],
   fontSizesPt: number[],
 ): PlacedRoomLabel | null {
   for (const orientation of getLabelAnchor(search.room).orientations) {
-    let largest: PlacedRoomLabel | null = null;
+    let largestLabel: PlacedRoomLabel | null = null;
     for (const fontSizePt of fontSizesPt) {
       let label: PlacedRoomLabel | null = null;
       for (const variant of variants) {
         label ??= placeVariant(search, orientation, variant, fontSizePt);
       }
       if (!label) break;
-      largest = label;
+      largestLabel = label;
     }
-    if (largest) return largest;
+    if (largestLabel) return largestLabel;
   }
   return null;
 }
 
 /**
  * Fits the name and area inside the closed room: wrapped, reduced or rotated where necessary, and
- * clear of reservedBoxes if possible. Failing that it drops the area, and then shortens the name.
+ * clear of reservedBoxes if possible. Otherwise it omits the area, and then shortens the name.
  */
 export function placeRoomLabel(
   context: DrawingContext,
@@ -94,7 +94,7 @@ export function placeRoomLabel(
   const fontSizesPt =
     mmPerPt > compactMmPerPt ? roomNameFontSizesPt.slice(0, -1) : roomNameFontSizesPt;
   const [minSizePt] = fontSizesPt;
-  const createSearch = (avoidedBoxes: OrientedBox[]): Search => ({
+  const createSearch = (avoidedBoxes: OrientedBox[]): LabelSearch => ({
     room,
     mmPerPt,
     isAcceptable: (box) =>
@@ -109,12 +109,12 @@ export function placeRoomLabel(
   };
 
   const { swingLines } = obstacles;
-  const lenientSearch = createSearch([]);
+  const relaxedSearch = createSearch([]);
   return (
     placeLargest(createSearch([...reservedBoxes, ...swingLines]), withArea, fontSizesPt) ??
     placeLargest(createSearch(swingLines), withArea, [minSizePt]) ??
-    placeLargest(lenientSearch, withArea, [minSizePt]) ??
-    placeLargest(lenientSearch, nameOnly, [minSizePt]) ??
-    placeLargest(lenientSearch, truncateName(), [minSizePt])
+    placeLargest(relaxedSearch, withArea, [minSizePt]) ??
+    placeLargest(relaxedSearch, nameOnly, [minSizePt]) ??
+    placeLargest(relaxedSearch, truncateName(), [minSizePt])
   );
 }

@@ -82,7 +82,7 @@ export function assembleRoom(context: ToolContext, room: Room, translation: Poin
   }
 
   const { target, point, rotationRad } = contact;
-  // Turning about its centre keeps the room under the finger.
+  // Rotating about its center keeps the room under the pointer.
   const center = getRoomCenter(room);
   const gapMm = getSignedDistance(
     target,

@@ -55,7 +55,7 @@ function isGeometry({ kind, layer }: Primitive): boolean {
   return kind !== 'text' && layer !== 'dimensions' && layer !== 'notes';
 }
 
-/** Shows the geometry around center without labels, so that the point under the finger is visible. */
+/** Shows, without labels, the geometry around center, which the finger covers on the canvas. */
 function buildMagnifiedView(
   canvasScene: Scene,
   center: Point,
@@ -77,7 +77,7 @@ function buildMagnifiedView(
   return { scene, primitives: primitives.filter(isGeometry) };
 }
 
-/** Builds the preview of releasing the drag at point. Its cost is independent of the plan's size. */
+/** Builds the preview of releasing the drag at point. Its cost is independent of plan size. */
 export function buildDragLayer(scene: Scene, session: DragSession, point: Point): DragLayer {
   const { drag, dragged, rest } = session;
   const step = drag.getStep(point);

@@ -22,8 +22,8 @@ function getPrimitiveBounds(primitive: Primitive, mmPerPt: number): Bounds[] {
       return [getPointBounds(primitive.center, primitive.radius)];
     case 'text': {
       const { text, position, anchor, fontSizePt } = primitive;
-      const reachEm = anchor === 'middle' ? text.length / 2 : text.length;
-      return [getPointBounds(position, reachEm * fontSizePt * mmPerPt)];
+      const extentEm = anchor === 'middle' ? text.length / 2 : text.length;
+      return [getPointBounds(position, extentEm * fontSizePt * mmPerPt)];
     }
   }
 }

@@ -6,8 +6,8 @@ import { drawPolylines } from './shapes';
 
 function listMultiples(min: number, max: number, step: number): number[] {
   const firstIndex = Math.ceil(min / step);
-  const count = Math.floor(max / step) - firstIndex + 1;
-  return Array.from({ length: count }, (_, index) => (firstIndex + index) * step);
+  const multipleCount = Math.floor(max / step) - firstIndex + 1;
+  return Array.from({ length: multipleCount }, (_, index) => (firstIndex + index) * step);
 }
 
 export function drawGrid({ style, mmPerPt, visibleBounds }: Scene, project: Project): Primitive {

@@ -14,7 +14,7 @@ const MIN_MEAN_EDGE_LENGTH_PT = 40;
 const ROTATION_HANDLE_RADIUS_PT = 14;
 const ROTATION_HANDLE_CLEARANCE_PT = 28;
 const ROTATION_ARROW_RADIUS_PT = 6;
-/** Relative to the centre of the rotation handle. */
+/** Relative to the center of the rotation handle. */
 const ROTATION_ARROWHEAD_PT = [
   { x: -1, y: -9.5 },
   { x: 2.5, y: -6 },

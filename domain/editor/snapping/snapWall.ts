@@ -35,7 +35,7 @@ export function findCodirectionalFaces(face: WallFace, faces: WallFace[]): WallF
   return faces.filter(({ normal }) => getDotProduct(normal, face.normal) > MIN_PARALLEL_COSINE);
 }
 
-/** A wall that is parallel to the grid lands on a grid line; any other moves in grid steps. */
+/** A wall that is parallel to the grid snaps to a grid line; any other moves in grid steps. */
 function snapDistanceToGrid(face: WallFace, distanceMm: number, project: Project): number {
   const isAxisAligned = Math.abs(face.normal.x * face.normal.y) < 1e-9;
   const positionMm = isAxisAligned ? getDotProduct(face.start, face.normal) : 0;

@@ -6,7 +6,7 @@ import { findFaceAt, findOpeningAt } from '../hitTest';
 import { snapValueToGrid } from '../snapping/grid';
 import type { Tool } from '../tool';
 
-/** Centres an opening on the tapped point of a wall. A tap on an existing opening selects it. */
+/** Centers an opening on the tapped point of a wall. A tap on an existing opening selects it. */
 export function createOpeningTool(kind: Opening['kind']): Tool {
   return {
     handleTap(context, point) {

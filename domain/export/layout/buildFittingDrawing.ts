@@ -13,7 +13,7 @@ export function convertToMarker(note: Note): Note {
 
 /**
  * Returns null when the level exceeds one page. Note boxes do not shrink with the scale, so they
- * become markers if only they are in the way; the key notes have their text.
+ * become markers if only they exceed the page; the key notes have their text.
  */
 export function buildFittingDrawing(
   levelId: string,

@@ -5,7 +5,7 @@ import { offsetPoint } from '@/domain/geometry/point';
 import { getMmPerPt } from '@/domain/units/scales';
 import { transformPrimitives } from './transformPrimitives';
 
-/** Converts drawing from plan millimetres to page coordinates at true scale, centred on area. */
+/** Converts drawing from plan millimetres to page coordinates at true scale, centered on area. */
 export function centerDrawing(
   drawing: Drawing,
   area: Bounds,

@@ -5,7 +5,7 @@ import { buildFittingDrawing } from './buildFittingDrawing';
 import { createPageFrame, type PageFrame } from './pageFrame';
 
 export interface FitAlternatives {
-  /** The next smaller scale at which every level fits, or else the smallest. Null at the smallest. */
+  /** The next smaller scale at which every level fits, else the smallest. Null at the smallest. */
   scaleDenominator: number | null;
   /** The other orientation, if every level then fits at the current scale. */
   orientation: Orientation | null;

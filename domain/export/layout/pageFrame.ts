@@ -85,10 +85,13 @@ function drawScaleCell(scaleDenominator: number, { plan, paperSize }: PageFrame)
 }
 
 function drawTitleBlock(sheet: Sheet, sheetLabel: string, frame: PageFrame): Primitive[] {
-  const { plan, border, titleBlockTopPt: top, measureText } = frame;
-  const drawCell = (left: number, content: Primitive[]): Primitive[] => [
-    drawLine({ x: left, y: top }, { x: left, y: border.maxY }, FRAME_STROKE),
-    ...transformPrimitives(content, { x: left + PADDING_PT, y: top + CELL_VERTICAL_PADDING_PT }),
+  const { plan, border, titleBlockTopPt: topPt, measureText } = frame;
+  const drawCell = (leftPt: number, content: Primitive[]): Primitive[] => [
+    drawLine({ x: leftPt, y: topPt }, { x: leftPt, y: border.maxY }, FRAME_STROKE),
+    ...transformPrimitives(content, {
+      x: leftPt + PADDING_PT,
+      y: topPt + CELL_VERTICAL_PADDING_PT,
+    }),
   ];
   const details = layoutProjectDetails(plan, sheet.level, getDetailsWidthPt(border), measureText);
   const sheetDetails = layoutParagraphs(
@@ -100,15 +103,15 @@ function drawTitleBlock(sheet: Sheet, sheetLabel: string, frame: PageFrame): Pri
     SHEET_CELL_WIDTH_PT - 2 * PADDING_PT,
     measureText,
   );
-  const sheetCellLeft = border.maxX - SHEET_CELL_WIDTH_PT;
+  const sheetCellLeftPt = border.maxX - SHEET_CELL_WIDTH_PT;
   const scaleCell = sheet.scaleDenominator
-    ? drawCell(sheetCellLeft - SCALE_CELL_WIDTH_PT, drawScaleCell(sheet.scaleDenominator, frame))
+    ? drawCell(sheetCellLeftPt - SCALE_CELL_WIDTH_PT, drawScaleCell(sheet.scaleDenominator, frame))
     : [];
   return [
-    drawLine({ x: border.minX, y: top }, { x: border.maxX, y: top }, FRAME_STROKE),
+    drawLine({ x: border.minX, y: topPt }, { x: border.maxX, y: topPt }, FRAME_STROKE),
     ...drawCell(border.minX, details.primitives),
     ...scaleCell,
-    ...drawCell(sheetCellLeft, sheetDetails.primitives),
+    ...drawCell(sheetCellLeftPt, sheetDetails.primitives),
   ];
 }
 

@@ -23,8 +23,8 @@ function createEntries(primitive: Primitive, measureText: TextMeasurer): Entry[]
     return [{ primitive, bounds: getPointBounds(primitive.center, primitive.radius) }];
   }
   const { text, fontSizePt, isBold, position } = primitive;
-  const reachPt = measureText(text, fontSizePt, isBold) + fontSizePt;
-  return [{ primitive, bounds: getPointBounds(position, reachPt) }];
+  const extentPt = measureText(text, fontSizePt, isBold) + fontSizePt;
+  return [{ primitive, bounds: getPointBounds(position, extentPt) }];
 }
 
 /** Returns a search for the parts of primitives, which are in points, that may touch an area. */

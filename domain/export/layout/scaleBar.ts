@@ -1,5 +1,6 @@
 import type { Primitive } from '@/domain/drawing/primitives';
 import type { Point } from '@/domain/geometry/point';
+import { UNIT_SYMBOLS } from '@/domain/units/formatQuantity';
 import {
   INCHES_PER_FOOT,
   MM_PER_INCH,
@@ -7,7 +8,6 @@ import {
   PT_PER_MM,
   type Units,
 } from '@/domain/units/units';
-import { UNIT_SYMBOLS } from '@/domain/units/formatQuantity';
 import {
   drawRectangle,
   drawTextLines,
@@ -52,14 +52,18 @@ export function drawScaleBar(topLeft: Point, scaleDenominator: number, units: Un
   const bar = { minX: x, minY: y, maxX: x + 2 * halfWidthPt, maxY: y + BAR_HEIGHT_PT };
   const { caption } = TEXT_STYLES;
   const labels = ['0', `${planLength / 2}`, `${planLength} ${UNIT_SYMBOLS[units].length}`];
-  const labelY = bar.maxY + LABEL_GAP_PT;
-  const captionY = labelY + getLineHeightPt(caption) + LABEL_GAP_PT;
+  const labelYPt = bar.maxY + LABEL_GAP_PT;
+  const captionYPt = labelYPt + getLineHeightPt(caption) + LABEL_GAP_PT;
   return [
     drawRectangle({ ...bar, maxX: x + halfWidthPt }, { fillColor: INK_COLOR }),
     drawRectangle(bar, { stroke: { ...FRAME_STROKE, widthPt: 0.4 } }),
     ...labels.flatMap((label, index) =>
-      drawTextLines([label], { x: x + index * halfWidthPt, y: labelY }, caption, 'middle'),
+      drawTextLines([label], { x: x + index * halfWidthPt, y: labelYPt }, caption, 'middle'),
     ),
-    ...drawTextLines([`Printed at 100%, this bar is ${printedLabel}`], { x, y: captionY }, caption),
+    ...drawTextLines(
+      [`Printed at 100%, this bar is ${printedLabel}`],
+      { x, y: captionYPt },
+      caption,
+    ),
   ];
 }

@@ -11,7 +11,7 @@ interface TableColumn {
 export interface TableRow {
   cells: string[];
   isBold?: boolean;
-  /** Centred on (0, 0); drawn in the first column, beside the first line of text. */
+  /** Centered on (0, 0); drawn in the first column, beside the first line of text. */
   symbol?: Primitive[];
 }
 

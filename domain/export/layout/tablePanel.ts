@@ -26,10 +26,10 @@ function layoutSidePanel(groups: Table[][], planSize: Size, frame: PageFrame): T
   const columns = flowTables(groups.flat(), { ...content, widthPt }, frame.measureText);
   if (columns.length > 1) return null;
 
-  const left = contentBounds.maxX - widthPt;
+  const leftPt = contentBounds.maxX - widthPt;
   return {
-    primitives: transformPrimitives(columns[0].primitives, { x: left, y: contentBounds.minY }),
-    planArea: { ...contentBounds, maxX: left - TABLE_GAP_PT },
+    primitives: transformPrimitives(columns[0].primitives, { x: leftPt, y: contentBounds.minY }),
+    planArea: { ...contentBounds, maxX: leftPt - TABLE_GAP_PT },
   };
 }
 
@@ -47,13 +47,13 @@ function layoutBottomPanel(groups: Table[][], planSize: Size, frame: PageFrame):
   const freeHeightPt = content.heightPt - planSize.heightPt - TABLE_GAP_PT;
   if (columns.length > groups.length || heightPt > freeHeightPt) return null;
 
-  const top = contentBounds.maxY - heightPt;
+  const topPt = contentBounds.maxY - heightPt;
   return {
     primitives: columns.flatMap(({ primitives }, index) => {
-      const left = contentBounds.minX + index * (widthPt + TABLE_GAP_PT);
-      return transformPrimitives(primitives, { x: left, y: top });
+      const leftPt = contentBounds.minX + index * (widthPt + TABLE_GAP_PT);
+      return transformPrimitives(primitives, { x: leftPt, y: topPt });
     }),
-    planArea: { ...contentBounds, maxY: top - TABLE_GAP_PT },
+    planArea: { ...contentBounds, maxY: topPt - TABLE_GAP_PT },
   };
 }
 

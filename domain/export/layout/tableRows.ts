@@ -53,9 +53,9 @@ function positionColumns(
   const textColumnCount = fixedWidthsPt.filter((widthPt) => widthPt === 0).length;
   const numericColumnCount = table.columns.filter((column) => column.isNumeric).length;
   const freeWidthPt = tableWidthPt - gapsPt - sumValues(fixedWidthsPt);
-  const spareWidthPt = freeWidthPt - textColumnCount * PREFERRED_TEXT_WIDTH_PT;
+  const surplusWidthPt = freeWidthPt - textColumnCount * PREFERRED_TEXT_WIDTH_PT;
   const numericPaddingPt = clampValue(
-    spareWidthPt / Math.max(numericColumnCount, 1),
+    surplusWidthPt / Math.max(numericColumnCount, 1),
     0,
     MAX_NUMERIC_PADDING_PT,
   );
@@ -105,8 +105,10 @@ export function layoutTableRows(
     parts[0].primitives.unshift(...transformPrimitives(symbol ?? [], symbolCenter));
     const lastPart = parts[parts.length - 1];
     lastPart.heightPt += paddingPt;
-    const ruleY = lastPart.heightPt;
-    lastPart.primitives.push(drawLine({ x: 0, y: ruleY }, { x: widthPt, y: ruleY }, RULE_STROKE));
+    const ruleYPt = lastPart.heightPt;
+    lastPart.primitives.push(
+      drawLine({ x: 0, y: ruleYPt }, { x: widthPt, y: ruleYPt }, RULE_STROKE),
+    );
     return parts;
   }
 

@@ -7,14 +7,14 @@ import { clampValue } from '@/domain/geometry/scalar';
 import { getPointAlong, getSegmentLength, type Segment } from '@/domain/geometry/segment';
 import { getSize, type Size } from './planSize';
 
-/** How far each page repeats its neighbours, so that a label on a match line stays readable. */
+/** How far each page repeats its neighbors, so that a label on a match line stays readable. */
 export const TILE_OVERLAP_PT = 24;
 const LETTER_COUNT = 26;
 
 export interface Tile {
   columnIndex: number;
   rowIndex: number;
-  /** Neighbouring tiles share an edge, which is their match line. */
+  /** Neighboring tiles share an edge, which is their match line. */
   bounds: Bounds;
 }
 
@@ -47,18 +47,18 @@ function sampleArc(arc: ArcPrimitive): Point[] {
   );
 }
 
-/** Centres a grid on bounds, and returns in reading order the tiles that hold a line or a label. */
+/** Centers a grid on bounds, and returns in reading order the tiles that hold a line or a label. */
 export function findOccupiedTiles(primitives: Primitive[], bounds: Bounds, tileSize: Size): Tile[] {
   const { widthPt, heightPt } = tileSize;
   const columnCount = Math.ceil(getSize(bounds).widthPt / widthPt) || 1;
   const rowCount = Math.ceil(getSize(bounds).heightPt / heightPt) || 1;
   const center = getBoundsCenter(bounds);
-  const left = center.x - (columnCount * widthPt) / 2;
-  const top = center.y - (rowCount * heightPt) / 2;
+  const leftPt = center.x - (columnCount * widthPt) / 2;
+  const topPt = center.y - (rowCount * heightPt) / 2;
 
   function getTileIndex({ x, y }: Point): number {
-    const columnIndex = clampValue(Math.floor((x - left) / widthPt), 0, columnCount - 1);
-    const rowIndex = clampValue(Math.floor((y - top) / heightPt), 0, rowCount - 1);
+    const columnIndex = clampValue(Math.floor((x - leftPt) / widthPt), 0, columnCount - 1);
+    const rowIndex = clampValue(Math.floor((y - topPt) / heightPt), 0, rowCount - 1);
     return rowIndex * columnCount + columnIndex;
   }
 
@@ -81,8 +81,8 @@ export function findOccupiedTiles(primitives: Primitive[], bounds: Bounds, tileS
     .map((tileIndex) => {
       const columnIndex = tileIndex % columnCount;
       const rowIndex = Math.floor(tileIndex / columnCount);
-      const minX = left + columnIndex * widthPt;
-      const minY = top + rowIndex * heightPt;
+      const minX = leftPt + columnIndex * widthPt;
+      const minY = topPt + rowIndex * heightPt;
       const tileBounds = { minX, minY, maxX: minX + widthPt, maxY: minY + heightPt };
       return { columnIndex, rowIndex, bounds: tileBounds };
     });

@@ -10,7 +10,7 @@ import { transformPrimitives } from './transformPrimitives';
 
 const MATCH_LINE_STROKE: Stroke = { color: '#1D4ED8', widthPt: 0.75, isDashed: true };
 
-/** baselineOffsetPt centres the label in the padding between the content and the border. */
+/** baselineOffsetPt centers the label in the padding between the content and the border. */
 const SIDES = [
   { direction: { x: 0, y: -1 }, angleRad: 0, baselineOffsetPt: 3.5 },
   { direction: { x: -1, y: 0 }, angleRad: -Math.PI / 2, baselineOffsetPt: 3.5 },

@@ -1,5 +1,5 @@
-import { formatNoteFilter, type NoteFilter } from '@/domain/plan/notes/noteFilter';
 import { formatNoteCounts } from '@/domain/plan/notes/noteEntries';
+import { formatNoteFilter, type NoteFilter } from '@/domain/plan/notes/noteFilter';
 import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroups';
 import type { Level, Note, Plan } from '@/domain/plan/schema';
 import type { FontLoader } from '@/domain/text/fontIds';

@@ -104,13 +104,13 @@ function layoutTextBesidePhotos(
   const textBlocks = layoutNoteText(entry, textWidthPt, frame);
   const freeHeightPt = pitchPt - getTotalHeightPt(textBlocks);
   if (freeHeightPt < 0) return null;
-  // With no height of its own, the row starts level with the text; a spacer then clears it.
+  // With no height of its own, the row shares its top with the text; a spacer adds its height.
   const photoRow = { ...layoutPhotoRow(photos, textWidthPt + GAP_PT, pitchPt), heightPt: 0 };
   return [photoRow, ...textBlocks, { primitives: [], heightPt: freeHeightPt }];
 }
 
 /** Places photos beside the text where both fit, and otherwise in rows below it. */
-export function layoutNote(
+export function layoutNoteBlocks(
   entry: NoteEntry,
   photos: ImageSource[],
   frame: PageFrame,

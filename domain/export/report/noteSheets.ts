@@ -7,7 +7,7 @@ import { getSize } from '../layout/planSize';
 import { getTotalHeightPt, layoutParagraphs, type Paragraph } from '../layout/textBlock';
 import { transformPrimitives } from '../layout/transformPrimitives';
 import type { ImageSource } from '../page';
-import { layoutNote, layoutNoteHeader, type ReportBlock } from './noteBlocks';
+import { layoutNoteBlocks, layoutNoteHeader, type ReportBlock } from './noteBlocks';
 
 const REPORT_TITLE = 'Site report';
 const HEADING_GAP_PT = 6;
@@ -27,22 +27,22 @@ export async function layoutNoteSheets(
   const { minX, minY, maxY } = frame.contentBounds;
   const contentSize = getSize(frame.contentBounds);
   const sheets: Sheet[] = [];
-  let cursorY = minY;
+  let cursorYPt = minY;
 
   async function startSheet(): Promise<void> {
     sheets.push({ title: REPORT_TITLE, primitives: [], images: [] });
-    cursorY = minY;
+    cursorYPt = minY;
     await yieldToEventLoop();
   }
 
   function appendBlock({ primitives, images = [], heightPt }: ReportBlock): void {
     const sheet = sheets[sheets.length - 1];
-    const origin = { x: minX, y: cursorY };
+    const origin = { x: minX, y: cursorYPt };
     sheet.primitives.push(...transformPrimitives(primitives, origin));
     sheet.images?.push(
       ...images.map((image) => ({ ...image, bounds: translateBounds(image.bounds, origin) })),
     );
-    cursorY += heightPt;
+    cursorYPt += heightPt;
   }
 
   function layoutHeading(paragraphs: Paragraph[]): ReportBlock {
@@ -57,27 +57,27 @@ export async function layoutNoteSheets(
       { text: summary, style: TEXT_STYLES.body },
     ]),
   );
-  cursorY += HEADING_GAP_PT;
+  cursorYPt += HEADING_GAP_PT;
 
   for (const { title, entries } of groups) {
     for (const entry of entries) {
       const photos = entry.note.photoFileNames.map(getPhotoSource);
-      const blocks = layoutNote(entry, photos, frame);
+      const blocks = layoutNoteBlocks(entry, photos, frame);
       if (entry === entries[0]) {
         blocks.unshift(layoutHeading([{ text: title, style: GROUP_TITLE_STYLE }]));
       }
       const heightPt = getTotalHeightPt(blocks);
       const isFirstEntry = entry === groups[0].entries[0];
-      if (cursorY + heightPt > maxY && !isFirstEntry) await startSheet();
+      if (cursorYPt + heightPt > maxY && !isFirstEntry) await startSheet();
 
       for (const block of blocks) {
-        if (cursorY + block.heightPt > maxY) {
+        if (cursorYPt + block.heightPt > maxY) {
           await startSheet();
           appendBlock(layoutNoteHeader(entry, contentSize.widthPt, frame, true));
         }
         appendBlock(block);
       }
-      cursorY += NOTE_GAP_PT;
+      cursorYPt += NOTE_GAP_PT;
     }
   }
   return sheets;

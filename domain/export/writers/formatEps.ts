@@ -6,7 +6,7 @@ import { formatNumbers } from './formatNumber';
 import { formatColor, formatGlyphOutline, formatPageOperators } from './graphicsOperators';
 import { formatLineMatrix, positionGlyphs } from './textPlacement';
 
-/** Defines the PDF operators of graphicsOperators.ts. PostScript has only one current colour. */
+/** Defines the PDF operators of graphicsOperators.ts. PostScript has only one current color. */
 const OPERATOR_DEFINITIONS = `/q /gsave load def /Q /grestore load def
 /m /moveto load def /l /lineto load def /c /curveto load def /h /closepath load def
 /w /setlinewidth load def /d /setdash load def /M /setmiterlimit load def

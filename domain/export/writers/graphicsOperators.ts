@@ -59,8 +59,9 @@ function formatShape(shape: PathPrimitive | ArcPrimitive): string {
   const path =
     shape.kind === 'arc' ? formatArc(shape) : shape.contours.map(formatContour).join('\n');
   if (path === '') return '';
-  if (fillColor && stroke)
+  if (fillColor && stroke) {
     return `${formatColor(fillColor)} rg ${formatStroke(stroke)}\n${path} B*`;
+  }
   if (fillColor) return `${formatColor(fillColor)} rg\n${path} f*`;
   return stroke ? `${formatStroke(stroke)}\n${path} S` : '';
 }

@@ -6,7 +6,7 @@ import { formatNumbers } from './formatNumber';
 
 const ANCHOR_FRACTIONS: Record<TextPrimitive['anchor'], number> = { start: 0, middle: 0.5, end: 1 };
 
-/** Formats the matrix from line space (one unit per em, y up, origin at the left end) to the page. */
+/** Formats the matrix from line space (in em, y up, origin at the left end) to the page. */
 export function formatLineMatrix(text: TextPrimitive, line: ShapedLine): string {
   const xAxis = {
     x: Math.cos(text.angleRad) * text.fontSizePt,

@@ -6,7 +6,7 @@ import { memoizeByIdentity } from './memoizeByIdentity';
 import { getEdgePoint, getRoomGeometry, hasWalls } from './roomGeometry';
 import { getSharedWalls, type SharedWall } from './sharedWalls';
 
-/** The share of an opening's width that must face a neighbor, or the neighbor's opening. */
+/** The fraction of an opening's width that must face a neighbor, or the neighbor's opening. */
 const MIN_OVERLAP_RATIO = 0.5;
 
 export interface OpeningConnection {

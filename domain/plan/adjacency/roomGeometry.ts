@@ -44,7 +44,7 @@ export const getRoomClipperPath = memoizeByIdentity((room: Room) =>
   convertToClipperPath(room.corners),
 );
 
-/** Returns the centre of the room's bounds, which may be outside a concave room. */
+/** Returns the center of the room's bounds, which may be outside a concave room. */
 export function getRoomCenter(room: Room): Point {
   return getBoundsCenter(getRoomGeometry(room).bounds);
 }

@@ -3,16 +3,17 @@ import { MAX_ROOM_COUNT } from '../limits';
 import type { Plan, Room } from '../schema';
 
 /**
- * Appends a copy of each room in copyFieldsByRoomId, with its openings and dimensions. A copy has no
- * capture. Notes are records of one location on site, so they are not copied.
+ * Appends a copy of each room in copyFieldsByRoomId, with its openings and dimensions. A copy has
+ * no capture. Notes are records of one location on site, so they are not copied.
  */
 export function copyRooms(
   plan: Plan,
   copyFieldsByRoomId: Map<string | null, Pick<Room, 'id' | 'levelId' | 'name'>>,
   createId: IdFactory,
 ): EditResult {
-  if (plan.rooms.length + copyFieldsByRoomId.size > MAX_ROOM_COUNT)
+  if (plan.rooms.length + copyFieldsByRoomId.size > MAX_ROOM_COUNT) {
     return { rejection: 'roomLimit' };
+  }
 
   const rooms = plan.rooms.flatMap((room) => {
     const copy = copyFieldsByRoomId.get(room.id);

@@ -13,7 +13,7 @@ interface CornerRef {
   cornerIndex: number;
 }
 
-/** cornerIndex wraps around in a closed room. Beyond the ends of an open chain there is no corner. */
+/** cornerIndex wraps around in a closed room. An open chain has no corner beyond its ends. */
 export function findCorner({ corners, closed }: Room, cornerIndex: number): Point | undefined {
   return closed ? corners.at(cornerIndex % corners.length) : corners[cornerIndex];
 }
@@ -45,7 +45,7 @@ export function moveCorner(
   });
 }
 
-/** The new corner has index edgeIndex + 1, and the edge that starts at it gets an auto dimension. */
+/** The new corner has index edgeIndex + 1. The edge that starts at it gets an auto dimension. */
 export function insertCorner(
   plan: Plan,
   { roomId, edgeIndex, position }: { roomId: string; edgeIndex: number; position: Point },

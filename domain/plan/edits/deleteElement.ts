@@ -4,8 +4,8 @@ import { getCounterpart } from './openings';
 import { applyChanges, removeRecords } from './recordLists';
 
 /**
- * A room is deleted with its openings and dimensions; the notes that lie in it remain. An opening is
- * deleted with its counterpart.
+ * A room is deleted with its openings and dimensions; the notes that lie in it remain. An opening
+ * is deleted with its counterpart.
  */
 export function deleteElement(plan: Plan, { kind, id }: ElementRef): Plan {
   const hasId = (record: { id: string }): boolean => record.id === id;

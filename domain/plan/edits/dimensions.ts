@@ -57,8 +57,8 @@ export function addDimension(
 }
 
 /**
- * Any edit sets auto to false, so changes to an auto dimension must include the offsetMm at which it
- * is drawn. A dimension whose end is moved no longer measures its edge and is unlinked from it.
+ * Any edit sets auto to false, so changes to an auto dimension must include the offsetMm at which
+ * it is drawn. A dimension whose end is moved no longer measures its edge and is unlinked from it.
  */
 export function updateDimension(
   plan: Plan,
@@ -93,7 +93,7 @@ export function isDimensionStale(dimension: Dimension, room: Room): boolean {
   return !areSegmentsEqual(dimension, getEdge(room.corners, dimension.edgeIndex));
 }
 
-/** Returns an edited dimension to its edge and sets auto again. Its style and colors are retained. */
+/** Returns an edited dimension to its edge and sets auto again, retaining its style and colors. */
 export function followWall(plan: Plan, dimensionId: string): Plan {
   const { roomId, edgeIndex } = getRecord(plan.dimensions, dimensionId);
   if (roomId === null || edgeIndex === null) return plan;

@@ -30,7 +30,7 @@ function slideCorner(
   return offsetPoint(corner, direction, distanceMm / sine);
 }
 
-/** Moves an edge by the perpendicular component of translation. Adjacent edges keep their angles. */
+/** Moves an edge by the normal component of translation. Adjacent edges keep their angles. */
 export function moveEdge(
   plan: Plan,
   { roomId, edgeIndex, translation }: { roomId: string; edgeIndex: number; translation: Point },

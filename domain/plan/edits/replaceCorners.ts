@@ -32,7 +32,7 @@ interface OutlineChange {
   mapEdgeIndex: EdgeMapper;
 }
 
-/** Projects the centre of opening onto the nearest edge that replaces its own. */
+/** Projects the center of opening onto the nearest edge that replaces its own. */
 function remapOpening(
   opening: Opening,
   { room, corners, mapEdgeIndex }: OutlineChange,

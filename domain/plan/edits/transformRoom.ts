@@ -11,7 +11,7 @@ interface RoomTransform {
   roomId: string;
   /** Clockwise on the plan; applied before translation. */
   rotationRad?: number;
-  /** The centre of rotation. The default is the centre of the room's bounds. */
+  /** The center of rotation. The default is the center of the room's bounds. */
   center?: Point;
   translation?: Point;
 }

@@ -23,16 +23,17 @@ function convertUnits(project: Project, units: Units): Project {
 }
 
 /**
- * A change of units moves the scale, rounding and grid to their nearest counterparts, unless changes
- * sets them too. A change of defaultDimStyle also restyles the auto dimensions.
+ * A change of units moves the scale, rounding and grid to their nearest counterparts, unless
+ * changes sets them too. A change of defaultDimStyle also restyles the auto dimensions.
  */
 export function updateProject(plan: Plan, changes: ProjectChanges): Plan {
   const project = applyChanges(
     convertUnits(plan.project, changes.units ?? plan.project.units),
     changes,
   );
-  if (project.defaultDimStyle === plan.project.defaultDimStyle)
+  if (project.defaultDimStyle === plan.project.defaultDimStyle) {
     return applyChanges(plan, { project });
+  }
   const dimensions = mapRecords(plan.dimensions, (dimension) =>
     dimension.auto ? applyChanges(dimension, { style: project.defaultDimStyle }) : dimension,
   );

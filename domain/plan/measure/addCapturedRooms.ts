@@ -78,7 +78,7 @@ function addCapturedRoom(
   }, result);
 }
 
-/** Undoes overlaps that drift has caused. Earlier rooms yield only if the last cannot fit. */
+/** Undoes overlaps that drift has caused. Earlier rooms move only if the last cannot fit. */
 function separateLastRoom(plan: Plan, captureId: string): EditResult {
   const earlierRooms = getCaptureRooms(plan, captureId).slice(0, -1);
   const result = separateRooms(plan, earlierRooms, plan.rooms.slice(-1));

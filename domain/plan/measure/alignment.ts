@@ -19,7 +19,7 @@ import type { Plan, Room } from '../schema';
 /** Lines that cross at less than 30° have an ill-defined intersection. */
 const MIN_CROSSING_SINE = 0.5;
 
-/** A refit can turn or reverse a short edge, so a long one is the safer reference. */
+/** A refit can turn or reverse a short edge, so a long one is the more stable reference. */
 function sortLongestFirst(room: Room, edgeIndexes: readonly number[]): number[] {
   const { edges } = getRoomGeometry(room);
   return [...edgeIndexes].sort((a, b) => edges[b].lengthMm - edges[a].lengthMm);
@@ -43,7 +43,7 @@ export function selectFixedEdges(plan: Plan, room: Room): number[] {
   return [firstIndex, secondIndex].filter((index) => index !== undefined);
 }
 
-/** Returns the point that lies on the line of every fixed edge and is nearest to the centre. */
+/** Returns the point that lies on the line of every fixed edge and is nearest to the center. */
 export function getPivot(corners: readonly Point[], fixedIndexes: readonly number[]): Point {
   const center = getMeanPoint(corners);
   const [first, second] = fixedIndexes.map((index): Line => {

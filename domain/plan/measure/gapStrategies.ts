@@ -18,12 +18,12 @@ import { convertToRadians } from '@/domain/geometry/scalar';
 const MIN_CROSSING_SINE = Math.sin(convertToRadians(20));
 
 /**
- * Takes edge vectors whose sum is a gap instead of zero. Returns each way that it has to close the
+ * Takes edge vectors whose sum is a gap instead of zero. Returns each solution that closes the
  * gap while only the edges at freeIndexes change length.
  */
 type GapStrategy = (edges: Point[], freeIndexes: number[]) => Point[][];
 
-/** One edge takes up the whole gap. */
+/** Subtracts the whole gap from one edge. */
 function adjustOneEdge(edges: Point[], freeIndexes: number[]): Point[][] {
   const gap = sumPoints(edges);
   return freeIndexes.map((index) => edges.with(index, subtractPoints(edges[index], gap)));
@@ -40,8 +40,8 @@ function stretchTwoEdges(edges: Point[], freeIndexes: number[]): Point[][] {
     return offsetPoint(edges[index], directions[index], -gapComponentMm);
   };
 
-  return freeIndexes.flatMap((firstIndex, position) => {
-    const secondIndex = [...freeIndexes.slice(position), ...freeIndexes].find(
+  return freeIndexes.flatMap((firstIndex, freeListIndex) => {
+    const secondIndex = [...freeIndexes.slice(freeListIndex), ...freeIndexes].find(
       (index) =>
         Math.abs(getCrossProduct(directions[firstIndex], directions[index])) >= MIN_CROSSING_SINE,
     );

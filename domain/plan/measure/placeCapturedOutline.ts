@@ -34,7 +34,7 @@ export function rotateOntoGrid(outline: Outline): Point[] {
   return outline.corners.map((corner) => rotatePoint(corner, rotationRad));
 }
 
-/** Returns the centre of room in the AR world, and the rotation from that world to the plan. */
+/** Returns the center of room in the AR world, and the rotation from that world to the plan. */
 function locateInWorld(room: RoomWithCapture): { center: Point; rotationRad: number } {
   const { capture, closed, measuredLengths } = room;
   const { corners } = fitRoom({ ...capture, isClosed: closed, measuredLengths }) ?? room;
@@ -46,8 +46,9 @@ function locateInWorld(room: RoomWithCapture): { center: Point; rotationRad: num
 }
 
 /**
- * Maps outline from the AR world to the plan. It is positioned relative to the last of earlierRooms,
- * since which the tracker has drifted least, and turned parallel to a room that it nearly is.
+ * Maps outline from the AR world to the plan. It is positioned relative to the last of
+ * earlierRooms, since which the tracker has drifted least, and turned parallel to a room that it
+ * nearly is.
  */
 export function placeAfterRooms(
   outline: Outline,

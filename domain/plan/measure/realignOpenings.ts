@@ -25,19 +25,19 @@ function slideOpening(plan: Plan, openingId: string, distanceMm: number): Plan {
 }
 
 /**
- * replaceCorners holds an opening still on the plan, even when its whole edge moves. This limits
+ * replaceCorners retains an opening's plan position, even when its whole edge moves. This limits
  * the change in its distance from either corner to the change in the edge's length.
  */
-function followEdge(oldPlan: Plan, plan: Plan, openingId: string): Plan {
-  const old = locateOpening(oldPlan, openingId);
-  const current = locateOpening(plan, openingId);
-  const growthMm = current.edge.lengthMm - old.edge.lengthMm;
-  const shiftMm = current.positionMm - old.positionMm;
+function clampShift(oldPlan: Plan, plan: Plan, openingId: string): Plan {
+  const oldOpening = locateOpening(oldPlan, openingId);
+  const currentOpening = locateOpening(plan, openingId);
+  const growthMm = currentOpening.edge.lengthMm - oldOpening.edge.lengthMm;
+  const shiftMm = currentOpening.positionMm - oldOpening.positionMm;
   const allowedShiftMm = clampValue(shiftMm, Math.min(growthMm, 0), Math.max(growthMm, 0));
   return slideOpening(plan, openingId, allowedShiftMm - shiftMm);
 }
 
-/** Returns how far the centre of counterpartId is past that of openingId, along its own edge. */
+/** Returns how far the center of counterpartId is past that of openingId, along its own edge. */
 function getMisalignmentMm(plan: Plan, openingId: string, counterpartId: string): number {
   const { center, edge } = locateOpening(plan, counterpartId);
   const offset = subtractPoints(center, locateOpening(plan, openingId).center);
@@ -54,7 +54,7 @@ export function realignOpenings(oldPlan: Plan, plan: Plan): Plan {
     .flatMap((room) => getOpeningConnections(oldPlan, room));
 
   let result = plan;
-  for (const { opening } of connections) result = followEdge(oldPlan, result, opening.id);
+  for (const { opening } of connections) result = clampShift(oldPlan, result, opening.id);
   for (const { opening, counterpart } of connections) {
     if (!counterpart) continue;
     const distanceMm =

@@ -20,8 +20,9 @@ export function refitRoom(
   const { measuredLengths = room.measuredLengths, ...captureChanges } = changes;
   const capture = { ...room.capture, ...captureChanges };
   const fit = fitRoom({ ...capture, isClosed: room.closed, measuredLengths });
-  if (!fit)
+  if (!fit) {
     return { rejection: measuredLengths.length > 0 ? 'unsatisfiableLengths' : 'selfIntersection' };
+  }
   return replaceCorners(plan, room.id, alignOntoRoom(fit.corners, room, fixedEdgeIndexes), {
     capture: { ...capture, edgeUncertaintyMm: fit.edgeUncertaintyMm },
     measuredLengths,

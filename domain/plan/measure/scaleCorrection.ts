@@ -27,7 +27,7 @@ function rescaleRoom(
   const corners = room.corners.map((corner) =>
     offsetPoint(pivot, subtractPoints(corner, pivot), ratio),
   );
-  // Moving first takes the room's openings, dimensions and notes along.
+  // Unlike refitRoom, transformRoom also moves the room's openings, dimensions and notes.
   const translation = subtractPoints(getMeanPoint(corners), getMeanPoint(room.corners));
   const movedPlan = transformRoom(plan, { roomId: room.id, translation });
   return isRejected(movedPlan)

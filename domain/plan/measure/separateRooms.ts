@@ -13,7 +13,7 @@ import { transformRoom } from '../edits/transformRoom';
 import type { Plan, Room } from '../schema';
 
 export const MIN_WALL_THICKNESS_MM = 50;
-/** The second is bare contact, for a room between two close neighbors. */
+/** The second only prevents contact, for a room between two close neighbors. */
 const CLEARANCES_MM = [MIN_WALL_THICKNESS_MM, 0.5];
 const SEARCH_STEP_MM = 20;
 /** A larger overlap is not drift: the user has captured the same floor area twice. */
@@ -62,7 +62,7 @@ export function separateRooms(
   });
 }
 
-/** Like separateRooms, working outward from fixedRoom so that no room is enclosed before its turn. */
+/** Separates rooms outward from fixedRoom, so that no room is enclosed before it moves. */
 export function separateRoomsAround(
   plan: Plan,
   fixedRoom: Room,

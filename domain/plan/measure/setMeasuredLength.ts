@@ -3,8 +3,8 @@ import { isRejected, type EditResult } from '../edit';
 import { getRecord, removeRecords, updateRecord } from '../edits/recordLists';
 import { replaceCorners } from '../edits/replaceCorners';
 import type { MeasuredLength, Plan, Room } from '../schema';
-import { adjustSurroundings } from './adjustSurroundings';
 import { contradictsCapture } from './needsLengthConfirmation';
+import { propagateResize } from './propagateResize';
 import { refitRoom } from './refitRoom';
 import { resizeDrawnRoom } from './resizeDrawnRoom';
 import { hasCapture } from './roomCapture';
@@ -50,7 +50,7 @@ export function setMeasuredLength(plan: Plan, fields: LengthFields): EditResult 
   const resizedPlan = resizeRoom(plan, room, { edgeIndex, lengthMm });
   if (isRejected(resizedPlan)) return resizedPlan;
   const result = shouldCorrectOthers ? applyScaleCorrection(resizedPlan, roomId) : resizedPlan;
-  return adjustSurroundings(plan, result, roomId);
+  return propagateResize(plan, result, roomId);
 }
 
 /** A captured room is refitted without the length; a hand-drawn room keeps its shape. */
@@ -59,7 +59,7 @@ export function removeMeasuredLength(plan: Plan, { roomId, edgeIndex }: EdgeRef)
   const measuredLengths = getOtherLengths(room, edgeIndex);
   if (measuredLengths === room.measuredLengths) return plan;
   if (hasCapture(room)) {
-    return adjustSurroundings(plan, refitRoom(plan, room, { measuredLengths }), roomId);
+    return propagateResize(plan, refitRoom(plan, room, { measuredLengths }), roomId);
   }
   return { ...plan, rooms: updateRecord(plan.rooms, roomId, { measuredLengths }) };
 }

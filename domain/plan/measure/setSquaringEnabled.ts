@@ -1,7 +1,7 @@
 import type { EditResult } from '../edit';
 import { getRecord } from '../edits/recordLists';
 import type { Plan } from '../schema';
-import { adjustSurroundings } from './adjustSurroundings';
+import { propagateResize } from './propagateResize';
 import { refitRoom } from './refitRoom';
 import { hasCapture } from './roomCapture';
 
@@ -12,5 +12,5 @@ export function setSquaringEnabled(
 ): EditResult {
   const room = getRecord(plan.rooms, roomId);
   if (!hasCapture(room) || room.capture.isSquaringEnabled === isSquaringEnabled) return plan;
-  return adjustSurroundings(plan, refitRoom(plan, room, { isSquaringEnabled }), roomId);
+  return propagateResize(plan, refitRoom(plan, room, { isSquaringEnabled }), roomId);
 }

@@ -28,12 +28,13 @@ export function updateNote(
   noteId: string,
   changes: Partial<NoteContent & Pick<Note, 'position'>>,
 ): EditResult {
-  if (changes.position && !isWithinCoordinateLimit(changes.position))
+  if (changes.position && !isWithinCoordinateLimit(changes.position)) {
     return { rejection: 'coordinateLimit' };
+  }
   return applyChanges(plan, { notes: updateRecord(plan.notes, noteId, changes) });
 }
 
-/** A new note repeats the latest note's category and display mode, since notes come in series. */
+/** A new note repeats the latest note's category and display mode. */
 export function getNewNoteContent(plan: Plan): NoteContent {
   const { category = 'general', displayMode = 'box' } = plan.notes.at(-1) ?? {};
   return { text: '', category, displayMode, status: 'open', assignee: '', photoFileNames: [] };

@@ -36,8 +36,9 @@ export function getNoteLocation(
 ): NoteLocation {
   const level = getRecord(plan.project.levels, levelId);
   const enclosingRoom = findRoomAtPoint(plan, levelId, position);
-  if (enclosingRoom && enclosingRoom.kind !== 'buildingOutline')
+  if (enclosingRoom && enclosingRoom.kind !== 'buildingOutline') {
     return { level, room: enclosingRoom };
+  }
   return { level, room: findRoomAtWall(plan, levelId, position) ?? enclosingRoom };
 }
 

@@ -1,5 +1,5 @@
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
-import type { Note } from '@/domain/plan/schema';
+import { NOTE_CATEGORY_STYLES } from '../noteCategories';
+import type { Note } from '../schema';
 import { NOTE_STATUS_LABELS, type NoteEntry } from './noteEntries';
 
 /** A null field matches every note. An empty assignee matches unassigned notes. */

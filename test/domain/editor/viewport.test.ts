@@ -53,7 +53,7 @@ describe('isRenderStale', () => {
     ['a 1.9 times enlargement', zoomViewport(VIEWPORT, 1.9, FOCAL_POINT), false],
     ['a 2.1 times enlargement', zoomViewport(VIEWPORT, 2.1, FOCAL_POINT), true],
     ['a reduction that exposes the edge', zoomViewport(VIEWPORT, 0.7, FOCAL_POINT), true],
-  ])('classifies %s', (_name, liveViewport, expected) => {
+  ])('classifies %s', (_, liveViewport, expected) => {
     expect(isRenderStale(VIEWPORT, liveViewport, CANVAS)).toBe(expected);
   });
 });

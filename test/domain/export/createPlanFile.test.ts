@@ -1,13 +1,13 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { createPlanFile } from '@/domain/export/createPlanFile';
-import { readExportFile } from '@/test/support/readExportFile';
-import { findContourSizesMm, readPdf } from '@/test/support/readPdf';
 import {
   addNotes,
   buildRoomPlan,
   buildTwoLevelPlan,
   layoutSample,
 } from '@/test/support/exportSamples';
+import { readExportFile } from '@/test/support/readExportFile';
+import { findContourSizesMm, readPdf } from '@/test/support/readPdf';
 
 async function exportBytes(plan, format) {
   return readExportFile(createPlanFile(await layoutSample(plan), format));

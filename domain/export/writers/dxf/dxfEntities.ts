@@ -50,7 +50,7 @@ function convertAngle(angleRad: number): number {
   return ((-convertToDegrees(angleRad) % 360) + 360) % 360;
 }
 
-/** In a TEXT entity, `\U+` and `\M+` start a character code, `%%` a symbol and `^` a control code. */
+/** In TEXT, `\U+` and `\M+` start a character code, `%%` a symbol and `^` a control code. */
 function escapeText(text: string): string {
   return replaceControlCharacters(text)
     .replace(/\\(?=[UM]\+)/gi, '\\U+005C')

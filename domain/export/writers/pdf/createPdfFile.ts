@@ -1,17 +1,17 @@
 import { strToU8 } from 'fflate';
 import type { TextPrimitive } from '@/domain/drawing/primitives';
-import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
-import { sumValues } from '@/domain/geometry/scalar';
-import type { Typesetter } from '@/domain/text/typesetter';
-import { createFileName } from '../../createFileName';
+import { createFileName } from '@/domain/export/createFileName';
 import {
   yieldToEventLoop,
   type ByteSink,
   type ExportFile,
   type ProgressListener,
-} from '../../exportFile';
-import { drawTextLines, TEXT_STYLES } from '../../layout/pagePrimitives';
-import type { Page } from '../../page';
+} from '@/domain/export/exportFile';
+import { drawTextLines, TEXT_STYLES } from '@/domain/export/layout/pagePrimitives';
+import type { Page } from '@/domain/export/page';
+import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
+import { sumValues } from '@/domain/geometry/scalar';
+import type { Typesetter } from '@/domain/text/typesetter';
 import { formatNumbers } from '../formatNumber';
 import { formatPageOperators, type TextFormatter } from '../graphicsOperators';
 import { createPdfFileWriter, formatHexUtf16, type PdfFileWriter } from './pdfFileWriter';

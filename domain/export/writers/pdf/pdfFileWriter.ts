@@ -1,5 +1,5 @@
 import { strToU8, zlibSync } from 'fflate';
-import type { ByteSink } from '../../exportFile';
+import type { ByteSink } from '@/domain/export/exportFile';
 
 /** The comment's non-ASCII characters mark the file as binary. */
 const FILE_HEADER = '%PDF-1.7\n%ÿÿ\n';

@@ -16,7 +16,7 @@ export const RECTANGLE = getRectangleCorners(0, 0, 4000, 3000);
 /** Corner 2 is 25 mm too far right. */
 export const SKEWED_RECTANGLE = RECTANGLE.with(2, [4025, 3000]);
 
-/** An exact capture from the centre of the room, in a world that is rotated by headingDeg. */
+/** An exact capture from the center of the room, in a world that is rotated by headingDeg. */
 export function captureOutline(cornersMm: number[][], headingDeg = 0): CapturedRoom {
   const corners = cornersMm.map(([x, y]) => rotatePoint({ x, y }, convertToRadians(headingDeg)));
   const observations = corners.map((corner) => ({

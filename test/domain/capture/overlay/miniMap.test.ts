@@ -28,7 +28,7 @@ it('omits the rooms of another level', () => {
   expect(buildMapOf(EMPTY_CAPTURE, [{ ...SAVED_RECTANGLE, levelId: 'attic' }]).savedRooms).toBe('');
 });
 
-it('keeps the camera at the centre of a saved room when the world shifts', () => {
+it('keeps the camera at the center of a saved room when the world shifts', () => {
   const paths = buildMapOf(EMPTY_CAPTURE, [SAVED_RECTANGLE], {
     cameraPosition: { x: 3, y: 0, z: 1.5 },
     cameraDirection: { x: 1, y: 0, z: 0 },
@@ -38,7 +38,7 @@ it('keeps the camera at the centre of a saved room when the world shifts', () =>
     })),
   });
 
-  // The tip of the arrow is 7 pt ahead of the centre at (52, 52).
+  // The tip of the arrow is 7 pt ahead of the center at (52, 52).
   expect(paths.camera).toMatch(/^M59\.0 52\.0L/);
 });
 

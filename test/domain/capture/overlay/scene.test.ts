@@ -1,5 +1,5 @@
 import { createFloorPoint, createFrame } from '@/dev/simulator/scriptedFrames';
-import { createLabelledEdge, projectScene } from '@/domain/capture/overlay/scene';
+import { createLabeledEdge, projectScene } from '@/domain/capture/overlay/scene';
 import { matchCloseTo } from '../scriptedCapture';
 
 /** Projects an edge that starts behind the camera, passes below it and ends at the reticle. */
@@ -8,7 +8,7 @@ function projectEdgeBelowCamera() {
   const scene = {
     markers: [],
     liveEdges: [],
-    edges: [createLabelledEdge(createFloorPoint(0, 1500), end)],
+    edges: [createLabeledEdge(createFloorPoint(0, 1500), end)],
   };
   const { viewProjectionMatrix } = createFrame(end);
   return projectScene(scene, viewProjectionMatrix, { width: 400, height: 1000 }).edges[0];
@@ -18,6 +18,6 @@ it('draws an edge from the bottom of the view up to the reticle', () => {
   expect(projectEdgeBelowCamera()).toEqual(matchCloseTo({ lengthPt: 500, angleRad: -Math.PI / 2 }));
 });
 
-it('centres its label on the part above the bottom panel', () => {
+it('centers its label on the part above the bottom panel', () => {
   expect(projectEdgeBelowCamera().labelCenter).toEqual(matchCloseTo({ x: 200, y: 580 }));
 });

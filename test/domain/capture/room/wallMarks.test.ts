@@ -73,7 +73,7 @@ it('measures the ceiling height from the latest ceiling mark', () => {
   expect(getCeilingHeightMm(state.marks)).toBeCloseTo(2650, 6);
 });
 
-it('rejects a ceiling mark at waist height', () => {
+it('rejects a ceiling mark at a height of 1000 mm', () => {
   expect(markWalls('ceiling', createWallPoint(0, 900, 1000))).toEqual({
     rejection: 'ceilingTooLow',
   });

@@ -1,10 +1,10 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createContext, dragPointer, getCorners, RECTANGLE, selectRoom } from '../toolHarness';
 
-/** 2000 × 2000, centred on (11000, 1000). */
+/** 2000 × 2000, centered on (11000, 1000). */
 const SQUARE = { cornersMm: getRectangleCorners(10_000, 0, 2000, 2000) };
 
-/** Drags the centre of room to centerMm and returns its corners. */
+/** Drags the center of room to centerMm and returns its corners. */
 function moveRoom(room, neighbors, centerMm) {
   const context = createContext([room, ...neighbors], selectRoom(1));
   return getCorners(dragPointer(context, [11_000, 1000], centerMm));
@@ -14,7 +14,7 @@ it('snaps to the grid away from other rooms', () => {
   expect(moveRoom(SQUARE, [RECTANGLE], [8030, 1480])[0]).toEqual([7000, 500]);
 });
 
-it.each([4980, 5230])('stops one wall thickness from a neighbor when centred on x = %d', (xMm) => {
+it.each([4980, 5230])('stops one wall thickness from a neighbor when centered on x = %d', (xMm) => {
   expect(moveRoom(SQUARE, [RECTANGLE], [xMm, 1480])[0]).toEqual([4100, 500]);
 });
 
@@ -53,7 +53,7 @@ it.each([
       [10_800, 2400],
     ],
   ],
-])('turns a room that is rotated 37 degrees %s parallel to the neighbor', (_name, cornersMm) => {
+])('turns a room that is rotated 37 degrees %s parallel to the neighbor', (_, cornersMm) => {
   const corners = moveRoom({ cornersMm }, [RECTANGLE], [5550, 1500]);
 
   expect(corners.map(([xMm]) => xMm)).toEqual([4100, 6100, 6100, 4100]);

@@ -21,7 +21,7 @@ it('snaps x = 1210 to 1219.2 on a 6 inch grid', () => {
   expect(getCorners(context)[1]).toEqual([1219.2, 0]);
 });
 
-it('retains the offset between the finger and the corner', () => {
+it('retains the offset between the pointer and the corner', () => {
   const context = dragPointer(createContext([RECTANGLE], selectRoom(1)), [4200, 0], [5200, 0]);
 
   expect(getCorners(context)[1]).toEqual([5000, 0]);
@@ -38,7 +38,7 @@ it.each([
   ["one wall thickness from a neighbor's wall", [5090, 1020], [5030, 1000]],
   ["where a guide meets a neighbor's wall", [5090, 60], [5030, 0]],
   ["in line with a neighbor's corner", [4480, -720], [4500, -770]],
-])('snaps %s', (_name, endMm, expectedCorner) => {
+])('snaps %s', (_, endMm, expectedCorner) => {
   expect(getCorners(dragCorner([RECTANGLE, NEIGHBOR], endMm))[1]).toEqual(expectedCorner);
 });
 

@@ -7,7 +7,7 @@ it.each([
   ['in grid steps', [2720, 400], 2200],
   ['to the middle of the wall', [2100, 0], 1550],
   ['no further than the corner', [9000, 0], 3100],
-])('slides the selected door %s', (_name, endMm, expectedPositionMm) => {
+])('slides the selected door %s', (_, endMm, expectedPositionMm) => {
   const context = createContext([ROOM], { selection: { kind: 'opening', id: 'opening-1' } });
 
   expect(dragPointer(context, [1000, 0], endMm).plan.openings[0].positionMm).toBe(
@@ -24,7 +24,7 @@ it('slides a door of the selected room instead of moving its wall', () => {
 it.each([
   ['one side', []],
   ['both sides', [{ kind: 'door', edgeIndex: 2, positionMm: 2600 }]],
-])('slides the drawn record of a door, recorded from %s, from its neighbor', (_name, openings) => {
+])('slides the drawn record of a door, recorded from %s, from its neighbor', (_, openings) => {
   const neighbor = { cornersMm: getRectangleCorners(0, -3100, 4000, 3000), openings };
   const context = createContext([ROOM, neighbor], selectRoom(2));
 

@@ -1,6 +1,6 @@
 import { createContext, dragPointer, getCorners, RECTANGLE, selectRoom } from '../toolHarness';
 
-/** Drags the rotation handle, at (-320, -320), about the centre of the room. */
+/** Drags the rotation handle, at (-320, -320), about the center of the room. */
 function rotateRoom(pointerAngleDeg, fields = {}) {
   const angleRad = Math.atan2(-1820, -2320) + (pointerAngleDeg * Math.PI) / 180;
   const endMm = [2000 + 3000 * Math.cos(angleRad), 1500 + 3000 * Math.sin(angleRad)];
@@ -11,7 +11,7 @@ function rotateRoom(pointerAngleDeg, fields = {}) {
   );
 }
 
-it('rotates a room about its centre and snaps to 90 degrees', () => {
+it('rotates a room about its center and snaps to 90 degrees', () => {
   expect(getCorners(rotateRoom(87))).toEqual([
     [3500, -500],
     [3500, 3500],

@@ -15,7 +15,7 @@ it('moves a wall perpendicular to itself, onto a grid line', () => {
 it.each([
   ['one wall thickness from the opposite room', getRectangleCorners(5130, 0, 3000, 3000)],
   ['in line with the wall of the next room', getRectangleCorners(0, 3100, 5030, 3000)],
-])('snaps %s', (_name, cornersMm) => {
+])('snaps %s', (_, cornersMm) => {
   const context = createContext([RECTANGLE, { cornersMm }], selectRoom(1));
 
   expect(getCorners(dragPointer(context, [4000, 1500], [5090, 1500]))[1]).toEqual([5030, 0]);

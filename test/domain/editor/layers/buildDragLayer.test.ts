@@ -39,7 +39,7 @@ it('draws only the dragged room', () => {
   expect(names).toEqual(['Room 1']);
 });
 
-it('centres the magnifier on the snapped corner', () => {
+it('centers the magnifier on the snapped corner', () => {
   const { magnifiedView } = previewDrag([4000, 0], [5030, 40]);
 
   expect(getBoundsCenter(magnifiedView.scene.visibleBounds)).toEqual({ x: 5000, y: 0 });

@@ -34,7 +34,7 @@ describe.each([
   ['shorter than the wall', [4000, 500, 3000, 2000], [4100, 500, 2900, 2000]],
   ['beyond one end of the wall', [4000, 0, 3000, 5000], [4100, 0, 2900, 5000]],
   ['beyond both ends of the wall', [4000, -1000, 3000, 6000], [4100, -1000, 2900, 6000]],
-])('a room %s', (_name, tappedRectangle, expectedRectangle) => {
+])('a room %s', (_, tappedRectangle, expectedRectangle) => {
   it.each([[[0, 1, 2, 3]], [[1, 2, 3, 0]], [[0, 3, 2, 1]], [[2, 3, 0, 1]]])(
     'leaves space for the wall in corner order %j',
     (cornerIndexes) => {

@@ -1,7 +1,7 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createContext, RECTANGLE, tapPoints } from '../toolHarness';
 
-it('centres a window on the tapped point of a wall', () => {
+it('centers a window on the tapped point of a wall', () => {
   const { plan } = tapPoints(createContext([RECTANGLE], { activeTool: 'window' }), [4150, 1500]);
 
   expect(plan.openings).toMatchObject([{ kind: 'window', edgeIndex: 1, positionMm: 900 }]);

@@ -25,7 +25,7 @@ describe('tap', () => {
     ['a wall', [-100, 800], { kind: 'room', id: 'room-1' }],
     ['a door', [2900, -50], { kind: 'opening', id: 'opening-1' }],
     ['an open chain inside a room', [700, 2420], { kind: 'room', id: 'room-2' }],
-  ])('selects the element of %s', (_name, point, expectedSelection) => {
+  ])('selects the element of %s', (_, point, expectedSelection) => {
     expect(tapPoints(createContext([ROOM, COUNTER]), point).selection).toEqual(expectedSelection);
   });
 
@@ -34,7 +34,7 @@ describe('tap', () => {
     ['a wall', [4050, 800], { kind: 'edge', id: 'room-1', edgeIndex: 1 }],
     ['a door', [2900, 0], { kind: 'opening', id: 'opening-1' }],
     ['nothing', [9000, 9000], null],
-  ])('selects %s while the room is selected', (_name, point, expectedSelection) => {
+  ])('selects %s while the room is selected', (_, point, expectedSelection) => {
     const context = createContext([ROOM], selectRoom(1));
 
     expect(tapPoints(context, point).selection).toEqual(expectedSelection);
@@ -102,7 +102,7 @@ describe('one-finger pan', () => {
       [800, 800],
       { ...selectRoom(1), visibleBounds: insideRoom },
     ],
-  ])('starts on %s', (_name, point, fields) => {
+  ])('starts on %s', (_, point, fields) => {
     expect(startDrag(createContext([ROOM], fields), point)).toBeNull();
   });
 });
@@ -135,7 +135,7 @@ describe('long press', () => {
     ['a corner', { x: 100, y: 0 }],
     ['a door', { x: 2900, y: 0 }],
     ['the floor', { x: 2000, y: 1500 }],
-  ])('inserts nothing on %s', (_name, point) => {
+  ])('inserts nothing on %s', (_, point) => {
     expect(selectTool.startLongPress(context, point)).toBeNull();
   });
 });

@@ -15,7 +15,7 @@ function getRoomCorners(page) {
     .points;
 }
 
-it('names the neighbouring part at each match line', async () => {
+it('names the neighboring part at each match line', async () => {
   const tiles = await layoutTiles(buildRoomPlan({}, 12_700, 3000));
 
   expect(tiles.map((tile) => getPageTexts(tile).filter((text) => text.includes('part')))).toEqual([

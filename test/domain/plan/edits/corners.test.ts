@@ -113,7 +113,7 @@ describe('insertCorner', () => {
     ]);
   });
 
-  it('moves an opening that spans the new corner onto the edge that holds its centre', () => {
+  it('moves an opening that spans the new corner onto the edge that holds its center', () => {
     const { openings } = unwrapPlan(splitFirstEdge(planWithOpenings, 3200));
 
     expect(openings[0]).toMatchObject({ edgeIndex: 0, positionMm: 2300, widthMm: 900 });
@@ -162,7 +162,7 @@ describe('deleteCorner', () => {
   it('projects an opening onto the merged edge', () => {
     const { openings } = unwrapPlan(deleteCornerAt(planWithOpenings, 1));
 
-    // The centre (2950, 0) is 2950 * 4/5 = 2360 mm along the diagonal.
+    // The center (2950, 0) is 2950 * 4/5 = 2360 mm along the diagonal.
     expect(openings[0]).toMatchObject({ edgeIndex: 0, positionMm: expect.closeTo(1910) });
   });
 

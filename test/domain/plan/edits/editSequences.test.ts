@@ -9,7 +9,7 @@ import { isPlanValid } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
 import { createAppStore } from '@/store/createAppStore';
 import { editPlan, undoEdit } from '@/store/editThunks';
-import { setOpenPlan, selectCanUndo, selectOpenPlan } from '@/store/openProjectSlice';
+import { selectCanUndo, selectOpenPlan, setOpenPlan } from '@/store/openProjectSlice';
 import { createTestServices } from '@/test/fakes/createTestServices';
 import { applyNamedEdit, EDIT_NAMES, editArbitrary } from './editArbitrary';
 import { appendCapturedRooms, appendNote, buildSharedDoorPlan } from './fixtures';

@@ -13,7 +13,7 @@ const movedPlan = unwrapPlan(
 );
 const rotatedPlan = unwrapPlan(transformRoom(plan, { roomId: 'room-1', rotationRad: Math.PI / 2 }));
 
-it('rotates clockwise about the centre of the room', () => {
+it('rotates clockwise about the center of the room', () => {
   expect(rotatedPlan.rooms[0].corners.slice(0, 2)).toEqual([
     matchPoint(3500, -500),
     matchPoint(3500, 3500),

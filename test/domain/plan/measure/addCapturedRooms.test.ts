@@ -3,18 +3,23 @@ import { simulateCapture } from '@/dev/samples/simulateCapture';
 import { FLAT_ROOMS } from '@/dev/simulator/flat';
 import { getRoomOverlap } from '@/domain/plan/adjacency/overlaps';
 import { planSchema } from '@/domain/plan/schema';
-import { captureOutline, getLengths, matchCorners, RECTANGLE } from '../../capture/fit/fixtures';
+import {
+  captureOutline,
+  getLengths,
+  matchCorners,
+  RECTANGLE,
+} from '@/test/domain/capture/fit/fixtures';
 import { buildRectanglePlan } from '../edits/fixtures';
 import { addCapture, RIGHT_NEIGHBOR, tryAddCapture, typeLengths } from './fixtures';
 
 describe('one room', () => {
-  it('arrives at the origin, parallel to the grid', () => {
+  it('is positioned at the origin, parallel to the grid', () => {
     const plan = addCapture([captureOutline(getRectangleCorners(700, -900, 4000, 3000), 25)]);
 
     expect(plan.rooms[0].corners).toEqual(matchCorners(RECTANGLE));
   });
 
-  it('arrives beside the existing rooms', () => {
+  it('is positioned beside the existing rooms', () => {
     const plan = addCapture([captureOutline(RECTANGLE)], buildRectanglePlan());
 
     expect(plan.rooms[1].corners).toEqual(matchCorners(getRectangleCorners(6000, 0, 4000, 3000)));
@@ -104,7 +109,7 @@ describe('several rooms', () => {
     expect(corners[1].y - corners[0].y).toBeCloseTo(0);
   });
 
-  it('keep a room oblique that truly is', () => {
+  it('retain the angle of an oblique room', () => {
     const obliqueRoom = [
       [6000, 0],
       [8400, 700],
@@ -126,7 +131,7 @@ describe('several rooms', () => {
     expect(plan.rooms[1].corners).toEqual(matchCorners(getRectangleCorners(4060, 0, 2000, 3000)));
   });
 
-  it('make space for a corridor that is wider than the gap between its neighbours', () => {
+  it('move apart for a corridor that is wider than the gap between its neighbors', () => {
     const outlines = [
       RECTANGLE,
       getRectangleCorners(5000, 0, 3000, 3000),
@@ -138,7 +143,7 @@ describe('several rooms', () => {
     expect(plan.rooms.map(({ corners }) => Math.round(corners[0].x))).toEqual([0, 5200, 4060]);
   });
 
-  it('move together when a later one would land on a room of the plan', () => {
+  it('move together when a later one would overlap a room of the plan', () => {
     const leftNeighbor = captureOutline(getRectangleCorners(-3100, 0, 3000, 3000), 25);
 
     const plan = addCapture([leftNeighbor], addCapture([firstRoom], buildRectanglePlan()));

@@ -1,5 +1,5 @@
 import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
-import { captureOutline, RECTANGLE } from '../../capture/fit/fixtures';
+import { captureOutline, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
 import { buildRectanglePlan } from '../edits/fixtures';
 import { addCapture, typeLengths } from './fixtures';
 

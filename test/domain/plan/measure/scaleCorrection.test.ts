@@ -4,7 +4,7 @@ import {
   getScaleCorrectionTargets,
 } from '@/domain/plan/measure/scaleCorrection';
 import type { Plan } from '@/domain/plan/schema';
-import { captureOutline, matchCorners, RECTANGLE } from '../../capture/fit/fixtures';
+import { captureOutline, matchCorners, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
 import { appendNote, buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
 import { addCapture, RIGHT_NEIGHBOR, typeLengths } from './fixtures';
 

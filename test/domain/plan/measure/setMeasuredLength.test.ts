@@ -8,7 +8,7 @@ import {
   matchCorners,
   matchNumbers,
   RECTANGLE,
-} from '../../capture/fit/fixtures';
+} from '@/test/domain/capture/fit/fixtures';
 import { buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
 import { addCapture, RIGHT_NEIGHBOR, typeLengths } from './fixtures';
 

@@ -5,7 +5,7 @@ import {
   getLengths,
   matchNumbers,
   SKEWED_RECTANGLE,
-} from '../../capture/fit/fixtures';
+} from '@/test/domain/capture/fit/fixtures';
 import { buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
 import { addCapture, typeLengths } from './fixtures';
 

@@ -1,5 +1,5 @@
 import { simulateCapture } from '@/dev/samples/simulateCapture';
-import { getLengths, matchNumbers, RECTANGLE } from '../../capture/fit/fixtures';
+import { getLengths, matchNumbers, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
 import { addCapture, typeLengths } from './fixtures';
 
 /** A 60 mm partition projects from the first wall, and its base is occluded. */

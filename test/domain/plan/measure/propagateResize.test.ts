@@ -1,6 +1,6 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import type { Plan } from '@/domain/plan/schema';
-import { getLengths, matchNumbers, RECTANGLE } from '../../capture/fit/fixtures';
+import { getLengths, matchNumbers, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
 import { RIGHT_NEIGHBOR, typeLengths } from './fixtures';
 
 /** Two rooms on each side of RECTANGLE, with 100 mm walls. */
@@ -21,7 +21,7 @@ function getLeftCoordinates({ rooms }: Plan) {
 }
 
 describe('a room between two neighbors', () => {
-  it('pushes the rooms on one side when it outgrows the wall', () => {
+  it('displaces the rooms on one side when it grows by more than the wall thickness', () => {
     const plan = typeLengths(buildPlan(ROW), [0, 4200]);
 
     expect(getLeftCoordinates(plan)).toEqual(matchNumbers([0, 4300, 6400, -2100, -4200]));
@@ -39,7 +39,7 @@ describe('a room between two neighbors', () => {
     expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4003, 3000, 4003, 3000]));
   });
 
-  it('does not push a neighbor that is on both of its sides', () => {
+  it('does not displace a neighbor that is on both of its sides', () => {
     // prettier-ignore
     const uShape: [number, number][] = [
       [-1100, 0], [-100, 0], [-100, 3100], [4100, 3100], [4100, 0], [5100, 0], [5100, 4100], [-1100, 4100],
@@ -59,7 +59,7 @@ describe('a door', () => {
     expect(typeLengths(plan, [0, 4200]).openings[0].positionMm).toBeCloseTo(100);
   });
 
-  it('of a pushed room takes its record in the corridor along', () => {
+  it('of a displaced room moves its counterpart in the corridor', () => {
     const plan = buildPlan([
       ROW[0],
       { ...ROW[1], openings: [describeDoor(2, 100)] },

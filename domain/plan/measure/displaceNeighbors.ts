@@ -23,8 +23,8 @@ function isTooThin(thicknessMm: number, lossMm: number): boolean {
   return lossMm > EPSILON_MM && thicknessMm - lossMm < MIN_WALL_THICKNESS_MM;
 }
 
-/** Returns firstRoom and, transitively, each room that translation would leave too thin a wall. */
-function listPushedRooms(plan: Plan, firstRoom: Room, translation: Point): Room[] {
+/** Returns firstRoom and, transitively, each neighbor whose wall translation would make too thin. */
+function listDisplacedRooms(plan: Plan, firstRoom: Room, translation: Point): Room[] {
   const rooms = new Set([firstRoom]);
   for (const room of rooms) {
     for (const { edgeIndex, neighbor, thicknessMm } of getSharedWalls(plan, room)) {
@@ -41,7 +41,7 @@ function restoreWall(oldPlan: Plan, plan: Plan, roomId: string, wall: SharedWall
   if (!isTooThin(thicknessMm, lossMm)) return plan;
 
   const translation = scalePoint(getRoomEdge(oldPlan, roomId, wall.edgeIndex).normal, lossMm);
-  const rooms = listPushedRooms(plan, getRecord(plan.rooms, wall.neighbor.id), translation);
+  const rooms = listDisplacedRooms(plan, getRecord(plan.rooms, wall.neighbor.id), translation);
   // No translation helps a neighbor that is on both sides of the room.
   return rooms.some(({ id }) => id === roomId) ? plan : translateRooms(plan, rooms, translation);
 }
@@ -50,7 +50,7 @@ function restoreWall(oldPlan: Plan, plan: Plan, roomId: string, wall: SharedWall
  * Where the room roomId has grown since oldPlan until a shared wall is too thin, moves the rooms
  * behind that wall so that it has its old thickness.
  */
-export function pushNeighbors(oldPlan: Plan, plan: Plan, roomId: string): EditResult {
+export function displaceNeighbors(oldPlan: Plan, plan: Plan, roomId: string): EditResult {
   const walls = getSharedWalls(oldPlan, getRecord(oldPlan.rooms, roomId));
   return editEach(plan, walls, (currentPlan, wall) =>
     restoreWall(oldPlan, currentPlan, roomId, wall),
