@@ -11,6 +11,7 @@ import {
 } from '@/services/capture/captureDrafts';
 import { flushSaves } from './autosave';
 import type { AppThunk } from './createAppStore';
+import { setSelection } from './editorSlice';
 import { editPlan } from './editThunks';
 import { setActiveLevel, selectOpenPlan } from './openProjectSlice';
 import { showToast } from './toastSlice';
@@ -85,6 +86,9 @@ export function recoverCaptureDraft(): AppThunk<Promise<void>> {
     // A draft that exceeds a limit of the plan is retained, until the user has deleted other rooms.
     if (!dispatch(commitUnfinishedDraft({ ...draft, levelId }))) return;
     dispatch(setActiveLevel(levelId));
+    // The editor offers to continue an open chain only while it is selected.
+    const room = selectOpenPlan(getState()).rooms.at(-1);
+    if (room && !room.closed) dispatch(setSelection({ kind: 'room', id: room.id }));
     dispatch(showToast('Your unfinished capture was recovered'));
   };
 }

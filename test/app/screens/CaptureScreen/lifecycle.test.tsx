@@ -49,6 +49,12 @@ it('recovers three corners as an open chain after the app is killed', async () =
   expect(rooms).toMatchObject([{ closed: false, perimeterMm: expect.closeTo(7000) }]);
 });
 
+it('offers to continue drawing a recovered open chain', async () => {
+  await readRoomsAfterRestart(await renderThreeCorners());
+
+  expect(screen.getByRole('button', { name: 'Continue drawing' })).toBeOnTheScreen();
+});
+
 it('does not recover a room twice when its draft could not be deleted', async () => {
   const services = await renderCapture();
   const { deleteEntry } = services.documentStore;
