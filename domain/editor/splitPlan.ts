@@ -1,28 +1,29 @@
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
+import { getRoomGroup } from '@/domain/plan/adjacency/roomContents';
 import { getRecord, mapRecords, removeRecords } from '@/domain/plan/edits/recordLists';
-import { isNoteInRoom } from '@/domain/plan/edits/transformRoom';
 import type { ElementRef } from '@/domain/plan/elementRef';
-import type { Opening, Plan, Room } from '@/domain/plan/schema';
+import type { Opening, Plan } from '@/domain/plan/schema';
 
 type PlanRecords = Pick<Plan, 'rooms' | 'dimensions' | 'openings' | 'notes'>;
 
 export const NO_RECORDS: PlanRecords = { rooms: [], dimensions: [], openings: [], notes: [] };
 
-function getRoomRecords(plan: Plan, room: Room): PlanRecords {
+function getRoomRecords(plan: Plan, roomId: string): PlanRecords {
+  const { roomIds, noteIds } = getRoomGroup(plan, [roomId]);
   return {
-    rooms: [room],
-    dimensions: plan.dimensions.filter(({ roomId }) => roomId === room.id),
-    openings: plan.openings.filter(({ roomId }) => roomId === room.id),
-    notes: plan.notes.filter((note) => isNoteInRoom(plan, note, room)),
+    rooms: plan.rooms.filter((room) => roomIds.has(room.id)),
+    dimensions: plan.dimensions.filter((dimension) => roomIds.has(dimension.roomId)),
+    openings: plan.openings.filter((opening) => roomIds.has(opening.roomId)),
+    notes: plan.notes.filter((note) => noteIds.has(note.id)),
   };
 }
 
 function getDraggedRecords(plan: Plan, { kind, id }: ElementRef): PlanRecords {
   switch (kind) {
     case 'room':
-      return getRoomRecords(plan, getRecord(plan.rooms, id));
+      return getRoomRecords(plan, id);
     case 'opening':
-      return getRoomRecords(plan, getRecord(plan.rooms, getRecord(plan.openings, id).roomId));
+      return getRoomRecords(plan, getRecord(plan.openings, id).roomId);
     case 'dimension':
       return { ...NO_RECORDS, dimensions: [getRecord(plan.dimensions, id)] };
     case 'note':

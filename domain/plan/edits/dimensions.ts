@@ -1,8 +1,6 @@
-import type { Point } from '@/domain/geometry/point';
-import { getDistanceToOutline, getEdge, getEdges } from '@/domain/geometry/polygon';
+import { getEdge, getEdges } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
-import { findMinBy } from '@/domain/utils/findMinBy';
-import { isPointInRoom } from '../adjacency/roomGeometry';
+import { findEnclosingRoom } from '../adjacency/roomContents';
 import { getLevelRooms } from '../adjacency/roomIndex';
 import type { EditRejection, EditResult, IdFactory } from '../edit';
 import { isWithinCoordinateLimit, MAX_COORDINATE_MM } from '../limits';
@@ -11,26 +9,12 @@ import type { Dimension, Plan, Room } from '../schema';
 import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
 import { arePointsEqual } from './validateOutline';
 
-/** An end point this close to the outline of a room counts as inside it. */
-const OUTLINE_TOLERANCE_MM = 1;
-
 type DimensionChanges = Partial<
   Omit<Dimension, 'id' | 'projectId' | 'levelId' | 'roomId' | 'edgeIndex' | 'auto'>
 >;
 
-function isPointInOrOnRoom(point: Point, room: Room): boolean {
-  return (
-    isPointInRoom(point, room) ||
-    getDistanceToOutline(point, room.corners, room.closed) <= OUTLINE_TOLERANCE_MM
-  );
-}
-
-/** Returns the id of the smallest room that contains both end points. */
 function findOwnerRoomId(plan: Plan, { levelId, start, end }: Dimension): string | null {
-  const rooms = getLevelRooms(plan, levelId).filter(
-    (room) => isPointInOrOnRoom(start, room) && isPointInOrOnRoom(end, room),
-  );
-  return findMinBy(rooms, (room) => room.areaMm2)?.id ?? null;
+  return findEnclosingRoom(getLevelRooms(plan, levelId), [start, end])?.id ?? null;
 }
 
 function validateDimension({ start, end, offsetMm }: Dimension): EditRejection | null {

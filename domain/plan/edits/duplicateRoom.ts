@@ -19,7 +19,5 @@ export function duplicateRoom(
   const copiedPlan = copyRooms(plan, new Map([[roomId, copyFields]]), createId);
   if (isRejected(copiedPlan)) return copiedPlan;
 
-  const result = transformRoom(copiedPlan, { roomId: copyId, translation });
-  // The copy starts on top of the original, so transformRoom can move the original's notes.
-  return isRejected(result) ? result : { ...result, notes: plan.notes };
+  return transformRoom(copiedPlan, { roomId: copyId, translation }, plan);
 }

@@ -1,11 +1,10 @@
 import { addPoints, rotatePoint, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
-import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { getRoomGroup, type RoomGroup } from '../adjacency/roomContents';
 import { getRoomCenter } from '../adjacency/roomGeometry';
-import { findRoomAtPoint } from '../adjacency/roomIndex';
-import { editEach, type EditResult } from '../edit';
+import type { EditResult } from '../edit';
 import { isWithinCoordinateLimit } from '../limits';
-import type { Note, Plan, Room } from '../schema';
-import { getRecord, mapRecords, updateRecord } from './recordLists';
+import type { Plan, Room } from '../schema';
+import { getRecord, mapRecords } from './recordLists';
 
 interface RoomTransform {
   roomId: string;
@@ -16,32 +15,25 @@ interface RoomTransform {
   translation?: Point;
 }
 
-export function isNoteInRoom(plan: Plan, { levelId, position }: Note, room: Room): boolean {
-  // The first test is cheap; the second excludes other levels and smaller rooms inside this one.
-  return (
-    isPointInPolygon(position, room.corners) && findRoomAtPoint(plan, levelId, position) === room
-  );
-}
-
-/** Moves a room rigidly, with its openings, its dimensions and the notes that lie in it. */
-export function transformRoom(plan: Plan, transform: RoomTransform): EditResult {
-  const { roomId, rotationRad = 0, translation = ZERO_VECTOR } = transform;
-  if (rotationRad === 0 && translation.x === 0 && translation.y === 0) return plan;
-
-  const room = getRecord(plan.rooms, roomId);
-  const center = transform.center ?? getRoomCenter(room);
+function transformGroup(
+  plan: Plan,
+  { roomIds, noteIds }: RoomGroup,
+  mapPoint: (point: Point) => Point,
+): EditResult {
   let isWithinLimit = true;
   const transformPoint = (point: Point): Point => {
-    const movedPoint = addPoints(rotatePoint(point, rotationRad, center), translation);
+    const movedPoint = mapPoint(point);
     isWithinLimit &&= isWithinCoordinateLimit(movedPoint);
     return movedPoint;
   };
 
   const movedPlan = {
     ...plan,
-    rooms: updateRecord(plan.rooms, roomId, { corners: room.corners.map(transformPoint) }),
+    rooms: mapRecords(plan.rooms, (room) =>
+      roomIds.has(room.id) ? { ...room, corners: room.corners.map(transformPoint) } : room,
+    ),
     dimensions: mapRecords(plan.dimensions, (dimension) =>
-      dimension.roomId === roomId
+      roomIds.has(dimension.roomId)
         ? {
             ...dimension,
             start: transformPoint(dimension.start),
@@ -50,14 +42,36 @@ export function transformRoom(plan: Plan, transform: RoomTransform): EditResult 
         : dimension,
     ),
     notes: mapRecords(plan.notes, (note) =>
-      isNoteInRoom(plan, note, room) ? { ...note, position: transformPoint(note.position) } : note,
+      noteIds.has(note.id) ? { ...note, position: transformPoint(note.position) } : note,
     ),
   };
   return isWithinLimit ? movedPlan : { rejection: 'coordinateLimit' };
 }
 
-export function translateRooms(plan: Plan, rooms: readonly Room[], translation: Point): EditResult {
-  return editEach(plan, rooms, (currentPlan, { id }) =>
-    transformRoom(currentPlan, { roomId: id, translation }),
+/**
+ * Moves a room rigidly, with its openings, its dimensions, and the open chains and notes that lie
+ * in it in oldPlan. An edit that has just added the room, perhaps on top of others, passes its
+ * input.
+ */
+export function transformRoom(plan: Plan, transform: RoomTransform, oldPlan = plan): EditResult {
+  const { roomId, rotationRad = 0, translation = ZERO_VECTOR } = transform;
+  if (rotationRad === 0 && translation.x === 0 && translation.y === 0) return plan;
+
+  const center = transform.center ?? getRoomCenter(getRecord(plan.rooms, roomId));
+  return transformGroup(plan, getRoomGroup(oldPlan, [roomId]), (point) =>
+    addPoints(rotatePoint(point, rotationRad, center), translation),
+  );
+}
+
+/** Like transformRoom, for several rooms at once. */
+export function translateRooms(
+  plan: Plan,
+  rooms: readonly Room[],
+  translation: Point,
+  oldPlan = plan,
+): EditResult {
+  const roomIds = rooms.map(({ id }) => id);
+  return transformGroup(plan, getRoomGroup(oldPlan, roomIds), (point) =>
+    addPoints(point, translation),
   );
 }

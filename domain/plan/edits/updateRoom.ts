@@ -1,6 +1,6 @@
+import { getRoomGroup } from '../adjacency/roomContents';
 import type { Plan, Room } from '../schema';
 import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
-import { isNoteInRoom } from './transformRoom';
 
 type RoomChanges = Partial<Pick<Room, 'name' | 'fillColor' | 'kind' | 'ceilingHeightMm'>>;
 
@@ -8,18 +8,17 @@ export function updateRoom(plan: Plan, roomId: string, changes: RoomChanges): Pl
   return applyChanges(plan, { rooms: updateRecord(plan.rooms, roomId, changes) });
 }
 
-/** Moves a room to another level, with its dimensions and the notes that lie in it. */
+/** Moves a room to another level, with its dimensions and the open chains and notes in it. */
 export function setRoomLevel(plan: Plan, roomId: string, levelId: string): Plan {
-  const room = getRecord(plan.rooms, roomId);
-  if (room.levelId === levelId) return plan;
+  if (getRecord(plan.rooms, roomId).levelId === levelId) return plan;
+
+  const { roomIds, noteIds } = getRoomGroup(plan, [roomId]);
   return {
     ...plan,
-    rooms: updateRecord(plan.rooms, roomId, { levelId }),
+    rooms: mapRecords(plan.rooms, (room) => (roomIds.has(room.id) ? { ...room, levelId } : room)),
     dimensions: mapRecords(plan.dimensions, (dimension) =>
-      dimension.roomId === roomId ? { ...dimension, levelId } : dimension,
+      roomIds.has(dimension.roomId) ? { ...dimension, levelId } : dimension,
     ),
-    notes: mapRecords(plan.notes, (note) =>
-      isNoteInRoom(plan, note, room) ? { ...note, levelId } : note,
-    ),
+    notes: mapRecords(plan.notes, (note) => (noteIds.has(note.id) ? { ...note, levelId } : note)),
   };
 }

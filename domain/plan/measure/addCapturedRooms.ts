@@ -79,20 +79,24 @@ function addCapturedRoom(
 }
 
 /** Undoes overlaps that drift has caused. Earlier rooms move only if the last cannot fit. */
-function separateLastRoom(plan: Plan, captureId: string): EditResult {
+function separateLastRoom(oldPlan: Plan, plan: Plan, captureId: string): EditResult {
   const earlierRooms = getCaptureRooms(plan, captureId).slice(0, -1);
-  const result = separateRooms(plan, earlierRooms, plan.rooms.slice(-1));
+  const result = separateRooms(plan, earlierRooms, plan.rooms.slice(-1), oldPlan);
   if (isRejected(result)) return result;
   const lastRoom = result.rooms[result.rooms.length - 1];
-  return separateRoomsAround(result, lastRoom, earlierRooms);
+  return separateRoomsAround(result, lastRoom, earlierRooms, oldPlan);
 }
 
-function moveBesideOtherRooms(plan: Plan, { levelId, captureId }: CaptureFields): EditResult {
+function moveBesideOtherRooms(
+  oldPlan: Plan,
+  plan: Plan,
+  { levelId, captureId }: CaptureFields,
+): EditResult {
   const captureRooms = getCaptureRooms(plan, captureId);
   const otherRooms = plan.rooms.filter(({ capture }) => capture?.captureId !== captureId);
   const corners = captureRooms.flatMap((room) => room.corners);
   const translation = getFreeTranslation({ ...plan, rooms: otherRooms }, levelId, corners);
-  return translateRooms(plan, captureRooms, translation);
+  return translateRooms(plan, captureRooms, translation, oldPlan);
 }
 
 /**
@@ -109,7 +113,7 @@ export function addCapturedRooms(
     const planWithRoom = addCapturedRoom(currentPlan, room, fields, createId);
     return isRejected(planWithRoom)
       ? planWithRoom
-      : separateLastRoom(planWithRoom, fields.captureId);
+      : separateLastRoom(plan, planWithRoom, fields.captureId);
   });
   if (isRejected(result)) return result;
 
@@ -118,5 +122,5 @@ export function addCapturedRooms(
     .slice(plan.rooms.length)
     .flatMap((room) => findNearbyRooms(result, room))
     .some(({ capture }) => capture?.captureId !== fields.captureId);
-  return isNewCapture || touchesOtherRoom ? moveBesideOtherRooms(result, fields) : result;
+  return isNewCapture || touchesOtherRoom ? moveBesideOtherRooms(plan, result, fields) : result;
 }

@@ -45,11 +45,15 @@ function findClearTranslation(room: Room, neighbors: readonly Room[]): Point {
   return ZERO_VECTOR;
 }
 
-/** Shifts each of movableRooms, in order, clear of fixedRooms and of the rooms before it. */
+/**
+ * Shifts each of movableRooms, in order, clear of fixedRooms and of the rooms before it.
+ * transformRoom describes oldPlan.
+ */
 export function separateRooms(
   plan: Plan,
   fixedRooms: readonly Room[],
   movableRooms: readonly Room[],
+  oldPlan = plan,
 ): EditResult {
   const placedRooms = fixedRooms.filter(hasFloor);
   return editEach(plan, movableRooms.filter(hasFloor), (currentPlan, room) => {
@@ -58,7 +62,7 @@ export function separateRooms(
       ...room,
       corners: room.corners.map((corner) => addPoints(corner, translation)),
     });
-    return transformRoom(currentPlan, { roomId: room.id, translation });
+    return transformRoom(currentPlan, { roomId: room.id, translation }, oldPlan);
   });
 }
 
@@ -67,9 +71,10 @@ export function separateRoomsAround(
   plan: Plan,
   fixedRoom: Room,
   movableRooms: readonly Room[],
+  oldPlan = plan,
 ): EditResult {
   const center = getMeanPoint(fixedRoom.corners);
   const getDistanceMm = ({ corners }: Room): number => getDistance(center, getMeanPoint(corners));
   const nearestFirst = [...movableRooms].sort((a, b) => getDistanceMm(a) - getDistanceMm(b));
-  return separateRooms(plan, [fixedRoom], nearestFirst);
+  return separateRooms(plan, [fixedRoom], nearestFirst, oldPlan);
 }

@@ -66,3 +66,39 @@ it('rejects a position beyond 1 km', () => {
     rejection: 'coordinateLimit',
   });
 });
+
+describe('an open chain', () => {
+  function moveRoomWithChain(chainCornersMm, otherRooms = []) {
+    const rooms = [
+      { cornersMm: getRectangleCorners(0, 0, 4000, 3000) },
+      { cornersMm: chainCornersMm, closed: false },
+      ...otherRooms,
+    ];
+    const transform = { roomId: 'room-1', translation: { x: 500, y: 0 } };
+    return unwrapPlan(transformRoom(buildPlan(rooms), transform));
+  }
+
+  it.each([
+    ['moves when it is inside the room', 1000, 1500],
+    ['moves when it touches a wall', 3400, 3900],
+    ['stays when it crosses a wall', 3500, 3500],
+  ])('%s', (_, leftMm, expectedLeftMm) => {
+    const { rooms } = moveRoomWithChain(getRectangleCorners(leftMm, 1000, 600, 600));
+
+    expect(rooms[1].corners[0]).toEqual({ x: expectedLeftMm, y: 1000 });
+  });
+
+  it('moves with its dimensions', () => {
+    const { dimensions } = moveRoomWithChain(getRectangleCorners(1000, 1000, 600, 600));
+
+    expect(dimensions[4].start).toEqual({ x: 1500, y: 1000 });
+  });
+
+  it('stays when it lies in a smaller room inside the moved one', () => {
+    const closet = { cornersMm: getRectangleCorners(500, 500, 2000, 2000) };
+
+    const { rooms } = moveRoomWithChain(getRectangleCorners(1000, 1000, 600, 600), [closet]);
+
+    expect(rooms[1].corners[0]).toEqual({ x: 1000, y: 1000 });
+  });
+});

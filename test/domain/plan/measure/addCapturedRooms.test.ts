@@ -9,7 +9,7 @@ import {
   matchCorners,
   RECTANGLE,
 } from '@/test/domain/capture/fit/fixtures';
-import { buildRectanglePlan } from '../edits/fixtures';
+import { appendNote, buildRectanglePlan } from '../edits/fixtures';
 import { addCapture, RIGHT_NEIGHBOR, tryAddCapture, typeLengths } from './fixtures';
 
 describe('one room', () => {
@@ -23,6 +23,14 @@ describe('one room', () => {
     const plan = addCapture([captureOutline(RECTANGLE)], buildRectanglePlan());
 
     expect(plan.rooms[1].corners).toEqual(matchCorners(getRectangleCorners(6000, 0, 4000, 3000)));
+  });
+
+  it('does not move the note of an existing room at the same world coordinates', () => {
+    const room = captureOutline(getRectangleCorners(0, 0, 2000, 2000));
+
+    const plan = addCapture([room], appendNote(buildRectanglePlan(), 1000, 1000));
+
+    expect(plan.notes[0].position).toEqual({ x: 1000, y: 1000 });
   });
 
   it('retains its observations', () => {
