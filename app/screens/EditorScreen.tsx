@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlanCanvas } from '@/components/editor/canvas/PlanCanvas';
 import { EditorHeader } from '@/components/editor/EditorHeader';
@@ -18,6 +18,11 @@ export function EditorScreen(): ReactElement {
   const [sheetRequest, setSheetRequest] = useState<EditorSheetRequest | null>(null);
   const [panelHeightPt, setPanelHeightPt] = useState(0);
   useCaptureDraftRecovery();
+
+  function handlePanelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Behind another screen, the panel can be laid out with no height, which would refit the plan.
+    if (layout.height > 0) setPanelHeightPt(layout.height);
+  }
 
   return (
     <View
@@ -41,10 +46,7 @@ export function EditorScreen(): ReactElement {
           onCreateNote={(position) => setSheetRequest({ kind: 'newNote', position })}
         />
         <CompactTextScale>
-          <EditorPanel
-            onOpenSheet={setSheetRequest}
-            onLayout={(event) => setPanelHeightPt(event.nativeEvent.layout.height)}
-          />
+          <EditorPanel onOpenSheet={setSheetRequest} onLayout={handlePanelLayout} />
         </CompactTextScale>
       </View>
       {sheetRequest && <EditorSheet request={sheetRequest} onChange={setSheetRequest} />}

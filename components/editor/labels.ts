@@ -19,9 +19,8 @@ const AREA_PREFIXES: Record<Room['kind'], string> = {
   buildingOutline: 'Outline ',
 };
 
-/** No-break spaces let the result wrap only between its parts. */
-function joinUnbreakableParts(parts: string[]): string {
-  return joinDetails(parts.map((part) => part.replaceAll(' ', '\u00a0')));
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }
 
 export function formatCornerName(cornerIndex: number): string {
@@ -33,10 +32,10 @@ export function formatWallName(edgeIndex: number): string {
 }
 
 export function formatRoomSize(room: Room, { units, roundingIncrementMm }: Project): string {
-  const length = formatLength(room.perimeterMm, units, roundingIncrementMm);
-  if (!room.closed) return joinUnbreakableParts(['Area —', `Length ${length}`]);
-  const area = AREA_PREFIXES[room.kind] + formatArea(room.areaMm2, units);
-  return joinUnbreakableParts([area, `Perimeter ${length}`]);
+  const length = preventLineBreaks(formatLength(room.perimeterMm, units, roundingIncrementMm));
+  if (!room.closed) return joinDetails(['Area —', `Length ${length}`]);
+  const area = AREA_PREFIXES[room.kind] + preventLineBreaks(formatArea(room.areaMm2, units));
+  return joinDetails([area, `Perimeter ${length}`]);
 }
 
 export function formatOpeningSize(opening: Opening, room: Room, project: Project): string {
@@ -45,7 +44,7 @@ export function formatOpeningSize(opening: Opening, room: Room, project: Project
     opening.heightMm,
     getDistanceFromLeftMm(opening, room),
   ].map((lengthMm) => formatLength(lengthMm, project.units, project.roundingIncrementMm));
-  return joinUnbreakableParts([`${width} × ${height}`, `${distance} from left`]);
+  return joinDetails([`${width} × ${height}`, `${distance} from left`].map(preventLineBreaks));
 }
 
 export function formatProjectTotal(plan: Plan): string {
@@ -67,7 +66,7 @@ export function formatTotals(totals: AreaTotals, units: Units): string {
   if (totals.buildingOutlineAreaMm2 > 0) {
     parts.push(AREA_PREFIXES.buildingOutline + formatArea(totals.buildingOutlineAreaMm2, units));
   }
-  return parts.length > 0 ? joinUnbreakableParts(parts) : 'No rooms';
+  return parts.length > 0 ? joinDetails(parts.map(preventLineBreaks)) : 'No rooms';
 }
 
 interface WallAccuracy {

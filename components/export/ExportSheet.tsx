@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { CompactTextScale } from '@/components/ui/CompactTextScale';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -47,8 +48,24 @@ function PlanExportSheet({ onClose }: { onClose: () => void }): ReactElement {
     }
   }
 
+  const footer = (
+    <CompactTextScale>
+      <ExportDestinations
+        mailSubject={`Floor plan: ${plan.project.name}`}
+        source={status === 'ready' && !fitAlternatives ? document : null}
+        createFile={(source) => createPlanFile(source, format)}
+        printJob={
+          hasPaper
+            ? { ...options, createPdf: (source) => createPlanFile(source, 'pdf') }
+            : undefined
+        }
+        createImages={hasPaper ? (source) => createPngFiles(source, renderPng) : undefined}
+      />
+    </CompactTextScale>
+  );
+
   return (
-    <Sheet title="Export" onClose={onClose}>
+    <Sheet title="Export" footer={footer} onClose={onClose}>
       {status !== 'failed' && !fitAlternatives && (
         <View>
           {pngRequest && <PageRasterizer request={pngRequest} />}
@@ -85,17 +102,6 @@ function PlanExportSheet({ onClose }: { onClose: () => void }): ReactElement {
           onChange={changeOptions}
         />
       </View>
-      <ExportDestinations
-        mailSubject={`Floor plan: ${plan.project.name}`}
-        source={status === 'ready' && !fitAlternatives ? document : null}
-        createFile={(source) => createPlanFile(source, format)}
-        printJob={
-          hasPaper
-            ? { ...options, createPdf: (source) => createPlanFile(source, 'pdf') }
-            : undefined
-        }
-        createImages={hasPaper ? (source) => createPngFiles(source, renderPng) : undefined}
-      />
     </Sheet>
   );
 }

@@ -10,9 +10,7 @@ import { PageImages } from './PageImages';
 import { PageSvg } from './PageSvg';
 
 /** The rest of the Export sheet, with the safe areas. */
-const CONTROLS_HEIGHT_PT = 570;
-/** A MissingCharactersNotice, with its gap. */
-const NOTICE_HEIGHT_PT = 80;
+const CONTROLS_HEIGHT_PT = 582;
 const MIN_HEIGHT_PT = 180;
 const MAX_HEIGHT_PT = 420;
 
@@ -32,9 +30,7 @@ export function PagePreview({ document, isLoading }: PagePreviewProps): ReactEle
   const page = document?.pages[pageIndex];
   const zoom = page ? Math.min(pageArea.width / page.widthPt, pageArea.height / page.heightPt) : 0;
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
-  const noticeHeightPt = document?.typesetter.missingCharacters.length ? NOTICE_HEIGHT_PT : 0;
-  const availableHeightPt = windowSize.height - CONTROLS_HEIGHT_PT - noticeHeightPt;
-  const height = clampValue(availableHeightPt, MIN_HEIGHT_PT, MAX_HEIGHT_PT);
+  const height = clampValue(windowSize.height - CONTROLS_HEIGHT_PT, MIN_HEIGHT_PT, MAX_HEIGHT_PT);
 
   return (
     <View style={[styles.card, { height, backgroundColor: colors.controlBackground }]}>

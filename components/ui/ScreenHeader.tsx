@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/config/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { BackButton } from './BackButton';
+import { CompactTextScale } from './CompactTextScale';
 import { HeaderTitle } from './HeaderTitle';
 
 interface ScreenHeaderProps {
@@ -18,8 +19,10 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
   return (
     <View style={[styles.header, { paddingHorizontal }]}>
       <BackButton />
-      <HeaderTitle title={title} subtitle={subtitle} />
-      {children}
+      <CompactTextScale>
+        <HeaderTitle title={title} subtitle={subtitle} />
+        {children}
+      </CompactTextScale>
     </View>
   );
 }

@@ -1,6 +1,15 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { appendNotes } from '@/dev/samples/createSampleFlat';
 import { dragPlan, getScreenPosition, longPressPlan, tapPlan } from './support/canvas';
-import { expect, fillField, openEditor, tapButton, tapControl, test } from './support/fixtures';
+import {
+  expect,
+  fillField,
+  openEditor,
+  openMenuItem,
+  tapButton,
+  tapControl,
+  test,
+} from './support/fixtures';
 import { dragFingers } from './support/touch';
 
 const ROOM = { cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
@@ -99,4 +108,16 @@ test('zooms with a mouse wheel in the preview', async ({ page }) => {
   await page.mouse.wheel(0, -120);
 
   await expect.poll(() => getRoomWidthPt(page)).toBeCloseTo(1.6 * fittedWidthPt, 0);
+});
+
+test('zooms to the room of a note that is chosen in Notes', async ({ page }) => {
+  const plan = buildPlan([ROOM, { cornersMm: getRectangleCorners(26_000, 0, 4000, 3000) }]);
+  await openEditor(page, appendNotes(plan, [{ text: 'Crack', position: { x: 700, y: 700 } }]));
+  await openMenuItem(page, 'Notes');
+
+  await tapButton(page, /^Note 1,/);
+
+  // The whole plan would show this room under 52 pt wide, and the note alone over 390 pt.
+  await expect.poll(() => getRoomWidthPt(page)).toBeGreaterThan(150);
+  expect(await getRoomWidthPt(page)).toBeCloseTo(230, -2);
 });

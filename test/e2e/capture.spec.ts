@@ -6,11 +6,11 @@ import {
   fillField,
   openApp,
   openEditor,
+  openMenuItem,
   tapButton,
   tapControl,
   test,
 } from './support/fixtures';
-import { openMenuItem } from './support/openMenuItem';
 import {
   addCorners,
   chooseSimulatorSetting,

@@ -5,12 +5,12 @@ import {
   expect,
   fillField,
   openEditor,
+  openMenuItem,
   tapAndDownload,
   tapButton,
   tapControl,
   test,
 } from './support/fixtures';
-import { openMenuItem } from './support/openMenuItem';
 
 const DEFECTS = [
   { positionMm: [600, 700], text: 'Crack above the skirting' },

@@ -1,7 +1,6 @@
 import { FLAT_PLAN } from '../support/audit/samplePlans';
 import { test } from '../support/audit/screenTest';
-import { fillField, openEditor, tapButton, tapControl } from '../support/fixtures';
-import { openMenuItem } from '../support/openMenuItem';
+import { fillField, openEditor, openMenuItem, tapButton, tapControl } from '../support/fixtures';
 
 /** The Room list is virtualized, so a row exists only once its predecessor is on screen. */
 async function scrollPastWalls(page) {

@@ -1,7 +1,13 @@
 import { EMPTY_PLAN } from '../support/audit/samplePlans';
 import { test } from '../support/audit/screenTest';
-import { expect, fillField, openEditor, tapButton, tapControl } from '../support/fixtures';
-import { openMenuItem } from '../support/openMenuItem';
+import {
+  expect,
+  fillField,
+  openEditor,
+  openMenuItem,
+  tapButton,
+  tapControl,
+} from '../support/fixtures';
 
 test('an empty project', async ({ page, auditScreen }) => {
   await openEditor(page, EMPTY_PLAN);

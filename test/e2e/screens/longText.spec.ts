@@ -1,8 +1,7 @@
 import { LONG_NAME, LONG_TEXT_PLAN } from '../support/audit/samplePlans';
 import { test } from '../support/audit/screenTest';
 import { tapPlan } from '../support/canvas';
-import { openEditor, tapButton } from '../support/fixtures';
-import { openMenuItem } from '../support/openMenuItem';
+import { openEditor, openMenuItem, tapButton } from '../support/fixtures';
 
 test('a project with long text', async ({ page, auditScreen }) => {
   await openEditor(page, LONG_TEXT_PLAN);

@@ -1,8 +1,7 @@
 import { FLAT_PLAN } from '../support/audit/samplePlans';
 import { test } from '../support/audit/screenTest';
 import { tapPlan } from '../support/canvas';
-import { openEditor, tapButton, tapControl } from '../support/fixtures';
-import { openMenuItem } from '../support/openMenuItem';
+import { openEditor, openMenuItem, tapButton, tapControl } from '../support/fixtures';
 
 test('Notes and photos', async ({ page, auditScreen }) => {
   await openEditor(page, FLAT_PLAN);

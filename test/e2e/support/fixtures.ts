@@ -56,3 +56,9 @@ export async function tapAndDownload(page, buttonName) {
   ]);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+/** Opens an item of the Editor screen's menu. */
+export async function openMenuItem(page, name) {
+  await tapButton(page, 'Menu');
+  await tapButton(page, name);
+}
