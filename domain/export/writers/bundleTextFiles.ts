@@ -9,6 +9,9 @@ import {
 
 const MIME_TYPES = { eps: 'application/postscript', svg: 'image/svg+xml', dxf: 'image/vnd.dxf' };
 
+/** Declares a Unix host and file mode. For the default, DOS, Info-ZIP decodes names as CP437. */
+const UNIX_ENTRY_OPTIONS = { os: 3, attrs: 0o644 << 16 };
+
 type Extension = keyof typeof MIME_TYPES;
 
 interface TextFile {
@@ -31,7 +34,7 @@ async function writeZip(
     onProgress((index + 1) / files.length);
     await yieldToEventLoop();
   }
-  await sink(zipSync(entries, { level: 0 }));
+  await sink(zipSync(entries, { ...UNIX_ENTRY_OPTIONS, level: 0 }));
 }
 
 /** Returns the only file under the name title, or a zip archive when there are several. */

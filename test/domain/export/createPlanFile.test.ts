@@ -102,3 +102,10 @@ it.each([
     expectedNames,
   );
 });
+
+it('declares a Unix host in a zip archive, so that unzip reads its names as UTF-8', async () => {
+  const bytes = Buffer.from(await exportBytes(buildTwoLevelPlan(), 'svg'));
+  const centralHeaderOffset = bytes.indexOf('PK\x01\x02');
+
+  expect(bytes[centralHeaderOffset + 5]).toBe(3);
+});
