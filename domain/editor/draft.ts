@@ -2,6 +2,7 @@ import type { Point } from '@/domain/geometry/point';
 import { findRoomById } from '@/domain/plan/adjacency/roomIndex';
 import { isRejected, type EditResult, type IdFactory } from '@/domain/plan/edit';
 import { addRoom } from '@/domain/plan/edits/addRoom';
+import { getDefaultRoomName, isDefaultChainName } from '@/domain/plan/edits/names';
 import { getRecord, updateRecord } from '@/domain/plan/edits/recordLists';
 import { replaceCorners } from '@/domain/plan/edits/replaceCorners';
 import { createAutoDimensions } from '@/domain/plan/records';
@@ -22,7 +23,9 @@ function extendChain(
   { corners, closed }: { corners: Point[]; closed: boolean },
   createId: IdFactory,
 ): EditResult {
-  const rooms = updateRecord(plan.rooms, chain.id, { closed });
+  const name =
+    closed && isDefaultChainName(chain.name) ? getDefaultRoomName(plan, true) : chain.name;
+  const rooms = updateRecord(plan.rooms, chain.id, { closed, name });
   const result = replaceCorners({ ...plan, rooms }, chain.id, corners);
   if (isRejected(result)) return result;
   const room = getRecord(result.rooms, chain.id);

@@ -5,7 +5,7 @@ import { MAX_ROOM_COUNT } from '../limits';
 import { createAutoDimensions, createRoom, ROOM_FILL_COLORS } from '../records';
 import type { Plan, Room } from '../schema';
 import { getFreeTranslation } from './freePosition';
-import { getNumberedName } from './names';
+import { getDefaultRoomName } from './names';
 import { validateOutline } from './validateOutline';
 
 /** The leading entries of ROOM_FILL_COLORS, which exclude grey and white. */
@@ -19,12 +19,10 @@ export function addRoom(plan: Plan, fields: NewRoomFields, createId: IdFactory):
   const rejection = validateOutline(fields.corners, fields.closed);
   if (rejection) return { rejection };
 
-  const usedNames = plan.rooms
-    .filter(({ closed }) => closed === fields.closed)
-    .map(({ name }) => name);
+  const roomIndex = plan.rooms.filter(({ closed }) => closed === fields.closed).length;
   const room = createRoom(plan.project, {
-    name: getNumberedName(fields.closed ? 'Room' : 'Detail', usedNames, usedNames.length + 1),
-    fillColor: ROOM_FILL_COLORS[usedNames.length % DEFAULT_FILL_COLOR_COUNT].color,
+    name: getDefaultRoomName(plan, fields.closed),
+    fillColor: ROOM_FILL_COLORS[roomIndex % DEFAULT_FILL_COLOR_COUNT].color,
     ...fields,
     id: fields.id ?? createId(),
   });

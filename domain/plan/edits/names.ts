@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../limits';
+import type { Plan } from '../schema';
 
 function findUnusedName(
   usedNames: string[],
@@ -16,6 +17,15 @@ export function getNumberedName(prefix: string, usedNames: string[], firstNumber
     usedNames,
     (attemptNumber) => `${prefix} ${firstNumber + attemptNumber - 1}`,
   );
+}
+
+export function getDefaultRoomName({ rooms }: Plan, isClosed: boolean): string {
+  const usedNames = rooms.filter(({ closed }) => closed === isClosed).map(({ name }) => name);
+  return getNumberedName(isClosed ? 'Room' : 'Detail', usedNames, usedNames.length + 1);
+}
+
+export function isDefaultChainName(name: string): boolean {
+  return /^Detail \d+$/.test(name);
 }
 
 /** Returns `<name> copy`, `<name> copy 2` and so on, with name truncated to fit MAX_NAME_LENGTH. */

@@ -96,14 +96,23 @@ describe('finishing a shape', () => {
 });
 
 describe('continuing an open chain', () => {
-  function closeChain() {
-    const context = startDrawing([{ cornersMm: RECTANGLE.cornersMm.slice(0, 3), closed: false }]);
+  function closeChain(name = 'Detail 3') {
+    const context = startDrawing([
+      { name, cornersMm: RECTANGLE.cornersMm.slice(0, 3), closed: false },
+    ]);
     const draft = { points: context.plan.rooms[0].corners, roomId: 'room-1' };
     return tapPoints({ ...context, draft }, [0, 3000], [0, 0]).plan;
   }
 
   it('closes the same room', () => {
     expect(closeChain().rooms).toMatchObject([{ id: 'room-1', closed: true, areaMm2: 12_000_000 }]);
+  });
+
+  it.each([
+    ['Detail 3', 'Room 1'],
+    ['Pantry', 'Pantry'],
+  ])('names the closed %j %j', (name, expectedName) => {
+    expect(closeChain(name).rooms[0].name).toBe(expectedName);
   });
 
   it('adds a dimension for each new edge', () => {
