@@ -48,6 +48,7 @@ const DEVICE_TESTS = '<rootDir>/test/**/*.device.test.ts?(x)';
 
 module.exports = {
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
