@@ -15,7 +15,7 @@ export const HELP_TOPICS: Topic[] = [
     icon: 'lock-closed',
     color: 'orange',
     paragraphs: [
-      'The camera alone is usually a few centimetres off; the ± beside each wall says how much. Stand close to each corner, in good light.',
+      'The camera alone is often 5 to 10 cm off, and sometimes more; the ± beside each wall says how much. Stand close to each corner, in good light.',
       'Measure the longest wall with a tape or laser, tap its length and type the reading. That wall is locked and the others are corrected with it. Check any length that you will order or cut from.',
     ],
   },
