@@ -13,7 +13,7 @@ import { translateRooms } from '../edits/transformRoom';
 import { MAX_CORNER_COUNT } from '../limits';
 import type { Plan, Room } from '../schema';
 import { placeAfterRooms, rotateOntoGrid } from './placeCapturedOutline';
-import { getCaptureRooms, getScaleFactor } from './roomCapture';
+import { getCaptureRooms, getMeanScaleFactor, getScaleFactor } from './roomCapture';
 import { separateRooms, separateRoomsAround } from './separateRooms';
 
 interface CaptureFields extends Pick<Room, 'levelId' | 'kind'> {
@@ -45,7 +45,8 @@ function addCapturedRoom(
 
   const earlierRooms = getCaptureRooms(plan, captureId);
   const previousRoom = earlierRooms.at(-1);
-  const scaleFactor = previousRoom ? getScaleFactor(previousRoom) : null;
+  const isCorrected = previousRoom !== undefined && getScaleFactor(previousRoom) !== null;
+  const scaleFactor = isCorrected ? getMeanScaleFactor(plan, captureId) : null;
   const fitFields = { observations, closingObservation, scaleFactor, isSquaringEnabled: true };
   const fit = fitRoom({ ...fitFields, isClosed, measuredLengths: [] });
   if (!fit) return { rejection: 'selfIntersection' };

@@ -2,6 +2,7 @@ import type { RoomFit } from '@/domain/capture/fit/fitOutline';
 import { fitRoom } from '@/domain/capture/fit/fitRoom';
 import type { RoomCapture } from '@/domain/capture/observation';
 import { getPerimeter } from '@/domain/geometry/polygon';
+import { sumValues } from '@/domain/geometry/scalar';
 import { memoizeByIdentity } from '../adjacency/memoizeByIdentity';
 import type { Plan, Room } from '../schema';
 
@@ -27,4 +28,19 @@ export const getCameraOnlyFit = memoizeByIdentity((room: RoomWithCapture): RoomF
 export function getScaleFactor(room: RoomWithCapture): number | null {
   if (room.measuredLengths.length === 0) return room.capture.scaleFactor;
   return room.perimeterMm / getPerimeter(getCameraOnlyFit(room).corners, room.closed);
+}
+
+/**
+ * Returns the mean scale factor of the capture's rooms, weighted by the sum of each room's measured
+ * lengths, or null when there are none.
+ */
+export function getMeanScaleFactor(plan: Plan, captureId: string): number | null {
+  let weightedSumMm = 0;
+  let totalWeightMm = 0;
+  for (const room of getCaptureRooms(plan, captureId)) {
+    const weightMm = sumValues(room.measuredLengths.map(({ lengthMm }) => lengthMm));
+    weightedSumMm += weightMm * (getScaleFactor(room) ?? 1);
+    totalWeightMm += weightMm;
+  }
+  return totalWeightMm === 0 ? null : weightedSumMm / totalWeightMm;
 }

@@ -5,7 +5,12 @@ import { transformRoom } from '../edits/transformRoom';
 import type { Plan } from '../schema';
 import { getPivot, selectFixedEdges } from './alignment';
 import { refitRoom } from './refitRoom';
-import { getCaptureRooms, getScaleFactor, hasCapture, type RoomWithCapture } from './roomCapture';
+import {
+  getCaptureRooms,
+  getMeanScaleFactor,
+  hasCapture,
+  type RoomWithCapture,
+} from './roomCapture';
 import { separateRoomsAround } from './separateRooms';
 
 /** Returns the other rooms of the same capture that have no measured length of their own. */
@@ -35,18 +40,33 @@ function rescaleRoom(
     : refitRoom(movedPlan, { ...room, corners }, { scaleFactor }, []);
 }
 
-/**
- * Scales the sizes and positions of getScaleCorrectionTargets by the factor that measured lengths
- * have established for the room roomId.
- */
-export function applyScaleCorrection(plan: Plan, roomId: string): EditResult {
+/** Scales the sizes and positions of targets, about the room roomId, by the capture's mean. */
+function rescaleRooms(plan: Plan, roomId: string, targets: RoomWithCapture[]): EditResult {
   const room = getRecord(plan.rooms, roomId);
-  if (!hasCapture(room)) return plan;
-  const scaleFactor = getScaleFactor(room);
+  if (!hasCapture(room) || targets.length === 0) return plan;
+
+  const scaleFactor = getMeanScaleFactor(plan, room.capture.captureId);
   const pivot = getPivot(room.corners, selectFixedEdges(plan, room));
-  const result = editEach(plan, getScaleCorrectionTargets(plan, roomId), (currentPlan, target) =>
+  const result = editEach(plan, targets, (currentPlan, target) =>
     rescaleRoom(currentPlan, target, scaleFactor, pivot),
   );
   if (isRejected(result)) return result;
-  return separateRoomsAround(result, room, getScaleCorrectionTargets(result, roomId));
+
+  const otherRooms = targets
+    .filter(({ id }) => id !== roomId)
+    .map(({ id }) => getRecord(result.rooms, id));
+  return separateRoomsAround(result, getRecord(result.rooms, roomId), otherRooms);
+}
+
+/** Corrects each of getScaleCorrectionTargets by the measured lengths of the whole capture. */
+export function applyScaleCorrection(plan: Plan, roomId: string): EditResult {
+  return rescaleRooms(plan, roomId, getScaleCorrectionTargets(plan, roomId));
+}
+
+/** Updates the rooms that are already corrected, after a measured length of room is removed. */
+export function updateScaleCorrection(plan: Plan, room: RoomWithCapture): EditResult {
+  const correctedRooms = getCaptureRooms(plan, room.capture.captureId).filter(
+    ({ measuredLengths, capture }) => measuredLengths.length === 0 && capture.scaleFactor !== null,
+  );
+  return rescaleRooms(plan, room.id, correctedRooms);
 }

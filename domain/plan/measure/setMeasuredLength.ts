@@ -8,7 +8,7 @@ import { propagateResize } from './propagateResize';
 import { refitRoom } from './refitRoom';
 import { resizeDrawnRoom } from './resizeDrawnRoom';
 import { hasCapture } from './roomCapture';
-import { applyScaleCorrection } from './scaleCorrection';
+import { applyScaleCorrection, updateScaleCorrection } from './scaleCorrection';
 
 interface EdgeRef {
   roomId: string;
@@ -58,8 +58,11 @@ export function removeMeasuredLength(plan: Plan, { roomId, edgeIndex }: EdgeRef)
   const room = getRecord(plan.rooms, roomId);
   const measuredLengths = getOtherLengths(room, edgeIndex);
   if (measuredLengths === room.measuredLengths) return plan;
-  if (hasCapture(room)) {
-    return propagateResize(plan, refitRoom(plan, room, { measuredLengths }), roomId);
+  if (!hasCapture(room)) {
+    return { ...plan, rooms: updateRecord(plan.rooms, roomId, { measuredLengths }) };
   }
-  return { ...plan, rooms: updateRecord(plan.rooms, roomId, { measuredLengths }) };
+
+  const refittedPlan = refitRoom(plan, room, { measuredLengths });
+  if (isRejected(refittedPlan)) return refittedPlan;
+  return propagateResize(plan, updateScaleCorrection(refittedPlan, room), roomId);
 }

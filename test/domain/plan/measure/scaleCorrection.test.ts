@@ -1,8 +1,10 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
+import { getEdgeLength } from '@/domain/geometry/polygon';
 import {
   applyScaleCorrection,
   getScaleCorrectionTargets,
 } from '@/domain/plan/measure/scaleCorrection';
+import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
 import type { Plan } from '@/domain/plan/schema';
 import { captureOutline, matchCorners, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
 import { appendNote, buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
@@ -62,4 +64,59 @@ describe('applyScaleCorrection', () => {
       capturedPlan.rooms[1].capture!.edgeUncertaintyMm[1],
     );
   });
+});
+
+describe('with typed lengths in two rooms', () => {
+  const outlines = [0, 4100, 8200].map((leftMm) => getRectangleCorners(leftMm, 0, 4000, 3000));
+  const rowPlan = addCapture(outlines.map((outline) => captureOutline(outline)));
+
+  function correctFromRoom(plan, roomIndex, lengthsMm) {
+    const roomId = plan.rooms[roomIndex].id;
+    return lengthsMm.reduce(
+      (currentPlan, lengthMm, edgeIndex) =>
+        unwrapPlan(
+          setMeasuredLength(currentPlan, {
+            roomId,
+            edgeIndex,
+            lengthMm,
+            shouldCorrectOthers: true,
+          }),
+        ),
+      plan,
+    );
+  }
+
+  function removeLengths(plan, roomIndex) {
+    const roomId = plan.rooms[roomIndex].id;
+    return [0, 1].reduce(
+      (currentPlan, edgeIndex) =>
+        unwrapPlan(removeMeasuredLength(currentPlan, { roomId, edgeIndex })),
+      plan,
+    );
+  }
+
+  // The factors are 1.01 and 1.03.
+  const plan = correctFromRoom(correctFromRoom(rowPlan, 0, [4040, 3030]), 1, [4120, 3090]);
+
+  it('scales a third room by the mean of their factors', () => {
+    expect(getEdgeLength(plan.rooms[2].corners, 0)).toBeCloseTo(4080, 0);
+  });
+
+  it('scales it by the remaining factor when the lengths of one room are removed', () => {
+    expect(getEdgeLength(removeLengths(plan, 1).rooms[2].corners, 0)).toBeCloseTo(4040);
+  });
+
+  it('restores its captured size when all lengths are removed', () => {
+    expect(getEdgeLength(removeLengths(removeLengths(plan, 1), 0).rooms[2].corners, 0)).toBeCloseTo(
+      4000,
+    );
+  });
+});
+
+it('does not correct an uncorrected room when a length is removed', () => {
+  const plan = typeLengths(capturedPlan, [0, 4040], [1, 3030]);
+
+  const result = removeMeasuredLength(plan, { roomId: plan.rooms[0].id, edgeIndex: 0 });
+
+  expect(getEdgeLength(unwrapPlan(result).rooms[1].corners, 0)).toBeCloseTo(2000);
 });
