@@ -1,3 +1,4 @@
+import { MIN_EDGE_LENGTH_MM } from '@/domain/geometry/simpleOutline';
 import {
   MAX_GRID_SPACING_MM,
   MAX_WALL_THICKNESS_MM,
@@ -13,10 +14,11 @@ const MAX_OPENING_SIZE_MM = 25_000;
 export const INPUT_RANGES = {
   gridSpacing: { metricUnit: 'mm', minMm: MIN_GRID_SPACING_MM, maxMm: MAX_GRID_SPACING_MM },
   wallThickness: { metricUnit: 'mm', minMm: 10, maxMm: MAX_WALL_THICKNESS_MM },
-  roomSide: { minMm: MIN_CORNER_DISTANCE_MM, typicalMm: 3000 },
-  ceilingHeight: { minMm: 500, typicalMm: 2500, maxMm: MAX_HEIGHT_MM },
-  doorHeight: { minMm: 400, typicalMm: 2100, maxMm: MAX_OPENING_SIZE_MM },
-  openingSize: { minMm: 200, typicalMm: 1200, maxMm: MAX_OPENING_SIZE_MM },
-  sillHeight: { minMm: 0, typicalMm: 900, maxMm: MAX_OPENING_SIZE_MM },
-  distance: { minMm: 0, typicalMm: 900 },
+  wallLength: { minMm: MIN_EDGE_LENGTH_MM },
+  roomSide: { minMm: MIN_CORNER_DISTANCE_MM },
+  ceilingHeight: { minMm: 500, maxMm: MAX_HEIGHT_MM },
+  doorHeight: { minMm: 400, maxMm: MAX_OPENING_SIZE_MM },
+  openingSize: { minMm: 200, maxMm: MAX_OPENING_SIZE_MM },
+  sillHeight: { minMm: 0, maxMm: MAX_OPENING_SIZE_MM },
+  distance: { minMm: 0 },
 } as const;

@@ -46,7 +46,7 @@ export interface LengthInputOptions extends Partial<LengthRange> {
 /** A length in the open project's units, without its rounding. A null initialMm is no text. */
 export function useLengthInput(
   initialMm: number | null,
-  { metricUnit = 'm', minMm = 1, maxMm = MAX_COORDINATE_MM, typicalMm }: LengthInputOptions,
+  { metricUnit = 'm', minMm = 1, maxMm = MAX_COORDINATE_MM }: LengthInputOptions,
 ): NumericInput {
   const { units } = useOpenPlan().project;
   const defaultUnit = units === 'metric' ? metricUnit : 'in';
@@ -57,7 +57,7 @@ export function useLengthInput(
       value: initialMm,
       needsSymbols: units === 'imperial',
     },
-    (text) => validateLengthInput(text, defaultUnit, { minMm, maxMm, typicalMm }),
+    (text) => validateLengthInput(text, defaultUnit, { minMm, maxMm }),
   );
 }
 

@@ -7,7 +7,7 @@ const COMMON_GRID_SPACINGS_MM: Record<Units, number[]> = {
   imperial: [0.5, 1, 2, 4, 6, 8, 10, 12, 18, 24, 36].map((inches) => inches * MM_PER_INCH),
 };
 
-export function findNearestByRatio(candidates: number[], value: number): number {
+function findNearestByRatio(candidates: number[], value: number): number {
   const getLogDistance = (candidate: number): number => Math.abs(Math.log(candidate / value));
   return candidates.reduce((nearest, candidate) =>
     getLogDistance(candidate) < getLogDistance(nearest) ? candidate : nearest,

@@ -1,9 +1,8 @@
-import { findNearestByRatio } from './counterparts';
 import { formatLength } from './formatLength';
 import { normalizeNumericText } from './normalizeNumericText';
 import { parseDecimal } from './parseDecimal';
-import { MIN_IMPLICIT_MM, parseLength, type DefaultUnit } from './parseLength';
-import { MM_PER_INCH, MM_PER_METRE } from './units';
+import { parseLength, type DefaultUnit } from './parseLength';
+import { MM_PER_INCH } from './units';
 
 /** error and interpretation are messages for the user. */
 export type NumericInputResult = { value: number; interpretation?: string } | { error: string };
@@ -16,8 +15,6 @@ interface NumericRange {
 export interface LengthRange {
   minMm: number;
   maxMm: number;
-  /** A usual value of the field. It enables the detection of a number typed in another unit. */
-  typicalMm?: number;
 }
 
 /** The smallest increment that a field displays. */
@@ -53,53 +50,25 @@ function validateRange(
   return { value: lengthMm, interpretation: `= ${length}` };
 }
 
-/** Returns the length of digits in the field's alternative unit, or null when out of range. */
-function findAlternativeMm(
-  digits: string,
-  defaultUnit: DefaultUnit,
-  { minMm, maxMm }: LengthRange,
-): number | null {
-  const alternative = ALTERNATIVE_UNITS[defaultUnit];
-  if (!alternative?.pattern.test(digits)) return null;
-  const result = parseLength(digits + alternative.unitName, defaultUnit);
-  if ('error' in result || result.lengthMm < minMm || result.lengthMm > maxMm) return null;
-  return result.lengthMm;
-}
-
-/** The metric suggestions have no unit, because a decimal keypad has no letters. */
-function formatUnitQuestion(
-  digits: string,
-  defaultUnit: DefaultUnit,
-  { lengthMm, alternativeMm }: { lengthMm: number; alternativeMm: number },
-): string {
-  if (defaultUnit === 'in') return `Feet or inches? Type ${digits}' or ${digits}"`;
-  const unitName = Number(digits) < MIN_IMPLICIT_MM ? 'm' : 'mm';
-  const [alternative, length] = [alternativeMm, lengthMm].map((valueMm) =>
-    (valueMm / MM_PER_METRE).toFixed(3).replace(/00?$/, ''),
-  );
-  return `Type ${alternative} for ${digits} cm, or ${length} for ${digits} ${unitName}`;
-}
-
-/**
- * With range.typicalMm, a number without a unit is centimetres or feet when only that reading is in
- * range. It is ambiguous, and an error, when both are in range and that one is nearer to typicalMm.
- */
+/** A number without a unit is centimetres or feet when only that interpretation is in range. */
 export function validateLengthInput(
   text: string,
   defaultUnit: DefaultUnit,
   range: LengthRange,
 ): NumericInputResult {
-  const parsedLength = parseLength(text, defaultUnit);
-  if ('error' in parsedLength) return parsedLength;
-  const { lengthMm } = parsedLength;
-  const result = validateRange(lengthMm, defaultUnit, range);
+  function validateText(lengthText: string): NumericInputResult {
+    const parsedLength = parseLength(lengthText, defaultUnit);
+    if ('error' in parsedLength) return parsedLength;
+    return validateRange(parsedLength.lengthMm, defaultUnit, range);
+  }
 
+  const result = validateText(text);
   const digits = normalizeNumericText(text);
-  const alternativeMm = findAlternativeMm(digits, defaultUnit, range);
-  if (range.typicalMm === undefined || alternativeMm === null) return result;
-  if ('error' in result) return validateRange(alternativeMm, defaultUnit, range);
-  if (findNearestByRatio([lengthMm, alternativeMm], range.typicalMm) === lengthMm) return result;
-  return { error: formatUnitQuestion(digits, defaultUnit, { lengthMm, alternativeMm }) };
+  const alternativeUnit = ALTERNATIVE_UNITS[defaultUnit];
+  if ('value' in result || !alternativeUnit?.pattern.test(digits)) return result;
+
+  const alternativeResult = validateText(digits + alternativeUnit.unitName);
+  return 'value' in alternativeResult ? alternativeResult : result;
 }
 
 /** Accepts a signed decimal, with an optional percent or degree sign after it. */

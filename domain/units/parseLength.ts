@@ -35,7 +35,7 @@ const ERROR_MESSAGES = {
 type ErrorCause = keyof typeof ERROR_MESSAGES;
 
 /** In a metre field, a number without a unit is millimetres from this value up. */
-export const MIN_IMPLICIT_MM = 100;
+const MIN_IMPLICIT_MM = 100;
 
 /** Removes the separators of `3 500` and of the Swiss `3'500`, which would otherwise be feet. */
 function joinDigitGroups(text: string, defaultUnit: DefaultUnit): string {

@@ -5,6 +5,7 @@ import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/contexts/ServicesContext';
+import { INPUT_RANGES } from '@/config/inputRanges';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import { getRecord } from '@/domain/plan/edits/recordLists';
 import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
@@ -29,7 +30,7 @@ export function WallLengthSheet({ wall, onClose }: WallLengthSheetProps): ReactE
   const { system } = useServices();
   const room = getRecord(openPlan.rooms, wall.roomId);
   const currentLengthMm = getRoomGeometry(room).edges[wall.edgeIndex].lengthMm;
-  const length = useLengthInput(currentLengthMm, { typicalMm: currentLengthMm });
+  const length = useLengthInput(currentLengthMm, INPUT_RANGES.wallLength);
   const [isCorrectionEnabled, setIsCorrectionEnabled] = useState(true);
 
   const lengthMm = length.value;

@@ -14,8 +14,8 @@ describe('validateLengthInput', () => {
   });
 
   it('names the interpretation and the maximum for a value above the range', () => {
-    expect(validateLengthInput('90', 'm', RANGE_MM)).toEqual({
-      error: '90.000 m is too large. The most is 5.000 m',
+    expect(validateLengthInput('9', 'm', RANGE_MM)).toEqual({
+      error: '9.000 m is too large. The most is 5.000 m',
     });
   });
 
@@ -33,9 +33,9 @@ describe('validateLengthInput', () => {
   });
 });
 
-describe('validateLengthInput with typicalMm', () => {
-  const CEILING_RANGE = { minMm: 500, typicalMm: 2500, maxMm: 50_000 };
-  const WALL_RANGE = { minMm: 1, typicalMm: 3000, maxMm: 1_000_000 };
+describe('validateLengthInput for a number without a unit', () => {
+  const CEILING_RANGE = { minMm: 500, maxMm: 50_000 };
+  const WALL_RANGE = { minMm: 1, maxMm: 1_000_000 };
 
   it.each([
     ['240', 'm', '= 2.400 m'],
@@ -46,22 +46,13 @@ describe('validateLengthInput with typicalMm', () => {
   });
 
   it.each([
-    ['350', 'm', 'Type 3.5 for 350 cm, or 0.35 for 350 mm'],
-    ['90', 'm', 'Type 0.9 for 90 cm, or 90.0 for 90 m'],
-    ['12', 'in', `Feet or inches? Type 12' or 12"`],
-  ])('names both readings of the ambiguous %j', (text, defaultUnit, error) => {
-    expect(validateLengthInput(text, defaultUnit, WALL_RANGE)).toEqual({ error });
-  });
-
-  it.each([
+    ['900', 'm', 900],
+    ['90', 'm', 90_000],
     ['0.35', 'm', 350],
-    ['350 mm', 'm', 350],
-    ['90.0', 'm', 90_000],
-    ['12', 'm', 12_000],
     ['1200', 'm', 1200],
-    ['12"', 'in', 304.8],
+    ['24', 'in', 609.6],
     ['96', 'in', 2438.4],
-  ])('accepts the unambiguous %j', (text, defaultUnit, lengthMm) => {
+  ])("reads %j in the field's unit %s when that is in range", (text, defaultUnit, lengthMm) => {
     expect(validateLengthInput(text, defaultUnit, WALL_RANGE).value).toBe(lengthMm);
   });
 });

@@ -89,12 +89,12 @@ describe('in a hand-drawn room', () => {
     expect(screen.getByDisplayValue('5.105 m')).toBeOnTheScreen();
   });
 
-  it('asks whether a bare number near the length in feet is feet', async () => {
+  it('shows that a bare number is inches in an imperial project', async () => {
     await openFirstWall(updateProject(buildRectanglePlan(), { units: 'imperial' }));
 
     await typeText('Length', '13');
 
-    expect(screen.getByText(`Feet or inches? Type 13' or 13"`)).toBeOnTheScreen();
+    expect(screen.getByText(`= 1' 1"`)).toBeOnTheScreen();
   });
 
   it('locks a wall at its stored length, not at the displayed one', async () => {
