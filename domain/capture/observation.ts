@@ -24,6 +24,8 @@ export const roomCaptureSchema = z.object({
   scaleFactor: z.number().positive().nullable(),
   /** The 95% half-width of each edge's length, cached from the latest fit. */
   edgeUncertaintyMm: z.array(z.number().nonnegative()),
+  /** The ceiling height and opening sizes that the camera measured, without scale correction. */
+  markedSizesMm: z.array(z.number().nonnegative()).default([]),
 });
 
 export type RoomCapture = z.infer<typeof roomCaptureSchema>;

@@ -12,6 +12,7 @@ import { addOpening } from '../edits/openings';
 import { translateRooms } from '../edits/transformRoom';
 import { MAX_CORNER_COUNT } from '../limits';
 import type { Plan, Room } from '../schema';
+import { listMarkedSizes, rescaleMarkedSizes } from './markedSizes';
 import { placeAfterRooms, rotateOntoGrid } from './placeCapturedOutline';
 import { getCaptureRooms, getMeanScaleFactor, getScaleFactor } from './roomCapture';
 import { separateRooms, separateRoomsAround } from './separateRooms';
@@ -57,7 +58,12 @@ function addCapturedRoom(
     : rotateOntoGrid(outline);
 
   const roomId = createId();
-  const capture = { ...fitFields, captureId, edgeUncertaintyMm: fit.edgeUncertaintyMm };
+  const capture = {
+    ...fitFields,
+    captureId,
+    edgeUncertaintyMm: fit.edgeUncertaintyMm,
+    markedSizesMm: listMarkedSizes(capturedRoom, plan.project.units),
+  };
   const result = addRoom(
     plan,
     {
@@ -73,10 +79,11 @@ function addCapturedRoom(
     createId,
   );
   if (isRejected(result)) return result;
-  return openings.reduce((currentPlan, opening) => {
+  const planWithOpenings = openings.reduce((currentPlan, opening) => {
     const positionMm = getFittedPositionMm(opening, capturedRoom, fit.corners);
     return addOpening(currentPlan, { ...opening, id: createId(), roomId, positionMm });
   }, result);
+  return rescaleMarkedSizes(planWithOpenings, roomId, null);
 }
 
 /** Undoes overlaps that drift has caused. Earlier rooms move only if the last cannot fit. */

@@ -1,10 +1,11 @@
 import { fitRoom } from '@/domain/capture/fit/fitRoom';
 import type { RoomCapture } from '@/domain/capture/observation';
-import type { EditResult } from '../edit';
+import { isRejected, type EditResult } from '../edit';
 import { replaceCorners } from '../edits/replaceCorners';
 import type { MeasuredLength, Plan } from '../schema';
 import { alignOntoRoom, selectFixedEdges } from './alignment';
-import type { RoomWithCapture } from './roomCapture';
+import { rescaleMarkedSizes } from './markedSizes';
+import { getScaleFactor, type RoomWithCapture } from './roomCapture';
 
 interface FitChanges extends Partial<Pick<RoomCapture, 'isSquaringEnabled' | 'scaleFactor'>> {
   measuredLengths?: MeasuredLength[];
@@ -23,8 +24,11 @@ export function refitRoom(
   if (!fit) {
     return { rejection: measuredLengths.length > 0 ? 'unsatisfiableLengths' : 'selfIntersection' };
   }
-  return replaceCorners(plan, room.id, alignOntoRoom(fit.corners, room, fixedEdgeIndexes), {
+  const result = replaceCorners(plan, room.id, alignOntoRoom(fit.corners, room, fixedEdgeIndexes), {
     capture: { ...capture, edgeUncertaintyMm: fit.edgeUncertaintyMm },
     measuredLengths,
   });
+  // Each scale factor costs another fit, which a room without marked sizes does not need.
+  if (isRejected(result) || capture.markedSizesMm.length === 0) return result;
+  return rescaleMarkedSizes(result, room.id, getScaleFactor(room));
 }
