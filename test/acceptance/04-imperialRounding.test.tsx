@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { openMenuItem, selectRoom } from '@/test/support/editorActions';
 import { pressButton, pressControl, renderEditor } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 it('shows a 4000 x 3000 room in feet and inches at 1/2" rounding', async () => {
   await renderEditor(buildRectanglePlan());

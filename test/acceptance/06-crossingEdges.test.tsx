@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { dragPlan, renderCanvas } from '@/test/support/canvasGestures';
 import { readSavedPlan } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 it('returns a corner whose edges would cross, with a message', async () => {
   const services = await renderCanvas(buildRectanglePlan());

@@ -1,4 +1,4 @@
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 import { getScreenPosition, tapPlan } from './support/canvas';
 import { expect, openEditor, test } from './support/fixtures';
 

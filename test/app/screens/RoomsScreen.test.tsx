@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { generateStorey } from '@/dev/samples/generateStorey';
-import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom, openMenuItem } from '@/test/support/editorActions';
 import { buildTwoLevelPlan } from '@/test/support/exportSamples';
 import { pressButton, readSavedPlan, renderEditor, typeText } from '@/test/support/renderApp';
+import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/support/samplePlans';
 
 it('adds a typed rectangle to an empty plan', async () => {
   await renderEditor(buildPlan([]));

@@ -2,10 +2,11 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { captureOutline, matchNumbers, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
+import { matchNumbers } from '@/test/support/matchers';
+import { captureOutline, RECTANGLE_MM } from '@/test/support/samplePlans';
 
 const directory = mkdtempSync(join(tmpdir(), 'captures-'));
-const capture = { id: 'kitchen', ...captureOutline(RECTANGLE) };
+const capture = { id: 'kitchen', ...captureOutline(RECTANGLE_MM) };
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
@@ -27,7 +28,7 @@ it('prints the fit without and with the measured length', () => {
   expect(JSON.parse(stdout)).toMatchObject([
     {
       id: 'kitchen',
-      cameraOnly: { cornersMm: RECTANGLE.map((corner) => matchNumbers(corner)) },
+      cameraOnly: { cornersMm: RECTANGLE_MM.map((corner) => matchNumbers(corner)) },
       withMeasuredLength: { cornersMm: expect.arrayContaining([matchNumbers([4040, 3030], -1)]) },
     },
   ]);

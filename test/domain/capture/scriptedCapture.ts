@@ -3,24 +3,9 @@ import { addCapturePoint, getCaptureAimPolicy } from '@/domain/capture/room/capt
 import { closeShape, EMPTY_CAPTURE } from '@/domain/capture/room/captureState';
 import { getMedianSample } from '@/domain/capture/tracking/aimFilter';
 import { trackFrame } from '@/domain/capture/tracking/trackedWorld';
+import { RECTANGLE_MM } from '@/test/support/samplePlans';
 
 const LIMITS = { minDistanceMm: 50, maxCount: 500 };
-
-export const RECTANGLE_MM = [
-  [0, 0],
-  [4000, 0],
-  [4000, 3000],
-  [0, 3000],
-];
-
-/** Matches an object whose numeric fields equal those of expected to six decimals. */
-export function matchCloseTo(expected) {
-  return expect.objectContaining(
-    Object.fromEntries(
-      Object.entries(expected).map(([key, value]) => [key, expect.closeTo(Number(value), 6)]),
-    ),
-  );
-}
 
 export function trackAim(state, target, frameFields = {}) {
   return trackFrame(null, createFrame(target, frameFields), getCaptureAimPolicy(state));

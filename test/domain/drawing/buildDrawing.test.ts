@@ -1,7 +1,8 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { LIGHT_SCREEN_STYLE, PAPER_STYLE } from '@/domain/drawing/styles';
 import { getBounds } from '@/domain/geometry/bounds';
-import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from './drawingQueries';
+import { NEIGHBOR, ROOM, TWO_LEVELS } from '@/test/support/samplePlans';
+import { drawPlan, getPrimitives } from './drawingQueries';
 
 function getStrokedBounds(drawing, color) {
   const paths = drawing.primitives.filter(
@@ -49,12 +50,7 @@ describe('buildDrawing', () => {
   });
 
   it('draws only faint outlines of the level below', () => {
-    const levels = [
-      { id: 'level-1', name: 'Ground floor' },
-      { id: 'level-2', name: 'First floor' },
-    ];
-
-    const drawing = drawPlan(buildPlan([ROOM], { levels }), {
+    const drawing = drawPlan(buildPlan([ROOM], { levels: TWO_LEVELS }), {
       levelId: 'level-2',
       content: { levelBelow: true },
     });

@@ -1,12 +1,7 @@
-import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { buildDrawing } from '@/domain/drawing/buildDrawing';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
 import { getSignedArea, isPointInPolygon } from '@/domain/geometry/polygon';
 import { sumValues } from '@/domain/geometry/scalar';
-
-export const ROOM = { cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
-/** Shares a 100 mm wall with the right side of ROOM. */
-export const NEIGHBOR = { cornersMm: getRectangleCorners(4100, 0, 2000, 3000) };
 
 export function drawPlan(plan, options = {}) {
   return buildDrawing(plan, { levelId: 'level-1', mmPerPt: 20, style: PAPER_STYLE, ...options });

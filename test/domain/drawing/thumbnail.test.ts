@@ -1,7 +1,7 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { buildThumbnail, thumbnailSchema } from '@/domain/drawing/thumbnail';
-import { ROOM } from './drawingQueries';
+import { ROOM } from '@/test/support/samplePlans';
 
 describe('buildThumbnail', () => {
   it('scales and centers the rooms in a square', () => {

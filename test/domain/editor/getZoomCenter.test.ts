@@ -1,5 +1,6 @@
 import { getZoomCenter } from '@/domain/editor/getZoomCenter';
-import { createContext, RECTANGLE } from './toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext } from './toolHarness';
 
 const CORNER = { kind: 'corner', id: 'room-1', cornerIndex: 2 };
 
@@ -12,7 +13,7 @@ it.each([
 ])('returns %s', (_, selection, centerX, expectedCenter) => {
   const visibleBounds = { minX: centerX - 5000, minY: -4000, maxX: centerX + 5000, maxY: 6000 };
 
-  const center = getZoomCenter(createContext([RECTANGLE], { selection }), visibleBounds);
+  const center = getZoomCenter(createContext([ROOM], { selection }), visibleBounds);
 
   expect(center).toEqual(expectedCenter);
 });

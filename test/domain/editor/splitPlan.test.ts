@@ -1,7 +1,8 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { appendNotes } from '@/dev/samples/createSampleFlat';
 import { splitPlan } from '@/domain/editor/splitPlan';
-import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from '@/test/domain/drawing/drawingQueries';
+import { drawPlan, getPrimitives } from '@/test/domain/drawing/drawingQueries';
+import { NEIGHBOR, ROOM } from '@/test/support/samplePlans';
 
 const PLAN = buildPlan([
   { ...ROOM, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 500 }] },

@@ -1,11 +1,10 @@
 import { LIGHT_CANVAS_STYLE } from '@/components/editor/canvas/canvasStyles';
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { buildPlan } from '@/dev/samples/buildPlan';
 import { createIdSequence } from '@/dev/samples/createIdSequence';
 import { buildPlanLayer } from '@/domain/editor/layers/buildPlanLayer';
 import { TOOLS } from '@/domain/editor/tools/tools';
 import { INITIAL_TOOL_STATE } from '@/domain/editor/toolState';
-
-export const RECTANGLE = { cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
+import { findRegion } from '@/test/domain/drawing/drawingQueries';
 
 /** At this scale the touch radius is 220 mm; corners snap within 140 mm and lines within 80 mm. */
 export const SCENE = {
@@ -57,8 +56,8 @@ export function dragPointer(context, startMm, [x, y]) {
   return applyResult(context, startDrag(context, startMm).getStep({ x, y }));
 }
 
-export function getRegionCenter({ regions }, kind, id) {
-  const { x, y } = regions.find((region) => region.kind === kind && region.id === id).box.center;
+export function getRegionCenter(context, kind, id) {
+  const { x, y } = findRegion(context, kind, id).box.center;
   return [x, y];
 }
 

@@ -1,6 +1,6 @@
 import { createBox, getDistanceToBox, overlapsAnyBox } from '@/domain/geometry/orientedBox';
+import { X_AXIS } from '@/domain/geometry/point';
 
-const X_AXIS = { x: 1, y: 0 };
 const RISING_DIAGONAL = { x: Math.SQRT1_2, y: -Math.SQRT1_2 };
 const SQUARE = createBox({ x: 0, y: 0 }, X_AXIS, 20, 20);
 

@@ -1,13 +1,13 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { computeTakeoff } from '@/domain/takeoff/computeTakeoff';
+import { RECTANGLE_MM, ROOM, TWO_LEVELS } from '@/test/support/samplePlans';
 
-const LEFT_CORNERS = getRectangleCorners(0, 0, 4000, 3000);
-const RIGHT_CORNERS = getRectangleCorners(4100, 0, 4000, 3000);
+const WIDE_NEIGHBOR_MM = getRectangleCorners(4100, 0, 4000, 3000);
 const DOOR = { kind: 'door', edgeIndex: 1, positionMm: 1000, widthMm: 900, heightMm: 2100 };
 const WINDOW = { kind: 'window', edgeIndex: 0, positionMm: 1000, widthMm: 1200, heightMm: 1200 };
 
 function computeRoomTotal(roomFields) {
-  return computeTakeoff(buildPlan([{ cornersMm: LEFT_CORNERS, ...roomFields }])).total;
+  return computeTakeoff(buildPlan([{ cornersMm: RECTANGLE_MM, ...roomFields }])).total;
 }
 
 function computeRoomQuantities(rooms, projectFields) {
@@ -50,8 +50,8 @@ describe.each([
 ])('a door in a shared wall, recorded by %s', (_, rightOpenings) => {
   const takeoff = computeTakeoff(
     buildPlan([
-      { cornersMm: LEFT_CORNERS, openings: [DOOR] },
-      { cornersMm: RIGHT_CORNERS, openings: rightOpenings },
+      { cornersMm: RECTANGLE_MM, openings: [DOOR] },
+      { cornersMm: WIDE_NEIGHBOR_MM, openings: rightOpenings },
     ]),
   );
 
@@ -74,9 +74,9 @@ it('deducts a window that reaches the floor from the skirting', () => {
 
 it('uses heightMm of the record that the plan shows for both sides of a door', () => {
   const [, right] = computeRoomQuantities([
-    { cornersMm: LEFT_CORNERS, openings: [DOOR] },
+    { cornersMm: RECTANGLE_MM, openings: [DOOR] },
     {
-      cornersMm: RIGHT_CORNERS,
+      cornersMm: WIDE_NEIGHBOR_MM,
       openings: [{ ...DOOR, edgeIndex: 3, positionMm: 1100, heightMm: 1900 }],
     },
   ]);
@@ -86,7 +86,7 @@ it('uses heightMm of the record that the plan shows for both sides of a door', (
 
 it('deducts a wide opening from each neighbor that it faces', () => {
   const quantities = computeRoomQuantities([
-    { cornersMm: LEFT_CORNERS, openings: [{ ...DOOR, positionMm: 500, widthMm: 2000 }] },
+    { cornersMm: RECTANGLE_MM, openings: [{ ...DOOR, positionMm: 500, widthMm: 2000 }] },
     { cornersMm: getRectangleCorners(4100, 0, 1000, 1400) },
     { cornersMm: getRectangleCorners(4100, 1600, 1000, 1400) },
   ]);
@@ -96,7 +96,7 @@ it('deducts a wide opening from each neighbor that it faces', () => {
 
 it('does not deduct the door of a shallow cupboard from the room behind it', () => {
   const quantities = computeRoomQuantities([
-    { cornersMm: LEFT_CORNERS, openings: [DOOR] },
+    { cornersMm: RECTANGLE_MM, openings: [DOOR] },
     { cornersMm: getRectangleCorners(4100, 0, 350, 3000) },
     { cornersMm: getRectangleCorners(4550, 0, 4000, 3000) },
   ]);
@@ -106,8 +106,8 @@ it('does not deduct the door of a shallow cupboard from the room behind it', () 
 
 it('counts a door that only the adjoining balcony records', () => {
   const plan = buildPlan([
-    { cornersMm: LEFT_CORNERS, kind: 'outdoor', openings: [DOOR] },
-    { cornersMm: RIGHT_CORNERS },
+    { cornersMm: RECTANGLE_MM, kind: 'outdoor', openings: [DOOR] },
+    { cornersMm: WIDE_NEIGHBOR_MM },
   ]);
 
   expect(computeTakeoff(plan).total.doorCount).toBe(1);
@@ -116,32 +116,22 @@ it('counts a door that only the adjoining balcony records', () => {
 it.each([{ kind: 'outdoor' }, { kind: 'buildingOutline' }, { closed: false }])(
   'omits a room with %j',
   (roomFields) => {
-    expect(computeTakeoff(buildPlan([{ cornersMm: LEFT_CORNERS, ...roomFields }])).levels).toEqual(
+    expect(computeTakeoff(buildPlan([{ cornersMm: RECTANGLE_MM, ...roomFields }])).levels).toEqual(
       [],
     );
   },
 );
 
 it('counts overlapping floor once in the total', () => {
-  const plan = buildPlan([
-    { cornersMm: LEFT_CORNERS },
-    { cornersMm: getRectangleCorners(0, 0, 2000, 3000) },
-  ]);
+  const plan = buildPlan([ROOM, { cornersMm: getRectangleCorners(0, 0, 2000, 3000) }]);
 
   expect(computeTakeoff(plan).total).toMatchObject({ floorAreaMm2: 12e6, volumeMm3: 28.8e9 });
 });
 
 it('totals each level and the project', () => {
-  const levels = [
-    { id: 'level-1', name: 'Ground floor' },
-    { id: 'level-2', name: 'Loft' },
-  ];
   const plan = buildPlan(
-    [
-      { cornersMm: LEFT_CORNERS },
-      { cornersMm: getRectangleCorners(0, 0, 2000, 3000), levelId: 'level-2' },
-    ],
-    { levels },
+    [ROOM, { cornersMm: getRectangleCorners(0, 0, 2000, 3000), levelId: 'level-2' }],
+    { levels: TWO_LEVELS },
   );
 
   expect(computeTakeoff(plan)).toMatchObject({

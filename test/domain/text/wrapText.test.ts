@@ -1,4 +1,3 @@
-import { truncateText } from '@/domain/text/truncateText';
 import { wrapText } from '@/domain/text/wrapText';
 
 const STYLE = { fontSizePt: 1, isBold: false };
@@ -20,17 +19,5 @@ describe('wrapText', () => {
     ['returns one empty line for empty text', '', 10, ['']],
   ])('%s', (_, text, maxWidthPt, expectedLines) => {
     expect(wrapText(text, maxWidthPt, STYLE, measureCodeUnits)).toEqual(expectedLines);
-  });
-});
-
-describe('truncateText', () => {
-  it.each([
-    ['returns text that fits unchanged', 'Kitchen', 7, 'Kitchen'],
-    ['ends the longest prefix that fits with an ellipsis', 'Living room', 10, 'Living ro…'],
-    ['drops a space before the ellipsis', 'Living room', 8, 'Living…'],
-    ['keeps a surrogate pair whole', '😀😀😀', 4, '😀…'],
-    ['returns an empty string when no grapheme fits', 'Kitchen', 1, ''],
-  ])('%s', (_, text, maxWidthPt, expectedText) => {
-    expect(truncateText(text, maxWidthPt, STYLE, measureCodeUnits)).toBe(expectedText);
   });
 });

@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, integer, oneof, property, string } from 'fast-check';
+import * as fc from 'fast-check';
 import { formatLength } from '@/domain/units/formatLength';
 import { parseLength } from '@/domain/units/parseLength';
 
@@ -149,7 +149,7 @@ describe('properties', () => {
   const PARAMETERS = { seed: 1, numRuns: 3000 };
 
   it('returns a finite, non-negative length or an error for any text', () => {
-    const token = constantFrom(
+    const token = fc.constantFrom(
       ...'0159 .,/-\'"½',
       'm',
       'cm',
@@ -159,13 +159,13 @@ describe('properties', () => {
       'e',
       '9'.repeat(400),
     );
-    const text = oneof(
-      string({ unit: 'binary' }),
-      array(token).map((tokens) => tokens.join('')),
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.array(token).map((tokens) => tokens.join('')),
     );
 
-    assert(
-      property(text, constantFrom('m', 'mm', 'in'), (input, defaultUnit) => {
+    fc.assert(
+      fc.property(text, fc.constantFrom('m', 'mm', 'in'), (input, defaultUnit) => {
         const { lengthMm, error } = parseLength(input, defaultUnit);
         return error ? /^[A-Z].+ Try /.test(error) : Number.isFinite(lengthMm) && lengthMm >= 0;
       }),
@@ -177,8 +177,8 @@ describe('properties', () => {
     ['metric', 1, 'm'],
     ['imperial', 1.5875, 'in'],
   ])('parses every formatted %s length back', (units, incrementMm, defaultUnit) => {
-    assert(
-      property(integer({ min: 0, max: 600_000 }), (incrementCount) => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 600_000 }), (incrementCount) => {
         const lengthMm = incrementCount * incrementMm;
         const text = formatLength(lengthMm, units, incrementMm);
         expect(parseLength(text, defaultUnit).lengthMm).toBeCloseTo(lengthMm, 5);

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import {
   getCanvasPosition,
   longPressPlan,
@@ -8,6 +7,7 @@ import {
   renderCanvas,
 } from '@/test/support/canvasGestures';
 import { pressButton, readSavedPlan } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 function createEvent(positionMm) {
   return { ...getCanvasPosition(positionMm), numberOfPointers: 1 };

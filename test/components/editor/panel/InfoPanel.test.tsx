@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { appendCapturedRooms, buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
 import { selectRoom } from '@/test/support/editorActions';
 import { pressButton, readSavedPlan, renderEditor } from '@/test/support/renderApp';
+import { appendCapturedRooms, buildRectanglePlan } from '@/test/support/samplePlans';
 
 async function renderAndTap(plan, ...positionsMm: [number, number][]) {
   const services = await renderCanvas(plan);

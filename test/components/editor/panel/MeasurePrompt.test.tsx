@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
-import { appendCapturedRooms } from '@/test/domain/plan/edits/fixtures';
 import { captureRoom, renderCapture } from '@/test/support/captureActions';
 import { pressButton, renderEditor, typeText } from '@/test/support/renderApp';
+import { appendCapturedRooms } from '@/test/support/samplePlans';
 
 const PROMPT_TITLE = 'Make it more accurate';
 

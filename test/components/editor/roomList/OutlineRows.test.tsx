@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom } from '@/test/support/editorActions';
 import { pressButton, pressControl, renderEditor, typeText } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 async function renderCornerRows(roomFields = {}) {
   await renderEditor(buildRectanglePlan(roomFields));

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { getDrawnOffsetMm } from '@/domain/drawing/dimensions/getDrawnOffset';
 import { moveCorner } from '@/domain/plan/edits/corners';
 import { updateDimension } from '@/domain/plan/edits/dimensions';
-import { buildRectanglePlan, unwrapPlan } from '@/test/domain/plan/edits/fixtures';
 import { renderCanvas, tapPlan } from '@/test/support/canvasGestures';
 import { pressButton, pressControl, readSavedPlan, typeText } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 const plan = buildRectanglePlan();
 const drawnOffsetMm = getDrawnOffsetMm(plan, plan.dimensions[0]);

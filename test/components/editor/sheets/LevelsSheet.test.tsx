@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addLevel } from '@/domain/plan/edits/levels';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { pressButton, pressControl, renderEditor, typeText } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 const twoLevelPlan = addLevel(buildRectanglePlan(), { id: 'level-2', position: 'above' });
 

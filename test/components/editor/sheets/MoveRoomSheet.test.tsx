@@ -1,6 +1,6 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { matchPoint } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom } from '@/test/support/editorActions';
+import { matchPoint } from '@/test/support/matchers';
 import {
   pressButton,
   pressControl,

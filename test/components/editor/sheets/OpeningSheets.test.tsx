@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom } from '@/test/support/editorActions';
 import {
   pressButton,
@@ -8,6 +7,7 @@ import {
   renderEditor,
   typeText,
 } from '@/test/support/renderApp';
+import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/support/samplePlans';
 
 async function renderRoomWithDoor() {
   const services = await renderEditor(

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { updateProject } from '@/domain/plan/edits/updateProject';
-import { buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { openMenuItem } from '@/test/support/editorActions';
 import {
   pressButton,
@@ -9,6 +8,7 @@ import {
   renderEditor,
   typeText,
 } from '@/test/support/renderApp';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 async function openProperties(plan = buildRectanglePlan()) {
   const services = await renderEditor(plan);

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { addLevel } from '@/domain/plan/edits/levels';
-import {
-  appendCapturedRooms,
-  buildRectanglePlan,
-  matchPoint,
-} from '@/test/domain/plan/edits/fixtures';
 import { expandRoom } from '@/test/support/editorActions';
+import { matchPoint } from '@/test/support/matchers';
 import {
   pressAndroidBack,
   pressButton,
@@ -15,6 +11,7 @@ import {
   renderEditor,
   typeText,
 } from '@/test/support/renderApp';
+import { appendCapturedRooms, buildRectanglePlan } from '@/test/support/samplePlans';
 
 async function openRoomSheet(plan = buildRectanglePlan()) {
   const services = await renderEditor(plan);

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { updateProject } from '@/domain/plan/edits/updateProject';
-import { appendCapturedRooms, buildRectanglePlan } from '@/test/domain/plan/edits/fixtures';
 import { expandRoom, selectRoom } from '@/test/support/editorActions';
 import {
   pressButton,
@@ -10,6 +9,7 @@ import {
   renderEditor,
   typeText,
 } from '@/test/support/renderApp';
+import { appendCapturedRooms, buildRectanglePlan } from '@/test/support/samplePlans';
 
 async function openFirstWall(plan, openRoom = selectRoom) {
   const services = await renderEditor(plan);

@@ -1,13 +1,9 @@
 import { generateSteppedRoom } from '@/dev/samples/generateRoom';
 import { simulateCapture } from '@/dev/samples/simulateCapture';
-import {
-  captureOutline,
-  fitCapture,
-  getLengths,
-  getTurnsDeg,
-  matchCorners,
-  matchNumbers,
-} from './fixtures';
+import { getEdgeLengths } from '@/domain/geometry/polygon';
+import { matchCorners, matchNumbers } from '@/test/support/matchers';
+import { captureOutline } from '@/test/support/samplePlans';
+import { fitCapture, getTurnsDeg } from './fixtures';
 
 /** 49 steps of 1500 mm, between two walls of 73,500 mm. */
 const trueRoom = generateSteppedRoom(100);
@@ -40,7 +36,7 @@ it('does not square when squaring is switched off', () => {
 
 describe('a measured length that is 2% longer than captured', () => {
   const measuredLengths = [{ edgeIndex: 0, lengthMm: 74_970 }];
-  const lengthsMm = getLengths(fitCapture(exactCapture, { measuredLengths })!.corners);
+  const lengthsMm = getEdgeLengths(fitCapture(exactCapture, { measuredLengths })!.corners, true);
 
   it('is exact', () => {
     expect(lengthsMm[0]).toBeCloseTo(74_970);

@@ -1,16 +1,10 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getDistance } from '@/domain/geometry/point';
+import { getEdgeLengths } from '@/domain/geometry/polygon';
 import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
-import {
-  captureOutline,
-  fitCapture,
-  getLengths,
-  getTurnsDeg,
-  matchCorners,
-  matchNumbers,
-  RECTANGLE,
-  SKEWED_RECTANGLE,
-} from './fixtures';
+import { matchCorners, matchNumbers } from '@/test/support/matchers';
+import { captureOutline, RECTANGLE_MM } from '@/test/support/samplePlans';
+import { fitCapture, getTurnsDeg, SKEWED_RECTANGLE_MM } from './fixtures';
 
 const RIGHT_ANGLES = [90, 90, 90, 90];
 
@@ -20,38 +14,40 @@ function listMeasuredLengths(...lengthsMm: number[]) {
 
 describe('observations', () => {
   it('returns an exact capture of a rectangle unchanged', () => {
-    expect(fitCapture(captureOutline(RECTANGLE))!.corners).toEqual(matchCorners(RECTANGLE, 6));
+    expect(fitCapture(captureOutline(RECTANGLE_MM))!.corners).toEqual(
+      matchCorners(RECTANGLE_MM, 6),
+    );
   });
 
   it('needs no closing observation', () => {
-    const fit = fitCapture(captureOutline(RECTANGLE), { closingObservation: null })!;
+    const fit = fitCapture(captureOutline(RECTANGLE_MM), { closingObservation: null })!;
 
-    expect(fit.corners).toEqual(matchCorners(RECTANGLE, 6));
+    expect(fit.corners).toEqual(matchCorners(RECTANGLE_MM, 6));
   });
 
   it('intersects an early ray with the latest floor height', () => {
-    const room = captureOutline(RECTANGLE);
+    const room = captureOutline(RECTANGLE_MM);
     // 90% of the way from the camera at (2, 0, 1.5) to corner 1.
     room.observations[1].hitPoint = { x: 3.8, y: -1.26, z: 0.15 };
 
-    expect(fitCapture(room)!.corners).toEqual(matchCorners(RECTANGLE));
+    expect(fitCapture(room)!.corners).toEqual(matchCorners(RECTANGLE_MM));
   });
 
   it('locates an occluded corner that was guessed 156 mm off', () => {
-    const room = captureOutline(RECTANGLE.with(2, [4120, 2900]));
+    const room = captureOutline(RECTANGLE_MM.with(2, [4120, 2900]));
     room.observations[2].isOccluded = true;
 
     expect(getDistance(fitCapture(room)!.corners[2], { x: 4000, y: 3000 })).toBeLessThan(25);
   });
 
   it('multiplies lengths by scaleFactor', () => {
-    const fit = fitCapture(captureOutline(RECTANGLE), { scaleFactor: 1.02 })!;
+    const fit = fitCapture(captureOutline(RECTANGLE_MM), { scaleFactor: 1.02 })!;
 
-    expect(getLengths(fit.corners)).toEqual(matchNumbers([4080, 3060, 4080, 3060]));
+    expect(getEdgeLengths(fit.corners, true)).toEqual(matchNumbers([4080, 3060, 4080, 3060]));
   });
 
   it('does not close an open chain', () => {
-    const chain = RECTANGLE.with(3, [2500, 3000]);
+    const chain = RECTANGLE_MM.with(3, [2500, 3000]);
 
     expect(fitCapture(captureOutline(chain), { isClosed: false })).toEqual({
       corners: matchCorners(chain),
@@ -62,19 +58,19 @@ describe('observations', () => {
 
 describe('squaring', () => {
   it('squares walls that are square within their error', () => {
-    const fit = fitCapture(captureOutline(SKEWED_RECTANGLE, 33))!;
+    const fit = fitCapture(captureOutline(SKEWED_RECTANGLE_MM, 33))!;
 
     expect(getTurnsDeg(fit.corners)).toEqual(matchNumbers(RIGHT_ANGLES, 6));
   });
 
   it('keeps the observed corners when it is switched off', () => {
-    const fit = fitCapture(captureOutline(SKEWED_RECTANGLE), { isSquaringEnabled: false })!;
+    const fit = fitCapture(captureOutline(SKEWED_RECTANGLE_MM), { isSquaringEnabled: false })!;
 
-    expect(fit.corners).toEqual(matchCorners(SKEWED_RECTANGLE));
+    expect(fit.corners).toEqual(matchCorners(SKEWED_RECTANGLE_MM));
   });
 
   it('keeps a 45° bay', () => {
-    const bay = RECTANGLE.toSpliced(1, 0, [1000, 0], [1400, -400], [2600, -400], [3000, 0]);
+    const bay = RECTANGLE_MM.toSpliced(1, 0, [1000, 0], [1400, -400], [2600, -400], [3000, 0]);
 
     expect(getTurnsDeg(fitCapture(captureOutline(bay))!.corners)).toEqual(
       matchNumbers([90, -45, 45, 45, -45, 90, 90, 90]),
@@ -82,7 +78,7 @@ describe('squaring', () => {
   });
 
   it('keeps a short 45° wall between occluded corners', () => {
-    const chamfered = RECTANGLE.toSpliced(2, 1, [4000, 2800], [3800, 3000]);
+    const chamfered = RECTANGLE_MM.toSpliced(2, 1, [4000, 2800], [3800, 3000]);
     const room = captureOutline(chamfered);
     room.observations[2].isOccluded = true;
     room.observations[3].isOccluded = true;
@@ -91,27 +87,27 @@ describe('squaring', () => {
   });
 
   it('keeps a wall that is 4° out of square', () => {
-    const trapezoid = RECTANGLE.with(2, [4210, 3000]);
+    const trapezoid = RECTANGLE_MM.with(2, [4210, 3000]);
 
     expect(fitCapture(captureOutline(trapezoid))!.corners).toEqual(matchCorners(trapezoid));
   });
 });
 
 describe('measured lengths', () => {
-  const room = captureOutline(SKEWED_RECTANGLE);
+  const room = captureOutline(SKEWED_RECTANGLE_MM);
 
   it('scales the other walls with one measured wall', () => {
-    const fit = fitCapture(captureOutline(RECTANGLE), {
+    const fit = fitCapture(captureOutline(RECTANGLE_MM), {
       measuredLengths: listMeasuredLengths(4080),
     })!;
 
-    expect(getLengths(fit.corners)).toEqual(matchNumbers([4080, 3060, 4080, 3060], -1));
+    expect(getEdgeLengths(fit.corners, true)).toEqual(matchNumbers([4080, 3060, 4080, 3060], -1));
   });
 
   it('makes every measured wall exact', () => {
     const fit = fitCapture(room, { measuredLengths: listMeasuredLengths(4000, 3000, 4030, 3010) })!;
 
-    expect(getLengths(fit.corners)).toEqual(matchNumbers([4000, 3000, 4030, 3010], 5));
+    expect(getEdgeLengths(fit.corners, true)).toEqual(matchNumbers([4000, 3000, 4030, 3010], 5));
   });
 
   it('stays within 0.5° of square when the lengths contradict right angles', () => {
@@ -147,8 +143,8 @@ describe('measured lengths', () => {
 
 describe('degenerate input', () => {
   it.each([
-    ['a triangle', RECTANGLE.slice(0, 3)],
-    ['a corner in the middle of a wall', RECTANGLE.toSpliced(1, 0, [1500, 0])],
+    ['a triangle', RECTANGLE_MM.slice(0, 3)],
+    ['a corner in the middle of a wall', RECTANGLE_MM.toSpliced(1, 0, [1500, 0])],
   ])('fits %s', (_, cornersMm) => {
     expect(fitCapture(captureOutline(cornersMm))!.corners).toEqual(matchCorners(cornersMm));
   });
@@ -158,20 +154,20 @@ describe('degenerate input', () => {
     ['below the floor', { x: 2, y: -2, z: 1.5 }],
     ['directly above a corner', { x: 0, y: 0, z: 0 }],
   ])('gives finite results for a camera %s', (_, cameraPosition) => {
-    const room = captureOutline(RECTANGLE);
+    const room = captureOutline(RECTANGLE_MM);
     for (const observation of room.observations) observation.cameraPosition = cameraPosition;
 
     const fit = fitCapture(room)!;
 
-    expect(fit.corners).toEqual(matchCorners(RECTANGLE));
+    expect(fit.corners).toEqual(matchCorners(RECTANGLE_MM));
     expect(fit.edgeUncertaintyMm.every(Number.isFinite)).toBe(true);
   });
 
   it.each([
-    ['two corners', RECTANGLE.slice(0, 2)],
+    ['two corners', RECTANGLE_MM.slice(0, 2)],
     ['coincident corners', Array(4).fill([500, 500])],
     ['collinear corners', [0, 1000, 3000].map((x) => [x, 0])],
-    ['crossed long walls', [0, 2, 1, 3].map((index) => RECTANGLE[index])],
+    ['crossed long walls', [0, 2, 1, 3].map((index) => RECTANGLE_MM[index])],
   ])('returns null for %s', (_, cornersMm) => {
     expect(fitCapture(captureOutline(cornersMm))).toBeNull();
   });

@@ -6,7 +6,8 @@ import { simulateCapture } from '@/dev/samples/simulateCapture';
 import { convertToPlanPoint } from '@/domain/capture/worldSpace';
 import { rotatePoint } from '@/domain/geometry/point';
 import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
-import { fitCapture, getTurnsDeg, matchNumbers } from './fixtures';
+import { matchNumbers } from '@/test/support/matchers';
+import { fitCapture, getTurnsDeg } from './fixtures';
 
 function simulateWallErrors({ noiseLevel = 1, isOblique = false, hasMeasuredLength = false }) {
   const getRandom = createRandomSource(4000);

@@ -1,7 +1,8 @@
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import { buildMiniMap } from '@/domain/capture/overlay/miniMap';
 import { EMPTY_CAPTURE } from '@/domain/capture/room/captureState';
-import { placeCorners, RECTANGLE_MM, trackAim } from '../scriptedCapture';
+import { RECTANGLE_MM } from '@/test/support/samplePlans';
+import { placeCorners, trackAim } from '../scriptedCapture';
 
 /** 80 pt inside the margins, so 4000 mm is drawn at 50 mm per point. */
 const SIZE_PT = 104;

@@ -1,5 +1,5 @@
 import { projectPoint, projectSegment } from '@/domain/capture/overlay/projection';
-import { matchCloseTo } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
 
 /** A camera at the origin that looks along -z with a 90° field of view. */
 const MATRIX = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, -1, -1, 0, 0, -0.2, 0];

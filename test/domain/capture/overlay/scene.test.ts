@@ -1,6 +1,6 @@
 import { createFloorPoint, createFrame } from '@/dev/simulator/scriptedFrames';
 import { createLabeledEdge, projectScene } from '@/domain/capture/overlay/scene';
-import { matchCloseTo } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
 
 /** Projects an edge that starts behind the camera, passes below it and ends at the reticle. */
 function projectEdgeBelowCamera() {

@@ -1,7 +1,7 @@
 import { createFloorPoint, createFrame, createPlane } from '@/dev/simulator/scriptedFrames';
 import { getMeasureAimPolicy } from '@/domain/capture/quickMeasure/measureAim';
 import { trackFrame } from '@/domain/capture/tracking/trackedWorld';
-import { matchCloseTo } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
 
 const PLANES = [
   createPlane(),

@@ -1,6 +1,8 @@
 import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import { closeShape, EMPTY_CAPTURE, undoCaptureStep } from '@/domain/capture/room/captureState';
-import { matchCloseTo, placeCorners, RECTANGLE_MM, tapAt, trackAim } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
+import { RECTANGLE_MM } from '@/test/support/samplePlans';
+import { placeCorners, tapAt, trackAim } from '../scriptedCapture';
 
 const [TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT] = RECTANGLE_MM;
 

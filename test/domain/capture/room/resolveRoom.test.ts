@@ -2,7 +2,9 @@ import { createFloorPoint } from '@/dev/simulator/scriptedFrames';
 import { resolveRoom } from '@/domain/capture/room/resolveRoom';
 import { createSavedRoom } from '@/domain/capture/room/savedRoom';
 import { DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
-import { closeRectangle, matchCloseTo, placeCorners, RECTANGLE_MM } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
+import { RECTANGLE_MM } from '@/test/support/samplePlans';
+import { closeRectangle, placeCorners } from '../scriptedCapture';
 
 function createContext(anchorsMm, latestRoom?) {
   const anchorPositions = new Map();

@@ -1,6 +1,7 @@
 import { undoCaptureStep } from '@/domain/capture/room/captureState';
 import { getCeilingHeightMm, getOpenings } from '@/domain/capture/room/wallMarks';
-import { closeRectangle, matchCloseTo, tapAt, trackAim } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
+import { closeRectangle, tapAt, trackAim } from '../scriptedCapture';
 
 const DEFAULTS = {
   door: { heightMm: 2100, sillHeightMm: 0 },

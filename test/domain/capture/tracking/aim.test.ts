@@ -1,5 +1,5 @@
 import { aimAtFloor } from '@/domain/capture/tracking/aim';
-import { matchCloseTo } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
 
 const FLOOR = { planeId: 'floor', heightM: -1.4 };
 

@@ -3,7 +3,7 @@ import { getCaptureAimPolicy } from '@/domain/capture/room/captureAim';
 import { EMPTY_CAPTURE } from '@/domain/capture/room/captureState';
 import { getMedianSample } from '@/domain/capture/tracking/aimFilter';
 import { trackFrame } from '@/domain/capture/tracking/trackedWorld';
-import { matchCloseTo } from '../scriptedCapture';
+import { matchCloseTo } from '@/test/support/matchers';
 
 function createFrameAt(xMm, fields = {}) {
   return createFrame(createFloorPoint(xMm, 0), fields);

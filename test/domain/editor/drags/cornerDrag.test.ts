@@ -1,14 +1,8 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
-import {
-  createContext,
-  dragPointer,
-  getCorners,
-  RECTANGLE,
-  selectRoom,
-  startDrag,
-} from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, dragPointer, getCorners, selectRoom, startDrag } from '../toolHarness';
 
-const NEIGHBOR = { cornersMm: getRectangleCorners(5130, -770, 3000, 4000) };
+const OFFSET_NEIGHBOR = { cornersMm: getRectangleCorners(5130, -770, 3000, 4000) };
 
 function dragCorner(rooms, endMm, fields = {}) {
   const context = createContext(rooms, { ...selectRoom(1), ...fields });
@@ -16,19 +10,19 @@ function dragCorner(rooms, endMm, fields = {}) {
 }
 
 it('snaps x = 1210 to 1219.2 on a 6 inch grid', () => {
-  const context = dragCorner([RECTANGLE], [1210, 0], { project: { gridSpacingMm: 152.4 } });
+  const context = dragCorner([ROOM], [1210, 0], { project: { gridSpacingMm: 152.4 } });
 
   expect(getCorners(context)[1]).toEqual([1219.2, 0]);
 });
 
 it('retains the offset between the pointer and the corner', () => {
-  const context = dragPointer(createContext([RECTANGLE], selectRoom(1)), [4200, 0], [5200, 0]);
+  const context = dragPointer(createContext([ROOM], selectRoom(1)), [4200, 0], [5200, 0]);
 
   expect(getCorners(context)[1]).toEqual([5000, 0]);
 });
 
 it('drags a corner of an unselected room', () => {
-  const context = dragCorner([RECTANGLE], [5000, 0], { selection: null });
+  const context = dragCorner([ROOM], [5000, 0], { selection: null });
 
   expect(getCorners(context)[1]).toEqual([5000, 0]);
 });
@@ -39,7 +33,7 @@ it.each([
   ["where a guide meets a neighbor's wall", [5090, 60], [5030, 0]],
   ["in line with a neighbor's corner", [4480, -720], [4500, -770]],
 ])('snaps %s', (_, endMm, expectedCorner) => {
-  expect(getCorners(dragCorner([RECTANGLE, NEIGHBOR], endMm))[1]).toEqual(expectedCorner);
+  expect(getCorners(dragCorner([ROOM, OFFSET_NEIGHBOR], endMm))[1]).toEqual(expectedCorner);
 });
 
 it('squares the corner of an oblique room', () => {
@@ -58,7 +52,7 @@ it('squares the corner of an oblique room', () => {
 });
 
 it('returns a guide from the corner that it aligns with', () => {
-  const drag = startDrag(createContext([RECTANGLE], selectRoom(1)), [4000, 0]);
+  const drag = startDrag(createContext([ROOM], selectRoom(1)), [4000, 0]);
 
   expect(drag.getStep({ x: 5000, y: 60 }).guides).toEqual([
     { start: { x: 0, y: 0 }, end: { x: 5000, y: 0 } },
@@ -66,5 +60,5 @@ it('returns a guide from the corner that it aligns with', () => {
 });
 
 it('rejects a position at which edges cross', () => {
-  expect(dragCorner([RECTANGLE], [-1000, 1500]).rejection).toBe('selfIntersection');
+  expect(dragCorner([ROOM], [-1000, 1500]).rejection).toBe('selfIntersection');
 });

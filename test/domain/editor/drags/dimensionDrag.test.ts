@@ -1,4 +1,5 @@
-import { createContext, dragPointer, getRegionCenter, RECTANGLE, tapPoints } from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, dragPointer, getRegionCenter, tapPoints } from '../toolHarness';
 
 function drawArrowDimension(fields = {}) {
   const context = createContext([], {
@@ -10,7 +11,7 @@ function drawArrowDimension(fields = {}) {
 }
 
 function dragAutoDimension() {
-  const context = createContext([RECTANGLE], {
+  const context = createContext([ROOM], {
     selection: { kind: 'dimension', id: 'dimension-1' },
   });
   return dragPointer(

@@ -1,17 +1,11 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
-import { createNote } from '@/domain/plan/records';
-import { createContext, dragPointer, RECTANGLE, selectRoom } from '../toolHarness';
+import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, dragPointer, selectRoom } from '../toolHarness';
 
 it('moves a note instead of the selected room beneath it', () => {
-  const plan = buildPlan([RECTANGLE]);
-  const note = createNote(plan.project, {
-    id: 'note-1',
-    levelId: 'level-1',
-    position: { x: 1000, y: 1000 },
-    text: 'Crack',
-    createdAt: plan.project.createdAt,
-  });
-  const context = createContext([], { plan: { ...plan, notes: [note] }, ...selectRoom(1) });
+  const plan = appendNotes(buildPlan([ROOM]), [{ position: { x: 1000, y: 1000 }, text: 'Crack' }]);
+  const context = createContext([], { plan, ...selectRoom(1) });
 
   const { notes } = dragPointer(context, [1010, 1020], [2244, 1587]).plan;
 

@@ -1,14 +1,11 @@
-import { createContext, dragPointer, getCorners, RECTANGLE, selectRoom } from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, dragPointer, getCorners, selectRoom } from '../toolHarness';
 
 /** Drags the rotation handle, at (-320, -320), about the center of the room. */
 function rotateRoom(pointerAngleDeg, fields = {}) {
   const angleRad = Math.atan2(-1820, -2320) + (pointerAngleDeg * Math.PI) / 180;
   const endMm = [2000 + 3000 * Math.cos(angleRad), 1500 + 3000 * Math.sin(angleRad)];
-  return dragPointer(
-    createContext([RECTANGLE], { ...selectRoom(1), ...fields }),
-    [-320, -320],
-    endMm,
-  );
+  return dragPointer(createContext([ROOM], { ...selectRoom(1), ...fields }), [-320, -320], endMm);
 }
 
 it('rotates a room about its center and snaps to 90 degrees', () => {

@@ -2,17 +2,11 @@ import { getRectangleCorners } from '@/dev/samples/buildPlan';
 import { createDragSession } from '@/domain/editor/dragSession';
 import { buildDragLayer } from '@/domain/editor/layers/buildDragLayer';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
-import {
-  createContext,
-  getCoordinates,
-  RECTANGLE,
-  SCENE,
-  selectRoom,
-  startDrag,
-} from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, getCoordinates, SCENE, selectRoom, startDrag } from '../toolHarness';
 
 const ROOMS = [
-  { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 500 }] },
+  { ...ROOM, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 500 }] },
   { cornersMm: getRectangleCorners(0, 3100, 4000, 3000) },
 ];
 

@@ -1,8 +1,9 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
-import { createContext, dragPointer, getCoordinates, RECTANGLE, tapPoints } from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, dragPointer, getCoordinates, tapPoints } from '../toolHarness';
 
 function startDimension(fields = {}) {
-  return createContext([RECTANGLE], { activeTool: 'dimension', ...fields });
+  return createContext([ROOM], { activeTool: 'dimension', ...fields });
 }
 
 function getEnds({ plan }) {
@@ -59,7 +60,7 @@ it('offsets a dimension along a wall into the room', () => {
 });
 
 it('offsets a dimension along two rooms to beyond their auto dimensions', () => {
-  const rooms = [RECTANGLE, { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) }];
+  const rooms = [ROOM, { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) }];
 
   const { plan } = tapPoints(createContext(rooms, { activeTool: 'dimension' }), [0, 0], [7100, 0]);
 

@@ -1,11 +1,11 @@
 import { finishDraft } from '@/domain/editor/draft';
+import { RECTANGLE_MM } from '@/test/support/samplePlans';
 import {
   applyResult,
   createContext,
   dragPointer,
   getCoordinates,
   getCorners,
-  RECTANGLE,
   tapPoints,
 } from '../toolHarness';
 
@@ -64,14 +64,14 @@ describe('placing corners', () => {
 
 describe('finishing a shape', () => {
   it('closes on a tap near the first corner, with no extra edge', () => {
-    const context = tapPoints(startDrawing(), ...RECTANGLE.cornersMm, [120, -90]);
+    const context = tapPoints(startDrawing(), ...RECTANGLE_MM, [120, -90]);
 
-    expect(getCorners(context)).toEqual(RECTANGLE.cornersMm);
+    expect(getCorners(context)).toEqual(RECTANGLE_MM);
     expect(context.plan.rooms[0].closed).toBe(true);
   });
 
   it('selects the closed room', () => {
-    const context = tapPoints(startDrawing(), ...RECTANGLE.cornersMm, [0, 0]);
+    const context = tapPoints(startDrawing(), ...RECTANGLE_MM, [0, 0]);
 
     expect(context).toMatchObject({
       activeTool: 'select',
@@ -97,9 +97,7 @@ describe('finishing a shape', () => {
 
 describe('continuing an open chain', () => {
   function closeChain(name = 'Detail 3') {
-    const context = startDrawing([
-      { name, cornersMm: RECTANGLE.cornersMm.slice(0, 3), closed: false },
-    ]);
+    const context = startDrawing([{ name, cornersMm: RECTANGLE_MM.slice(0, 3), closed: false }]);
     const draft = { points: context.plan.rooms[0].corners, roomId: 'room-1' };
     return tapPoints({ ...context, draft }, [0, 3000], [0, 0]).plan;
   }

@@ -1,8 +1,9 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
-import { createContext, RECTANGLE, tapPoints } from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, tapPoints } from '../toolHarness';
 
 it('centers a window on the tapped point of a wall', () => {
-  const { plan } = tapPoints(createContext([RECTANGLE], { activeTool: 'window' }), [4150, 1500]);
+  const { plan } = tapPoints(createContext([ROOM], { activeTool: 'window' }), [4150, 1500]);
 
   expect(plan.openings).toMatchObject([{ kind: 'window', edgeIndex: 1, positionMm: 900 }]);
 });
@@ -16,7 +17,7 @@ it('clamps a door to a 600 mm edge', () => {
 });
 
 it('adds a door in a shared wall to the room on the tapped side', () => {
-  const rooms = [RECTANGLE, { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) }];
+  const rooms = [ROOM, { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) }];
 
   const { plan } = tapPoints(createContext(rooms, { activeTool: 'door' }), [4120, 1500]);
 
@@ -24,7 +25,7 @@ it('adds a door in a shared wall to the room on the tapped side', () => {
 });
 
 it('selects an existing opening instead of covering it', () => {
-  const room = { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 1000 }] };
+  const room = { ...ROOM, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 1000 }] };
 
   const { selection } = tapPoints(createContext([room], { activeTool: 'window' }), [1400, 0]);
 
@@ -32,14 +33,14 @@ it('selects an existing opening instead of covering it', () => {
 });
 
 it('requests a hint for a tap away from any wall', () => {
-  const { request } = tapPoints(createContext([RECTANGLE], { activeTool: 'door' }), [2000, 1500]);
+  const { request } = tapPoints(createContext([ROOM], { activeTool: 'door' }), [2000, 1500]);
 
   expect(request).toEqual({ kind: 'showWallHint' });
 });
 
 it("selects a neighbor's door that is tapped from the other side", () => {
   const rooms = [
-    { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 1000 }] },
+    { ...ROOM, openings: [{ kind: 'door', edgeIndex: 1, positionMm: 1000 }] },
     { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) },
   ];
 

@@ -1,16 +1,16 @@
 import { selectTool } from '@/domain/editor/tools/selectTool';
+import { RECTANGLE_MM, ROOM } from '@/test/support/samplePlans';
 import {
   applyResult,
   createContext,
   getCorners,
   getRegionCenter,
-  RECTANGLE,
   selectRoom,
   startDrag,
   tapPoints,
 } from '../toolHarness';
 
-const ROOM = { ...RECTANGLE, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 2500 }] };
+const ROOM_WITH_DOOR = { ...ROOM, openings: [{ kind: 'door', edgeIndex: 0, positionMm: 2500 }] };
 const COUNTER = {
   cornersMm: [
     [500, 2400],
@@ -26,7 +26,9 @@ describe('tap', () => {
     ['a door', [2900, -50], { kind: 'opening', id: 'opening-1' }],
     ['an open chain inside a room', [700, 2420], { kind: 'room', id: 'room-2' }],
   ])('selects the element of %s', (_, point, expectedSelection) => {
-    expect(tapPoints(createContext([ROOM, COUNTER]), point).selection).toEqual(expectedSelection);
+    expect(tapPoints(createContext([ROOM_WITH_DOOR, COUNTER]), point).selection).toEqual(
+      expectedSelection,
+    );
   });
 
   it.each([
@@ -35,13 +37,13 @@ describe('tap', () => {
     ['a door', [2900, 0], { kind: 'opening', id: 'opening-1' }],
     ['nothing', [9000, 9000], null],
   ])('selects %s while the room is selected', (_, point, expectedSelection) => {
-    const context = createContext([ROOM], selectRoom(1));
+    const context = createContext([ROOM_WITH_DOOR], selectRoom(1));
 
     expect(tapPoints(context, point).selection).toEqual(expectedSelection);
   });
 
   it("requests a side's length on a tap on its text", () => {
-    const context = createContext([ROOM]);
+    const context = createContext([ROOM_WITH_DOOR]);
 
     const { request } = tapPoints(
       context,
@@ -52,7 +54,7 @@ describe('tap', () => {
   });
 
   it('selects a dimension on a tap on its line', () => {
-    const context = createContext([ROOM]);
+    const context = createContext([ROOM_WITH_DOOR]);
     const [lineX] = getRegionCenter(context, 'dimensionLine', 'dimension-2');
 
     expect(tapPoints(context, [lineX, 500]).selection).toEqual({
@@ -62,7 +64,7 @@ describe('tap', () => {
   });
 
   it('ignores the region of a dimension that was deleted after the last render', () => {
-    const context = createContext([ROOM]);
+    const context = createContext([ROOM_WITH_DOOR]);
     const staleContext = { ...context, plan: { ...context.plan, dimensions: [] } };
 
     const { selection } = tapPoints(
@@ -74,13 +76,13 @@ describe('tap', () => {
   });
 
   it('requests a hint on the rotation handle', () => {
-    const { request } = tapPoints(createContext([ROOM], selectRoom(1)), [-320, -320]);
+    const { request } = tapPoints(createContext([ROOM_WITH_DOOR], selectRoom(1)), [-320, -320]);
 
     expect(request).toEqual({ kind: 'showRotationHint' });
   });
 
   it('requests the properties of the selected opening on a second tap', () => {
-    const { request } = tapPoints(createContext([ROOM]), [2900, 0], [2900, 0]);
+    const { request } = tapPoints(createContext([ROOM_WITH_DOOR]), [2900, 0], [2900, 0]);
 
     expect(request).toEqual({
       kind: 'openProperties',
@@ -103,20 +105,18 @@ describe('one-finger pan', () => {
       { ...selectRoom(1), visibleBounds: insideRoom },
     ],
   ])('starts on %s', (_, point, fields) => {
-    expect(startDrag(createContext([ROOM], fields), point)).toBeNull();
+    expect(startDrag(createContext([ROOM_WITH_DOOR], fields), point)).toBeNull();
   });
 });
 
 describe('long press', () => {
-  const context = createContext([ROOM]);
+  const context = createContext([ROOM_WITH_DOOR]);
   const pointOnWall = { x: 1020, y: -120 };
 
   it('inserts a corner on the edge', () => {
     const step = selectTool.startLongPress(context, pointOnWall).getStep(pointOnWall);
 
-    expect(getCorners(applyResult(context, step))).toEqual(
-      RECTANGLE.cornersMm.toSpliced(1, 0, [1000, 0]),
-    );
+    expect(getCorners(applyResult(context, step))).toEqual(RECTANGLE_MM.toSpliced(1, 0, [1000, 0]));
   });
 
   it('moves the inserted corner in the same edit', () => {
@@ -126,7 +126,7 @@ describe('long press', () => {
   });
 
   it('inserts nothing in the middle of a room that is small on screen', () => {
-    const distantContext = createContext([RECTANGLE], { ...selectRoom(1), mmPerPt: 80 });
+    const distantContext = createContext([ROOM], { ...selectRoom(1), mmPerPt: 80 });
 
     expect(selectTool.startLongPress(distantContext, { x: 2000, y: 1500 })).toBeNull();
   });

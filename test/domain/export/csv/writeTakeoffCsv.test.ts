@@ -1,14 +1,15 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { writeTakeoffCsv } from '@/domain/export/csv/writeTakeoffCsv';
+import { RECTANGLE_MM, TWO_LEVELS } from '@/test/support/samplePlans';
 
-const ROOM = { name: 'Séjour', cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
+const LIVING_ROOM = { name: 'Séjour', cornersMm: RECTANGLE_MM };
 
 function writeLines(rooms, projectFields) {
   return writeTakeoffCsv(buildPlan(rooms, projectFields), '.').trim().split('\r\n');
 }
 
 it('writes units in the header, a row for each room, and the total', () => {
-  expect(writeLines([ROOM])).toEqual([
+  expect(writeLines([LIVING_ROOM])).toEqual([
     'Level,Room,Ceiling height (m),Floor area (m²),Perimeter (m),Gross wall area (m²),Net wall area (m²),Skirting (m),Volume (m³),Doors,Windows,Flooring (m²),Wall paint (L)',
     'Ground floor,Séjour,2.4,12,14,33.6,33.6,14,28.8,0,0,13.2,6.72',
     ',Project total,,12,14,33.6,33.6,14,28.8,0,0,13.2,6.72',
@@ -24,12 +25,9 @@ it('converts to feet and US gallons in an imperial project', () => {
 });
 
 it('adds level totals when rooms are on several levels', () => {
-  const levels = [
-    { id: 'level-1', name: 'Ground floor' },
-    { id: 'level-2', name: 'Loft' },
-  ];
-
-  const lines = writeLines([ROOM, { ...ROOM, levelId: 'level-2' }], { levels });
+  const lines = writeLines([LIVING_ROOM, { ...LIVING_ROOM, levelId: 'level-2' }], {
+    levels: TWO_LEVELS,
+  });
 
   expect(lines[4]).toBe('Loft,Level total,,12,14,33.6,33.6,14,28.8,0,0,13.2,6.72');
 });

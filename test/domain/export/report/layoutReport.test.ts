@@ -2,6 +2,7 @@ import { readFontFile } from '@/dev/fakes/readFontFile';
 import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { layoutReport } from '@/domain/export/report/layoutReport';
 import { EMPTY_NOTE_FILTER } from '@/domain/plan/notes/noteFilter';
+import { getPageTexts } from '@/test/support/exportSamples';
 
 async function layoutPages(notes, { filter, projectFields, loadPhoto } = {}) {
   const report = await layoutReport({
@@ -15,10 +16,6 @@ async function layoutPages(notes, { filter, projectFields, loadPhoto } = {}) {
   return report.pages;
 }
 
-function listTexts(page) {
-  return page.primitives.flatMap((primitive) => primitive.text ?? []);
-}
-
 function createPhotoNote(photoCount) {
   return { text: 'Crack', photoFileNames: Array(photoCount).fill('a.jpg') };
 }
@@ -26,7 +23,7 @@ function createPhotoNote(photoCount) {
 it('starts with the plan and its key notes', async () => {
   const [planPage] = await layoutPages([{ text: 'Crack', category: 'defect' }]);
 
-  expect(listTexts(planPage)).toEqual(
+  expect(getPageTexts(planPage)).toEqual(
     expect.arrayContaining(['Kitchen', 'Defect · Living room · Crack']),
   );
 });
@@ -36,7 +33,7 @@ it('omits notes that the filter excludes from every page', async () => {
     filter: { status: 'open' },
   });
 
-  expect(pages.flatMap(listTexts).filter((text) => /Crack|Stain/.test(text))).toEqual([
+  expect(pages.flatMap(getPageTexts).filter((text) => /Crack|Stain/.test(text))).toEqual([
     'General · Living room · Crack',
     'Crack',
   ]);
@@ -47,14 +44,14 @@ it('takes the next scale that fits when the plan exceeds the page', async () => 
     projectFields: { scaleDenominator: 20 },
   });
 
-  expect(listTexts(planPage)).toContain('1:50 on A4');
+  expect(getPageTexts(planPage)).toContain('1:50 on A4');
 });
 
 it('keeps each note on one page with its photo', async () => {
   const [, ...notePages] = await layoutPages(Array(7).fill(createPhotoNote(1)));
 
   const noteCounts = notePages.map(
-    (page) => listTexts(page).filter((text) => text === 'Crack').length,
+    (page) => getPageTexts(page).filter((text) => text === 'Crack').length,
   );
   expect(notePages.length).toBeGreaterThan(1);
   expect(notePages.map((page) => page.images.length)).toEqual(noteCounts);
@@ -84,7 +81,7 @@ it('continues a note that is taller than a page', async () => {
   const [, ...notePages] = await layoutPages([createPhotoNote(20)]);
 
   expect(notePages.flatMap((page) => page.images)).toHaveLength(20);
-  expect(listTexts(notePages[1])).toContain('General · Open (continued)');
+  expect(getPageTexts(notePages[1])).toContain('General · Open (continued)');
 });
 
 it('loads no photo during layout', async () => {

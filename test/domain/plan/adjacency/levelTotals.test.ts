@@ -1,11 +1,6 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getLevelTotals, getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
-
-const ROOM = { cornersMm: getRectangleCorners(0, 0, 4000, 3000) };
-const LEVELS = [
-  { id: 'level-1', name: 'Ground floor' },
-  { id: 'level-2', name: 'First floor' },
-];
+import { ROOM, TWO_LEVELS } from '@/test/support/samplePlans';
 
 describe('getLevelTotals', () => {
   it.each([
@@ -53,15 +48,15 @@ describe('getLevelTotals', () => {
   });
 
   it('returns zero for an empty level', () => {
-    expect(getLevelTotals(buildPlan([ROOM], { levels: LEVELS }), 'level-2').interiorAreaMm2).toBe(
-      0,
-    );
+    expect(
+      getLevelTotals(buildPlan([ROOM], { levels: TWO_LEVELS }), 'level-2').interiorAreaMm2,
+    ).toBe(0);
   });
 });
 
 describe('getProjectTotals', () => {
   it('adds rooms that are above each other', () => {
-    const plan = buildPlan([ROOM, { ...ROOM, levelId: 'level-2' }], { levels: LEVELS });
+    const plan = buildPlan([ROOM, { ...ROOM, levelId: 'level-2' }], { levels: TWO_LEVELS });
 
     expect(getProjectTotals(plan).interiorAreaMm2).toBe(24_000_000);
   });

@@ -1,5 +1,6 @@
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { buildPlan } from '@/dev/samples/buildPlan';
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
+import { NEIGHBOR_MM, RECTANGLE_MM } from '@/test/support/samplePlans';
 
 // Both records span y = 500 to 1400.
 const LEFT_RECORD = { kind: 'door', edgeIndex: 1, positionMm: 500, widthMm: 900 };
@@ -7,9 +8,9 @@ const RIGHT_RECORD = { kind: 'door', edgeIndex: 3, positionMm: 1600, widthMm: 90
 
 function getConnections(leftFields, rightFields) {
   const plan = buildPlan([
-    { cornersMm: getRectangleCorners(0, 0, 4000, 3000), openings: [LEFT_RECORD], ...leftFields },
+    { cornersMm: RECTANGLE_MM, openings: [LEFT_RECORD], ...leftFields },
     {
-      cornersMm: getRectangleCorners(4100, 0, 2000, 3000),
+      cornersMm: NEIGHBOR_MM,
       openings: [RIGHT_RECORD],
       ...rightFields,
     },

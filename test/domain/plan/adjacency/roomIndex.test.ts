@@ -1,12 +1,10 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { findRoomAtPoint } from '@/domain/plan/adjacency/roomIndex';
+import { RECTANGLE_MM, ROOM } from '@/test/support/samplePlans';
 
 describe('findRoomAtPoint', () => {
   it('returns the smallest of nested rooms', () => {
-    const plan = buildPlan([
-      { cornersMm: getRectangleCorners(0, 0, 4000, 3000) },
-      { cornersMm: getRectangleCorners(1000, 1000, 1000, 1000) },
-    ]);
+    const plan = buildPlan([ROOM, { cornersMm: getRectangleCorners(1000, 1000, 1000, 1000) }]);
 
     expect(findRoomAtPoint(plan, 'level-1', { x: 1500, y: 1500 })?.id).toBe('room-2');
   });
@@ -26,7 +24,7 @@ describe('findRoomAtPoint', () => {
   });
 
   it('ignores an open chain', () => {
-    const plan = buildPlan([{ cornersMm: getRectangleCorners(0, 0, 4000, 3000), closed: false }]);
+    const plan = buildPlan([{ cornersMm: RECTANGLE_MM, closed: false }]);
 
     expect(findRoomAtPoint(plan, 'level-1', { x: 1500, y: 1500 })).toBeNull();
   });

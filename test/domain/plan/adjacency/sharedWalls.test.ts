@@ -1,8 +1,9 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
+import { ROOM } from '@/test/support/samplePlans';
 
 function getWallsWith(neighbor) {
-  const plan = buildPlan([{ cornersMm: getRectangleCorners(0, 0, 4000, 3000) }, neighbor]);
+  const plan = buildPlan([ROOM, neighbor]);
   return getSharedWalls(plan, plan.rooms[0]);
 }
 

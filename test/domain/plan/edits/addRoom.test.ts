@@ -1,8 +1,9 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { addRectangleRoom, addRoom } from '@/domain/plan/edits/addRoom';
 import type { Plan } from '@/domain/plan/schema';
-import { buildRectanglePlan, unwrapPlan } from './fixtures';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 const TRIANGLE = [
   [0, 0],

@@ -1,6 +1,7 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getAdjoiningTranslation } from '@/domain/plan/edits/adjoiningPosition';
-import { matchPoint } from './fixtures';
+import { matchPoint } from '@/test/support/matchers';
+import { RECTANGLE_MM } from '@/test/support/samplePlans';
 
 /** Returns the translation of a 2000 x 1000 room at the origin. */
 function getTranslation(neighborCornersMm, side) {
@@ -17,7 +18,7 @@ it.each([
   ['top', 0, -1100],
   ['bottom', 0, 3100],
 ])('adjoins the %s side of a rectangle', (side, x, y) => {
-  expect(getTranslation(getRectangleCorners(0, 0, 4000, 3000), side)).toEqual(matchPoint(x, y));
+  expect(getTranslation(RECTANGLE_MM, side)).toEqual(matchPoint(x, y));
 });
 
 it('aligns with the outermost wall of an L-shaped neighbor', () => {
@@ -34,7 +35,7 @@ it('aligns with the outermost wall of an L-shaped neighbor', () => {
 });
 
 it('aligns with the top end of a wall that is out of square', () => {
-  const cornersMm = getRectangleCorners(0, 0, 4000, 3000).with(2, [4030, 3000]);
+  const cornersMm = RECTANGLE_MM.with(2, [4030, 3000]);
 
   expect(getTranslation(cornersMm, 'right')).toEqual(matchPoint(4100, 0));
 });

@@ -1,9 +1,10 @@
 import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { deleteCorner, insertCorner, moveCorner } from '@/domain/plan/edits/corners';
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
 import { updateDimension } from '@/domain/plan/edits/dimensions';
 import type { Plan } from '@/domain/plan/schema';
-import { buildRectanglePlan, CAPTURE, unwrapPlan } from './fixtures';
+import { buildRectanglePlan, CAPTURE } from '@/test/support/samplePlans';
 
 const planWithOpenings = buildRectanglePlan({
   openings: [

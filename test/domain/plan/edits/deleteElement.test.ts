@@ -1,5 +1,5 @@
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
-import { appendNote, buildSharedDoorPlan } from './fixtures';
+import { appendNote, buildSharedDoorPlan } from '@/test/support/samplePlans';
 
 const plan = appendNote(buildSharedDoorPlan(), 1000, 1000);
 

@@ -1,4 +1,5 @@
 import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
 import {
   addDimension,
@@ -8,7 +9,7 @@ import {
   updateDimension,
 } from '@/domain/plan/edits/dimensions';
 import { moveEdge } from '@/domain/plan/edits/moveEdge';
-import { buildRectanglePlan, unwrapPlan } from './fixtures';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 const plan = buildRectanglePlan();
 const editedPlan = unwrapPlan(updateDimension(plan, 'dimension-1', { color: '#DC2626' }));

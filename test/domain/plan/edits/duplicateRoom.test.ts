@@ -1,7 +1,7 @@
 import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { duplicateRoom } from '@/domain/plan/edits/duplicateRoom';
-import { getCopyName } from '@/domain/plan/edits/names';
-import { appendNote, buildRectanglePlan, CAPTURE, unwrapPlan } from './fixtures';
+import { appendNote, buildRectanglePlan, CAPTURE } from '@/test/support/samplePlans';
 
 const original = buildRectanglePlan({
   name: 'Kitchen',
@@ -38,15 +38,5 @@ describe('duplicateRoom', () => {
 
   it('leaves the notes in the original room', () => {
     expect(plan.notes).toMatchObject([{ position: { x: 1000, y: 1000 } }]);
-  });
-});
-
-describe('getCopyName', () => {
-  it('numbers the copy of a copy', () => {
-    expect(getCopyName('Kitchen copy', ['Kitchen', 'Kitchen copy'])).toBe('Kitchen copy 2');
-  });
-
-  it('truncates to 80 code units without splitting a surrogate pair', () => {
-    expect(getCopyName('𠮷'.repeat(40), [])).toBe(`${'𠮷'.repeat(37)} copy`);
   });
 });

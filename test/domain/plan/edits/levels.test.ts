@@ -1,8 +1,9 @@
 import { createIdSequence } from '@/dev/samples/createIdSequence';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { addDimension } from '@/domain/plan/edits/dimensions';
 import { addLevel, deleteLevel, duplicateLevel, renameLevel } from '@/domain/plan/edits/levels';
 import type { Plan } from '@/domain/plan/schema';
-import { appendNote, buildRectanglePlan, unwrapPlan } from './fixtures';
+import { appendNote, buildRectanglePlan } from '@/test/support/samplePlans';
 
 const plan = unwrapPlan(
   addDimension(

@@ -1,6 +1,8 @@
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { moveEdge } from '@/domain/plan/edits/moveEdge';
 import type { Plan } from '@/domain/plan/schema';
-import { buildRectanglePlan, matchPoint, unwrapPlan } from './fixtures';
+import { matchPoint } from '@/test/support/matchers';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 function translateEdge(plan: Plan, edgeIndex: number, x: number, y: number) {
   return moveEdge(plan, { roomId: 'room-1', edgeIndex, translation: { x, y } });

@@ -1,6 +1,6 @@
 import { getDistanceFromLeftMm, setDistanceFromLeft } from '@/domain/plan/edits/openingPosition';
 import { addOpening, updateOpening } from '@/domain/plan/edits/openings';
-import { buildRectanglePlan, buildSharedDoorPlan } from './fixtures';
+import { buildRectanglePlan, buildSharedDoorPlan } from '@/test/support/samplePlans';
 
 const DOOR = { id: 'door', roomId: 'room-1', kind: 'door', edgeIndex: 0, positionMm: 500 } as const;
 

@@ -1,6 +1,8 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
-import { appendNote, buildRectanglePlan, CAPTURE, matchPoint, unwrapPlan } from './fixtures';
+import { matchPoint } from '@/test/support/matchers';
+import { appendNote, buildRectanglePlan, CAPTURE, ROOM } from '@/test/support/samplePlans';
 
 const roomPlan = buildRectanglePlan({
   capture: CAPTURE,
@@ -69,11 +71,7 @@ it('rejects a position beyond 1 km', () => {
 
 describe('an open chain', () => {
   function moveRoomWithChain(chainCornersMm, otherRooms = []) {
-    const rooms = [
-      { cornersMm: getRectangleCorners(0, 0, 4000, 3000) },
-      { cornersMm: chainCornersMm, closed: false },
-      ...otherRooms,
-    ];
+    const rooms = [ROOM, { cornersMm: chainCornersMm, closed: false }, ...otherRooms];
     const transform = { roomId: 'room-1', translation: { x: 500, y: 0 } };
     return unwrapPlan(transformRoom(buildPlan(rooms), transform));
   }

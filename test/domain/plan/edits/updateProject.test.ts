@@ -1,6 +1,7 @@
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { updateDimension } from '@/domain/plan/edits/dimensions';
 import { updateProject } from '@/domain/plan/edits/updateProject';
-import { buildRectanglePlan, unwrapPlan } from './fixtures';
+import { buildRectanglePlan } from '@/test/support/samplePlans';
 
 const plan = buildRectanglePlan();
 

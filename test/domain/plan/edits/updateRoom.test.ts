@@ -1,6 +1,6 @@
 import { addLevel } from '@/domain/plan/edits/levels';
 import { setRoomLevel, updateRoom } from '@/domain/plan/edits/updateRoom';
-import { appendNote, buildSharedDoorPlan } from './fixtures';
+import { appendNote, buildSharedDoorPlan } from '@/test/support/samplePlans';
 
 const planWithNotes = appendNote(appendNote(buildSharedDoorPlan(), 1000, 1000), 5000, 1000);
 const plan = addLevel(planWithNotes, { id: 'level-2', position: 'above' });

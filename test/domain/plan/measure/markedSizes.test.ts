@@ -1,11 +1,12 @@
+import { appendCapture } from '@/dev/samples/appendCapture';
 import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { updateOpening } from '@/domain/plan/edits/openings';
 import { updateRoom } from '@/domain/plan/edits/updateRoom';
 import { applyScaleCorrection } from '@/domain/plan/measure/scaleCorrection';
 import { removeMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
-import { captureOutline, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
-import { matchCloseTo } from '@/test/domain/capture/scriptedCapture';
-import { addCapture, RIGHT_NEIGHBOR, typeLengths } from './fixtures';
+import { matchCloseTo } from '@/test/support/matchers';
+import { captureOutline, NEIGHBOR_MM, RECTANGLE_MM } from '@/test/support/samplePlans';
+import { typeLengths } from './typeLengths';
 
 const WINDOW = {
   kind: 'window',
@@ -26,7 +27,7 @@ function enlargeRoom(plan) {
   return typeLengths(plan, [0, 4200], [1, 3150]);
 }
 
-const capturedPlan = addCapture([captureWithMarks(RECTANGLE)]);
+const capturedPlan = appendCapture([captureWithMarks(RECTANGLE_MM)]);
 const roomId = capturedPlan.rooms[0].id;
 
 describe('typed lengths that enlarge a captured room by 5%', () => {
@@ -53,13 +54,13 @@ describe('typed lengths that enlarge a captured room by 5%', () => {
   it('retain the default heights of a window of which only the sides were marked', () => {
     const opening = { ...WINDOW, heightMm: 1200, sillHeightMm: 900 };
 
-    expect(enlargeRoom(addCapture([captureWithMarks(RECTANGLE, opening)])).openings).toEqual([
+    expect(enlargeRoom(appendCapture([captureWithMarks(RECTANGLE_MM, opening)])).openings).toEqual([
       matchCloseTo({ widthMm: 1470, heightMm: 1200, sillHeightMm: 900 }),
     ]);
   });
 
   it('scale the window of another room on request', () => {
-    const plan = addCapture([captureWithMarks(RIGHT_NEIGHBOR)], capturedPlan);
+    const plan = appendCapture([captureWithMarks(NEIGHBOR_MM)], capturedPlan);
 
     expect(unwrapPlan(applyScaleCorrection(enlargeRoom(plan), roomId)).openings[1]).toEqual(
       SCALED_WINDOW,
@@ -67,7 +68,7 @@ describe('typed lengths that enlarge a captured room by 5%', () => {
   });
 
   it('scale the window of the next captured room', () => {
-    const plan = addCapture([captureWithMarks(RIGHT_NEIGHBOR)], enlargeRoom(capturedPlan));
+    const plan = appendCapture([captureWithMarks(NEIGHBOR_MM)], enlargeRoom(capturedPlan));
 
     expect(plan.openings[1]).toEqual(SCALED_WINDOW);
   });

@@ -1,9 +1,9 @@
+import { appendCapture } from '@/dev/samples/appendCapture';
 import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
-import { captureOutline, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
-import { buildRectanglePlan } from '../edits/fixtures';
-import { addCapture, typeLengths } from './fixtures';
+import { buildRectanglePlan, captureOutline, RECTANGLE_MM } from '@/test/support/samplePlans';
+import { typeLengths } from './typeLengths';
 
-const capturedPlan = addCapture([captureOutline(RECTANGLE)]);
+const capturedPlan = appendCapture([captureOutline(RECTANGLE_MM)]);
 
 it.each([
   [3590, true],

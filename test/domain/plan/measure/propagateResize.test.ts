@@ -1,12 +1,14 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { getEdgeLengths } from '@/domain/geometry/polygon';
 import type { Plan } from '@/domain/plan/schema';
-import { getLengths, matchNumbers, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
-import { RIGHT_NEIGHBOR, typeLengths } from './fixtures';
+import { matchNumbers } from '@/test/support/matchers';
+import { L_SHAPE_MM, NEIGHBOR_MM, RECTANGLE_MM } from '@/test/support/samplePlans';
+import { typeLengths } from './typeLengths';
 
-/** Two rooms on each side of RECTANGLE, with 100 mm walls. */
+/** Two rooms on each side of RECTANGLE_MM, with 100 mm walls. */
 const ROW = [
-  RECTANGLE,
-  RIGHT_NEIGHBOR,
+  RECTANGLE_MM,
+  NEIGHBOR_MM,
   getRectangleCorners(6200, 0, 2000, 3000),
   getRectangleCorners(-2100, 0, 2000, 3000),
   getRectangleCorners(-4200, 0, 2000, 3000),
@@ -36,7 +38,9 @@ describe('a room between two neighbors', () => {
   it('remains a rectangle after a change of 3 mm', () => {
     const plan = typeLengths(buildPlan(ROW), [0, 4003]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4003, 3000, 4003, 3000]));
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
+      matchNumbers([4003, 3000, 4003, 3000]),
+    );
   });
 
   it('does not displace a neighbor that is on both of its sides', () => {
@@ -53,8 +57,7 @@ describe('a room between two neighbors', () => {
 
 describe('a door', () => {
   it('moves with a wall that slides along its own line', () => {
-    const cornersMm = RECTANGLE.toSpliced(2, 1, [4000, 2000], [3000, 2000], [3000, 3000]);
-    const plan = buildPlan([{ cornersMm, openings: [describeDoor(2, 100)] }, ROW[3]]);
+    const plan = buildPlan([{ cornersMm: L_SHAPE_MM, openings: [describeDoor(2, 100)] }, ROW[3]]);
 
     expect(typeLengths(plan, [0, 4200]).openings[0].positionMm).toBeCloseTo(100);
   });

@@ -1,4 +1,6 @@
+import { appendCapture } from '@/dev/samples/appendCapture';
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
 import { getEdgeLength } from '@/domain/geometry/polygon';
 import {
   applyScaleCorrection,
@@ -6,12 +8,18 @@ import {
 } from '@/domain/plan/measure/scaleCorrection';
 import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
 import type { Plan } from '@/domain/plan/schema';
-import { captureOutline, matchCorners, RECTANGLE } from '@/test/domain/capture/fit/fixtures';
-import { appendNote, buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
-import { addCapture, RIGHT_NEIGHBOR, typeLengths } from './fixtures';
+import { matchCorners, matchPoint } from '@/test/support/matchers';
+import {
+  appendNote,
+  buildRectanglePlan,
+  captureOutline,
+  NEIGHBOR_MM,
+  RECTANGLE_MM,
+} from '@/test/support/samplePlans';
+import { typeLengths } from './typeLengths';
 
-const rooms = [captureOutline(RECTANGLE), captureOutline(RIGHT_NEIGHBOR)];
-const capturedPlan = addCapture(rooms);
+const rooms = [captureOutline(RECTANGLE_MM), captureOutline(NEIGHBOR_MM)];
+const capturedPlan = appendCapture(rooms);
 
 function correctByFactor(plan: Plan, factor: number) {
   const measuredPlan = typeLengths(plan, [0, 4000 * factor], [1, 3000 * factor]);
@@ -19,7 +27,7 @@ function correctByFactor(plan: Plan, factor: number) {
 }
 
 describe('getScaleCorrectionTargets', () => {
-  const mixedPlan = addCapture(rooms, buildRectanglePlan());
+  const mixedPlan = appendCapture(rooms, buildRectanglePlan());
 
   it('lists the other rooms of the same capture', () => {
     expect(getScaleCorrectionTargets(mixedPlan, mixedPlan.rooms[1].id)).toEqual([
@@ -68,7 +76,7 @@ describe('applyScaleCorrection', () => {
 
 describe('with typed lengths in two rooms', () => {
   const outlines = [0, 4100, 8200].map((leftMm) => getRectangleCorners(leftMm, 0, 4000, 3000));
-  const rowPlan = addCapture(outlines.map((outline) => captureOutline(outline)));
+  const rowPlan = appendCapture(outlines.map((outline) => captureOutline(outline)));
 
   function correctFromRoom(plan, roomIndex, lengthsMm) {
     const roomId = plan.rooms[roomIndex].id;

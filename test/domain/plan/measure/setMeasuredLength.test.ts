@@ -1,18 +1,21 @@
+import { appendCapture } from '@/dev/samples/appendCapture';
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
+import { getEdgeLengths } from '@/domain/geometry/polygon';
 import { transformRoom } from '@/domain/plan/edits/transformRoom';
 import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
+import { getTurnsDeg } from '@/test/domain/capture/fit/fixtures';
+import { matchCorners, matchNumbers, matchPoint } from '@/test/support/matchers';
 import {
+  buildRectanglePlan,
   captureOutline,
-  getLengths,
-  getTurnsDeg,
-  matchCorners,
-  matchNumbers,
-  RECTANGLE,
-} from '@/test/domain/capture/fit/fixtures';
-import { buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
-import { addCapture, RIGHT_NEIGHBOR, typeLengths } from './fixtures';
-
-const L_SHAPE = RECTANGLE.toSpliced(2, 1, [4000, 2000], [3000, 2000], [3000, 3000]);
+  L_SHAPE_MM,
+  NEIGHBOR,
+  NEIGHBOR_MM,
+  RECTANGLE_MM,
+  ROOM,
+} from '@/test/support/samplePlans';
+import { typeLengths } from './typeLengths';
 
 describe('a hand-drawn room', () => {
   it.each([0, 2])('becomes a 4200 x 3000 rectangle when edge %d is 4200', (edgeIndex) => {
@@ -34,13 +37,17 @@ describe('a hand-drawn room', () => {
   it('does not stretch nearly parallel walls to keep their angles', () => {
     const plan = typeLengths(buildRectanglePlan(), [0, 4200], [2, 4230], [2, 4250]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4200, 3000, 4250, 3000], 0));
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
+      matchNumbers([4200, 3000, 4250, 3000], 0),
+    );
   });
 
   it('keeps a measured length for every wall', () => {
     const plan = typeLengths(buildRectanglePlan(), [0, 4200], [1, 3100], [2, 4230], [3, 3080]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4200, 3100, 4230, 3080], 5));
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
+      matchNumbers([4200, 3100, 4230, 3080], 5),
+    );
   });
 
   it('replaces an earlier length of the same wall', () => {
@@ -57,23 +64,23 @@ describe('a hand-drawn room', () => {
   });
 
   it('changes only the longest parallel wall of an L-shape', () => {
-    const plan = typeLengths(buildPlan([{ cornersMm: L_SHAPE }]), [0, 4200]);
+    const plan = typeLengths(buildPlan([{ cornersMm: L_SHAPE_MM }]), [0, 4200]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
       matchNumbers([4200, 2000, 1000, 1000, 3200, 3000]),
     );
   });
 
   it('changes another parallel wall when the longest is measured', () => {
-    const plan = typeLengths(buildPlan([{ cornersMm: L_SHAPE }]), [4, 3000], [0, 4200]);
+    const plan = typeLengths(buildPlan([{ cornersMm: L_SHAPE_MM }]), [4, 3000], [0, 4200]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
       matchNumbers([4200, 2000, 1200, 1000, 3000, 3000]),
     );
   });
 
   it('does not turn a short wall to absorb a misclosure of 3 mm', () => {
-    const cornersMm = RECTANGLE.toSpliced(2, 1, [4000, 2950], [3000, 2950], [3000, 3000]);
+    const cornersMm = RECTANGLE_MM.toSpliced(2, 1, [4000, 2950], [3000, 2950], [3000, 3000]);
     const plan = typeLengths(
       buildPlan([{ cornersMm }]),
       [0, 4000],
@@ -88,16 +95,13 @@ describe('a hand-drawn room', () => {
   });
 
   it('keeps the angles of a triangle', () => {
-    const plan = typeLengths(buildPlan([{ cornersMm: RECTANGLE.slice(0, 3) }]), [0, 4400]);
+    const plan = typeLengths(buildPlan([{ cornersMm: RECTANGLE_MM.slice(0, 3) }]), [0, 4400]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4400, 3300, 5500]));
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(matchNumbers([4400, 3300, 5500]));
   });
 
   it('leaves a shared wall where it is', () => {
-    const plan = typeLengths(
-      buildPlan([{ cornersMm: RECTANGLE }, { cornersMm: RIGHT_NEIGHBOR }]),
-      [0, 4200],
-    );
+    const plan = typeLengths(buildPlan([ROOM, NEIGHBOR]), [0, 4200]);
 
     expect(plan.rooms[0].corners).toEqual(matchCorners(getRectangleCorners(-200, 0, 4200, 3000)));
   });
@@ -105,7 +109,7 @@ describe('a hand-drawn room', () => {
   it('moves only the nearer end of an open chain', () => {
     const plan = typeLengths(buildRectanglePlan({ closed: false }), [2, 2500]);
 
-    expect(plan.rooms[0].corners).toEqual(matchCorners(RECTANGLE.with(3, [1500, 3000])));
+    expect(plan.rooms[0].corners).toEqual(matchCorners(RECTANGLE_MM.with(3, [1500, 3000])));
   });
 
   it.each([12_000, 0, NaN])('rejects %d mm as the fourth length', (lengthMm) => {
@@ -132,23 +136,27 @@ describe('a hand-drawn room', () => {
 });
 
 describe('a captured room', () => {
-  const capturedPlan = addCapture([captureOutline(RECTANGLE, 25)]);
+  const capturedPlan = appendCapture([captureOutline(RECTANGLE_MM, 25)]);
   const roomId = capturedPlan.rooms[0].id;
 
   it('is refitted, so that its other walls change in proportion', () => {
     const plan = typeLengths(capturedPlan, [0, 4080]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4080, 3060, 4080, 3060], -1));
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
+      matchNumbers([4080, 3060, 4080, 3060], -1),
+    );
   });
 
   it('does not scale its other walls when a corner was marked 600 mm short', () => {
     const plan = typeLengths(capturedPlan, [0, 4600]);
 
-    expect(getLengths(plan.rooms[0].corners)).toEqual(matchNumbers([4600, 3000, 4600, 3000]));
+    expect(getEdgeLengths(plan.rooms[0].corners, true)).toEqual(
+      matchNumbers([4600, 3000, 4600, 3000]),
+    );
   });
 
   it('retains its observations when a short wall is 15% longer than captured', () => {
-    const plan = typeLengths(addCapture([captureOutline(L_SHAPE)]), [2, 1150]);
+    const plan = typeLengths(appendCapture([captureOutline(L_SHAPE_MM)]), [2, 1150]);
 
     expect(plan.rooms[0].capture).not.toBeNull();
   });
@@ -166,17 +174,20 @@ describe('a captured room', () => {
   });
 
   it('stays parallel to the grid when its proportions change', () => {
-    const { corners } = typeLengths(addCapture([captureOutline(L_SHAPE)]), [0, 4080], [5, 2980])
-      .rooms[0];
+    const { corners } = typeLengths(
+      appendCapture([captureOutline(L_SHAPE_MM)]),
+      [0, 4080],
+      [5, 2980],
+    ).rooms[0];
 
     expect(corners[1].y - corners[0].y).toBeCloseTo(0, 5);
   });
 
   it('leaves two shared walls where they are', () => {
-    const outlines = [RECTANGLE, RIGHT_NEIGHBOR, getRectangleCorners(0, 3100, 4000, 2000)];
+    const outlines = [RECTANGLE_MM, NEIGHBOR_MM, getRectangleCorners(0, 3100, 4000, 2000)];
 
     const plan = typeLengths(
-      addCapture(outlines.map((outline) => captureOutline(outline))),
+      appendCapture(outlines.map((outline) => captureOutline(outline))),
       [0, 4200],
     );
 
@@ -197,6 +208,6 @@ describe('a captured room', () => {
       edgeIndex: 0,
     });
 
-    expect(unwrapPlan(result).rooms[0].corners).toEqual(matchCorners(RECTANGLE));
+    expect(unwrapPlan(result).rooms[0].corners).toEqual(matchCorners(RECTANGLE_MM));
   });
 });

@@ -1,15 +1,14 @@
+import { appendCapture } from '@/dev/samples/appendCapture';
+import { unwrapPlan } from '@/dev/samples/unwrapPlan';
+import { getEdgeLengths } from '@/domain/geometry/polygon';
 import { setSquaringEnabled } from '@/domain/plan/measure/setSquaringEnabled';
 import type { Plan } from '@/domain/plan/schema';
-import {
-  captureOutline,
-  getLengths,
-  matchNumbers,
-  SKEWED_RECTANGLE,
-} from '@/test/domain/capture/fit/fixtures';
-import { buildRectanglePlan, matchPoint, unwrapPlan } from '../edits/fixtures';
-import { addCapture, typeLengths } from './fixtures';
+import { SKEWED_RECTANGLE_MM } from '@/test/domain/capture/fit/fixtures';
+import { matchNumbers, matchPoint } from '@/test/support/matchers';
+import { buildRectanglePlan, captureOutline } from '@/test/support/samplePlans';
+import { typeLengths } from './typeLengths';
 
-const capturedPlan = addCapture([captureOutline(SKEWED_RECTANGLE, 25)]);
+const capturedPlan = appendCapture([captureOutline(SKEWED_RECTANGLE_MM, 25)]);
 
 function switchSquaring(plan: Plan, isSquaringEnabled: boolean) {
   return unwrapPlan(setSquaringEnabled(plan, { roomId: plan.rooms[0].id, isSquaringEnabled }));
@@ -18,7 +17,7 @@ function switchSquaring(plan: Plan, isSquaringEnabled: boolean) {
 it('restores the observed lengths when switched off', () => {
   const { corners } = switchSquaring(capturedPlan, false).rooms[0];
 
-  expect(getLengths(corners)).toEqual(matchNumbers([4000, 3000.1, 4025, 3000]));
+  expect(getEdgeLengths(corners, true)).toEqual(matchNumbers([4000, 3000.1, 4025, 3000]));
 });
 
 it('returns to the same corners when switched on again', () => {
@@ -30,7 +29,7 @@ it('returns to the same corners when switched on again', () => {
 it('keeps a measured length exact', () => {
   const { corners } = switchSquaring(typeLengths(capturedPlan, [2, 4100]), false).rooms[0];
 
-  expect(getLengths(corners)[2]).toBeCloseTo(4100, 5);
+  expect(getEdgeLengths(corners, true)[2]).toBeCloseTo(4100, 5);
 });
 
 it('does nothing to a hand-drawn room', () => {

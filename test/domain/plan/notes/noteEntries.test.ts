@@ -1,5 +1,6 @@
 import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { formatNoteLocation, getNoteLocation } from '@/domain/plan/notes/noteEntries';
+import { TWO_LEVELS } from '@/test/support/samplePlans';
 
 function formatLocationAt(plan, position) {
   return formatNoteLocation(plan, getNoteLocation(plan, { levelId: 'level-1', position }));
@@ -15,12 +16,7 @@ it.each([
 });
 
 it('names the level when the plan has several', () => {
-  const levels = [
-    { id: 'level-1', name: 'Ground floor' },
-    { id: 'level-2', name: 'Loft' },
-  ];
-
-  expect(formatLocationAt(createSampleFlat({ levels }), { x: 1000, y: 5000 })).toBe(
+  expect(formatLocationAt(createSampleFlat({ levels: TWO_LEVELS }), { x: 1000, y: 5000 })).toBe(
     'Kitchen, Ground floor',
   );
 });

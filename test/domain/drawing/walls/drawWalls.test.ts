@@ -1,6 +1,7 @@
 import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { LIGHT_SCREEN_STYLE, PAPER_STYLE } from '@/domain/drawing/styles';
-import { drawPlan, getFillColorAt, getPrimitives, ROOM } from './drawingQueries';
+import { NEIGHBOR_MM, ROOM } from '@/test/support/samplePlans';
+import { drawPlan, getFillColorAt, getPrimitives } from '../drawingQueries';
 
 describe.each([PAPER_STYLE, LIGHT_SCREEN_STYLE])('walls on $medium', (style) => {
   const drawRooms = (rooms, project?) =>
@@ -65,7 +66,7 @@ describe.each([PAPER_STYLE, LIGHT_SCREEN_STYLE])('walls on $medium', (style) => 
       ROOM,
       {
         kind: 'outdoor',
-        cornersMm: getRectangleCorners(4100, 0, 2000, 3000),
+        cornersMm: NEIGHBOR_MM,
         openings: [{ kind: 'door', edgeIndex: 3, positionMm: 1600 }],
       },
     ]);

@@ -1,5 +1,5 @@
 import { areaPathsD, FillRule, intersectD } from 'clipper2-ts';
-import { array, assert, constantFrom, integer, property, record } from 'fast-check';
+import * as fc from 'fast-check';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { LIGHT_SCREEN_STYLE, PAPER_STYLE } from '@/domain/drawing/styles';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
@@ -11,20 +11,20 @@ import { drawPlan } from './drawingQueries';
 const ROOM_COUNT = 9;
 const PARAMETERS = { seed: 1, numRuns: 30 };
 
-const distanceMm = integer({ min: -4000, max: 4000 });
+const distanceMm = fc.integer({ min: -4000, max: 4000 });
 /** Each edit moves and rotates a room, often onto others, and may change its kind. */
-const edits = array(
-  record({
-    roomId: integer({ min: 1, max: ROOM_COUNT }).map((number) => `room-${number}`),
-    translation: record({ x: distanceMm, y: distanceMm }),
-    rotationRad: constantFrom(0, 0, 0.02, 0.5, Math.PI / 2, 2.4),
-    kind: constantFrom('interior', 'interior', 'outdoor', 'buildingOutline'),
+const edits = fc.array(
+  fc.record({
+    roomId: fc.integer({ min: 1, max: ROOM_COUNT }).map((number) => `room-${number}`),
+    translation: fc.record({ x: distanceMm, y: distanceMm }),
+    rotationRad: fc.constantFrom(0, 0, 0.02, 0.5, Math.PI / 2, 2.4),
+    kind: fc.constantFrom('interior', 'interior', 'outdoor', 'buildingOutline'),
   }),
   { minLength: 1, maxLength: 6 },
 );
-const drawingOptions = record({
-  style: constantFrom(PAPER_STYLE, LIGHT_SCREEN_STYLE),
-  mmPerPt: integer({ min: 2, max: 80 }),
+const drawingOptions = fc.record({
+  style: fc.constantFrom(PAPER_STYLE, LIGHT_SCREEN_STYLE),
+  mmPerPt: fc.integer({ min: 2, max: 80 }),
 });
 
 function applyEdit(plan, { kind, ...transform }) {
@@ -46,8 +46,8 @@ function doLabelsIntersect({ box }, other) {
 
 describe('buildDrawing on random plans', () => {
   it('overlaps no two labels', () => {
-    assert(
-      property(plans, drawingOptions, (plan, options) => {
+    fc.assert(
+      fc.property(plans, drawingOptions, (plan, options) => {
         const labels = getLabels(drawPlan(plan, options));
 
         const overlapping = labels.filter((label) =>
@@ -61,8 +61,8 @@ describe('buildDrawing on random plans', () => {
   });
 
   it('draws no text upside down', () => {
-    assert(
-      property(plans, drawingOptions, (plan, options) => {
+    fc.assert(
+      fc.property(plans, drawingOptions, (plan, options) => {
         const texts = drawPlan(plan, options).primitives.filter(({ kind }) => kind === 'text');
 
         expect(texts.filter(({ angleRad }) => !(Math.abs(angleRad) <= Math.PI / 2))).toEqual([]);
@@ -76,8 +76,8 @@ describe('buildDrawing on random plans', () => {
     const getVisibleLabels = (drawing) =>
       getLabels(drawing).filter(({ box }) => doBoundsOverlap(box, visibleBounds));
 
-    assert(
-      property(plans, drawingOptions, (plan, options) => {
+    fc.assert(
+      fc.property(plans, drawingOptions, (plan, options) => {
         expect(getVisibleLabels(drawPlan(plan, { ...options, visibleBounds }))).toEqual(
           getVisibleLabels(drawPlan(plan, options)),
         );
@@ -87,8 +87,8 @@ describe('buildDrawing on random plans', () => {
   });
 
   it('draws the same from its caches after edits as from a fresh copy', () => {
-    assert(
-      property(edits, drawingOptions, (list, options) => {
+    fc.assert(
+      fc.property(edits, drawingOptions, (list, options) => {
         let plan = generateStorey(ROOM_COUNT);
         for (const edit of list) {
           drawPlan(plan, options);

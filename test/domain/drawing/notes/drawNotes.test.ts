@@ -1,22 +1,14 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
+import { appendNotes } from '@/dev/samples/createSampleFlat';
 import { LIGHT_SCREEN_STYLE } from '@/domain/drawing/styles';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
 import { getDistance } from '@/domain/geometry/point';
-import { createNote } from '@/domain/plan/records';
-import { drawPlan, findRegion, getPrimitives, getTexts, ROOM } from './drawingQueries';
+import { ROOM } from '@/test/support/samplePlans';
+import { drawPlan, findRegion, getPrimitives, getTexts } from '../drawingQueries';
 
 function drawNote(fields, options?) {
-  const plan = buildPlan([ROOM]);
-  const note = createNote(plan.project, {
-    id: 'note-1',
-    levelId: 'level-1',
-    noteNumber: 7,
-    position: { x: 2000, y: 1500 },
-    createdAt: plan.project.createdAt,
-    text: 'Damp patch',
-    ...fields,
-  });
-  return drawPlan({ ...plan, notes: [note] }, options);
+  const note = { noteNumber: 7, position: { x: 2000, y: 1500 }, text: 'Damp patch', ...fields };
+  return drawPlan(appendNotes(buildPlan([ROOM]), [note]), options);
 }
 
 describe('notes', () => {
@@ -82,19 +74,12 @@ describe('notes', () => {
 
   describe('that overlap', () => {
     function drawRow(positionsX, fields, options?) {
-      const plan = buildPlan([]);
-      const notes = positionsX.map((x, index) =>
-        createNote(plan.project, {
-          id: `note-${index + 1}`,
-          levelId: 'level-1',
-          noteNumber: index + 1,
-          position: { x, y: 0 },
-          createdAt: plan.project.createdAt,
-          text: `Damp patch ${index + 1}`,
-          ...fields,
-        }),
-      );
-      return drawPlan({ ...plan, notes }, options);
+      const notes = positionsX.map((x, index) => ({
+        position: { x, y: 0 },
+        text: `Damp patch ${index + 1}`,
+        ...fields,
+      }));
+      return drawPlan(appendNotes(buildPlan([]), notes), options);
     }
 
     function drawPair(secondX, options?) {

@@ -1,5 +1,6 @@
 import { getRectangleCorners } from '@/dev/samples/buildPlan';
-import { createContext, getCoordinates, getCorners, RECTANGLE, tapPoints } from '../toolHarness';
+import { ROOM } from '@/test/support/samplePlans';
+import { createContext, getCoordinates, getCorners, tapPoints } from '../toolHarness';
 
 function drawCorners(rooms, cornersMm) {
   return tapPoints(createContext(rooms, { activeTool: 'draw' }), ...cornersMm);
@@ -11,7 +12,7 @@ function getDraft(rooms, cornersMm) {
 
 it("moves a corner across a neighbor's wall as soon as an edge leaves that wall", () => {
   const [first] = getDraft(
-    [RECTANGLE],
+    [ROOM],
     [
       [3950, 40],
       [7000, 0],
@@ -22,7 +23,7 @@ it("moves a corner across a neighbor's wall as soon as an edge leaves that wall"
 });
 
 it('stores the corners that the draft shows', () => {
-  const context = drawCorners([RECTANGLE], getRectangleCorners(4000, 0, 3000, 3000));
+  const context = drawCorners([ROOM], getRectangleCorners(4000, 0, 3000, 3000));
 
   expect(getCorners(tapPoints(context, [4000, 0]), 2)).toEqual(
     getCoordinates(context.draft.points),
@@ -41,7 +42,7 @@ describe.each([
       const getOrderedCorners = (rectangle) =>
         cornerIndexes.map((index) => getRectangleCorners(...rectangle)[index]);
 
-      expect(getDraft([RECTANGLE], getOrderedCorners(tappedRectangle))).toEqual(
+      expect(getDraft([ROOM], getOrderedCorners(tappedRectangle))).toEqual(
         getOrderedCorners(expectedRectangle),
       );
     },
@@ -52,7 +53,7 @@ it.each([[[4000, 3000]], [[4100, 3000]], [[4000, 3100]]])(
   'draws a rectangle from the corner %j, where three rooms meet',
   (firstCorner) => {
     const rooms = [
-      RECTANGLE,
+      ROOM,
       { cornersMm: getRectangleCorners(4100, 0, 3000, 3000) },
       { cornersMm: getRectangleCorners(0, 3100, 4000, 2000) },
     ];
@@ -65,7 +66,7 @@ it.each([[[4000, 3000]], [[4100, 3000]], [[4000, 3100]]])(
 it('keeps a room that is drawn inside another one on its walls', () => {
   const cornersMm = getRectangleCorners(0, 0, 2000, 3000);
 
-  expect(getDraft([RECTANGLE], cornersMm)).toEqual(cornersMm);
+  expect(getDraft([ROOM], cornersMm)).toEqual(cornersMm);
 });
 
 it('draws square to an oblique neighbor', () => {

@@ -11,8 +11,8 @@ import { createAppStore } from '@/store/createAppStore';
 import { editPlan, undoEdit } from '@/store/editThunks';
 import { selectCanUndo, selectOpenPlan, setOpenPlan } from '@/store/openProjectSlice';
 import { createTestServices } from '@/test/fakes/createTestServices';
+import { appendCapturedRooms, appendNote, buildSharedDoorPlan } from '@/test/support/samplePlans';
 import { applyNamedEdit, EDIT_NAMES, editArbitrary } from './editArbitrary';
-import { appendCapturedRooms, appendNote, buildSharedDoorPlan } from './fixtures';
 
 const OPTIONS = { seed: 20270107, numRuns: 150 };
 const sequenceArbitrary = fc.array(editArbitrary, { maxLength: 40, size: 'max' });

@@ -1,10 +1,11 @@
 import { buildPlan } from '@/dev/samples/buildPlan';
 import { getBounds } from '@/domain/geometry/bounds';
-import { drawPlan, getPrimitives, NEIGHBOR, ROOM } from './drawingQueries';
+import { NEIGHBOR, RECTANGLE_MM, ROOM } from '@/test/support/samplePlans';
+import { drawPlan, getPrimitives } from '../drawingQueries';
 
 const DOOR = { kind: 'door', edgeIndex: 0, positionMm: 1000, widthMm: 900 };
 
-function drawDoor(fields, cornersMm = ROOM.cornersMm) {
+function drawDoor(fields, cornersMm = RECTANGLE_MM) {
   return drawPlan(buildPlan([{ cornersMm, openings: [{ ...DOOR, ...fields }] }]));
 }
 
@@ -33,7 +34,7 @@ describe('doors', () => {
     it('draws the same arc in a counterclockwise room', () => {
       const fields = { swing, opensOutward, edgeIndex: 2, positionMm: 2100 };
 
-      expect(describeArcs(drawDoor(fields, ROOM.cornersMm.toReversed()))).toEqual([expectedArc]);
+      expect(describeArcs(drawDoor(fields, RECTANGLE_MM.toReversed()))).toEqual([expectedArc]);
     });
   });
 

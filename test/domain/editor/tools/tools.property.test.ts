@@ -5,7 +5,7 @@ import { buildDragLayer } from '@/domain/editor/layers/buildDragLayer';
 import { TOOLS } from '@/domain/editor/tools/tools';
 import { hasSelfIntersection } from '@/domain/geometry/simpleOutline';
 import { planSchema } from '@/domain/plan/schema';
-import { applyResult, createContext, tapPoints } from './toolHarness';
+import { applyResult, createContext, tapPoints } from '../toolHarness';
 
 const coordinateMm = fc.noBias(fc.integer({ min: -1000, max: 9000 }));
 const point = fc.record({ x: coordinateMm, y: coordinateMm });

@@ -5,7 +5,8 @@ import { overlapsAnyBox } from '@/domain/geometry/orientedBox';
 import { updateDimension } from '@/domain/plan/edits/dimensions';
 import { moveEdge } from '@/domain/plan/edits/moveEdge';
 import { createDimension } from '@/domain/plan/records';
-import { drawPlan, findRegion, getPrimitives, getTexts, NEIGHBOR, ROOM } from './drawingQueries';
+import { NEIGHBOR, RECTANGLE_MM, ROOM } from '@/test/support/samplePlans';
+import { drawPlan, findRegion, getPrimitives, getTexts } from '../drawingQueries';
 
 function drawManualDimensions(...fieldsList) {
   const plan = buildPlan([]);
@@ -179,7 +180,7 @@ describe('manual dimensions', () => {
 });
 
 describe('an edited auto dimension', () => {
-  it.each([[ROOM.cornersMm], [ROOM.cornersMm.toReversed()]])(
+  it.each([[RECTANGLE_MM], [RECTANGLE_MM.toReversed()]])(
     'stays in position in the room %j',
     (cornersMm) => {
       const plan = buildPlan([{ cornersMm }]);

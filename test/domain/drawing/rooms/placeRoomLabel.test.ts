@@ -2,7 +2,8 @@ import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getLabelAnchor } from '@/domain/drawing/rooms/labelAnchor';
 import { getBoxCorners } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { drawPlan, findRegion, getPrimitives, getTexts, ROOM } from './drawingQueries';
+import { ROOM } from '@/test/support/samplePlans';
+import { drawPlan, findRegion, getPrimitives, getTexts } from '../drawingQueries';
 
 function drawRectangle(name, widthMm, heightMm) {
   return drawPlan(buildPlan([{ name, cornersMm: getRectangleCorners(0, 0, widthMm, heightMm) }]));
