@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { applyChanges } from '@/domain/plan/edits/recordLists';
+import { applyChanges } from '@/domain/plan/recordLists';
 
 interface FormFields<Fields> {
   fields: Fields;

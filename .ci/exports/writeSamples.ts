@@ -2,8 +2,7 @@
 // test_exports.py holds the expected values for these plans.
 import { mkdirSync } from 'node:fs';
 import { readFontFile } from '@/dev/fakes/readFontFile';
-import { buildPlan, type RoomDescription } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan, type RoomDescription } from '@/dev/samples/buildPlan';
 import { generateStorey } from '@/dev/samples/generateStorey';
 import { writeExportFile } from '@/dev/scripts/writeExportFile';
 import { createPlanFile } from '@/domain/export/createPlanFile';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/ui/BackButton';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { DETAIL_SEPARATOR } from '@/components/ui/joinDetails';
+import { DETAIL_SEPARATOR } from '@/domain/text/joinDetails';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { MIN_TOUCH_SIZE_PT, SHADOWS, SPACING } from '@/config/theme';

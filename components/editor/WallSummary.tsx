@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/config/theme';
 import type { Room } from '@/domain/plan/schema';

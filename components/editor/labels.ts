@@ -1,4 +1,4 @@
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { getProjectTotals, type AreaTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getDistanceFromLeftMm } from '@/domain/plan/edits/openingPosition';
 import type { Opening, Plan, Project, Room } from '@/domain/plan/schema';

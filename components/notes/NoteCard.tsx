@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { joinDetails } from '@/components/ui/joinDetails';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { getTint, MIN_TOUCH_SIZE_PT, RADIUS, SPACING } from '@/config/theme';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
+import { NOTE_CATEGORY_STYLES } from '@/domain/plan/notes/noteLabels';
 import type { Note } from '@/domain/plan/schema';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { formatCount } from '@/domain/units/formatCount';
 import { NotePhoto } from './NotePhoto';
 

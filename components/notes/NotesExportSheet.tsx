@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { createCsvFile } from '@/domain/export/csv/createCsvFile';
-import { writeNotesCsv } from '@/domain/export/csv/writeNotesCsv';
+import { formatNotesCsv } from '@/domain/export/csv/formatNotesCsv';
 import type { ExportFile } from '@/domain/export/exportFile';
 import { createPdfFile } from '@/domain/export/writers/pdf/createPdfFile';
 import { formatNoteFilter } from '@/domain/plan/notes/noteFilter';
@@ -68,7 +68,7 @@ function CsvExport(): ReactElement {
     const entries = groups.flatMap((group) => group.entries);
     return createCsvFile(
       `${plan.project.name} notes`,
-      writeNotesCsv(entries, system.getDecimalSeparator()),
+      formatNotesCsv(entries, system.getDecimalSeparator()),
     );
   }
 

@@ -1,6 +1,5 @@
 import type { Choice } from '@/components/ui/choices';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
-import { NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteEntries';
+import { NOTE_CATEGORY_STYLES, NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteLabels';
 import { NOTE_CATEGORIES, type Note } from '@/domain/plan/schema';
 
 export const CATEGORY_CHOICES: Choice<Note['category']>[] = NOTE_CATEGORIES.map((category) => ({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ExportDestinations } from '@/components/export/ExportDestinations';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import { Notice } from '@/components/ui/Notice';

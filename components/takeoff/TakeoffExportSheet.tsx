@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { createCsvFile } from '@/domain/export/csv/createCsvFile';
-import { writeTakeoffCsv } from '@/domain/export/csv/writeTakeoffCsv';
+import { formatTakeoffCsv } from '@/domain/export/csv/formatTakeoffCsv';
 import { useOpenPlan } from '@/hooks/useOpenPlan';
 
 export function TakeoffExportSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -21,7 +21,7 @@ export function TakeoffExportSheet({ onClose }: { onClose: () => void }): ReactE
         mailSubject={`Takeoff: ${name}`}
         source={plan}
         createFile={(source) =>
-          createCsvFile(`${name} takeoff`, writeTakeoffCsv(source, system.getDecimalSeparator()))
+          createCsvFile(`${name} takeoff`, formatTakeoffCsv(source, system.getDecimalSeparator()))
         }
       />
     </Sheet>

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { SPACING } from '@/config/theme';
 import type { Takeoff } from '@/domain/takeoff/computeTakeoff';
 import { TAKEOFF_COLUMNS } from '@/domain/takeoff/takeoffColumns';

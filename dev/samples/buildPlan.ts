@@ -1,11 +1,12 @@
 import { createPlan } from '@/domain/plan/createPlan';
 import {
   createAutoDimensions,
+  createNote,
   createOpening,
   createRoom,
   ROOM_FILL_COLORS,
 } from '@/domain/plan/records';
-import type { Opening, Plan, Project, Room } from '@/domain/plan/schema';
+import type { Note, Opening, Plan, Project, Room } from '@/domain/plan/schema';
 import { createIdSequence } from './createIdSequence';
 
 export type OpeningDescription = Pick<Opening, 'kind' | 'edgeIndex' | 'positionMm'> &
@@ -69,4 +70,25 @@ export function getRectangleCorners(
     [leftMm + widthMm, topMm + heightMm],
     [leftMm, topMm + heightMm],
   ];
+}
+
+/** Appends notes with the ids `note-N`. A note defaults to (1000, 1000) on the first level. */
+export function appendNotes(plan: Plan, descriptions: Partial<Note>[]): Plan {
+  const { project } = plan;
+  const notes = descriptions.map((fields, index) => {
+    const noteNumber = project.nextNoteNumber + index;
+    return createNote(project, {
+      id: `note-${noteNumber}`,
+      noteNumber,
+      levelId: project.levels[0].id,
+      position: { x: 1000, y: 1000 },
+      createdAt: project.createdAt,
+      ...fields,
+    });
+  });
+  return {
+    ...plan,
+    project: { ...project, nextNoteNumber: project.nextNoteNumber + notes.length },
+    notes: [...plan.notes, ...notes],
+  };
 }

@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { readFontFile } from '@/dev/fakes/readFontFile';
 import { createPlanFile } from '@/domain/export/createPlanFile';
 import { createCsvFile } from '@/domain/export/csv/createCsvFile';
-import { writeTakeoffCsv } from '@/domain/export/csv/writeTakeoffCsv';
+import { formatTakeoffCsv } from '@/domain/export/csv/formatTakeoffCsv';
 import {
   EXPORT_FORMATS,
   getDefaultExportOptions,
@@ -38,7 +38,7 @@ async function renderPlans([plansFile, outputDirectory]: string[]): Promise<void
     const files = EXPORT_FORMATS.map((format) =>
       createPlanFile(format === 'pdf' ? document : { ...document, pages: planPages }, format),
     );
-    files.push(createCsvFile(plan.project.name, writeTakeoffCsv(plan, '.')));
+    files.push(createCsvFile(plan.project.name, formatTakeoffCsv(plan, '.')));
     for (const file of files) await writeExportFile(file, outputDirectory);
   }
 }

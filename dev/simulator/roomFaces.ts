@@ -1,5 +1,11 @@
 import type { CapturedOpening } from '@/domain/capture/capturedRoom';
-import { expandBounds, getBounds, getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
+import {
+  expandBounds,
+  getBounds,
+  getBoundsCenter,
+  getBoundsCorners,
+  type Bounds,
+} from '@/domain/geometry/bounds';
 import { getCrossProduct, getDirection, getDistance, type Point } from '@/domain/geometry/point';
 import { getEdges } from '@/domain/geometry/polygon';
 import { getPointAlong, getSegmentLength, type Segment } from '@/domain/geometry/segment';
@@ -34,23 +40,14 @@ function getWallBrightness({ start, end }: Segment): number {
   return 0.86 + 0.12 * direction.y ** 2;
 }
 
-function getFootprintCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
-  return [
-    { x: minX, y: minY },
-    { x: maxX, y: minY },
-    { x: maxX, y: maxY },
-    { x: minX, y: maxY },
-  ];
-}
-
 function createHorizontalFace(footprint: Bounds, heightMm: number, color: string): Face {
-  const corners = getFootprintCorners(footprint);
+  const corners = getBoundsCorners(footprint);
   return { color, vertices: corners.map((corner) => createFlatPoint(corner, heightMm)) };
 }
 
 /** In elevation, x is the distance along edge and y is the height above the floor. */
 function createVerticalFace(edge: Segment, elevation: Bounds, color: string): Face {
-  const corners = getFootprintCorners(elevation);
+  const corners = getBoundsCorners(elevation);
   return { color, vertices: corners.map(({ x, y }) => createFlatPoint(getPointAlong(edge, x), y)) };
 }
 
@@ -100,7 +97,7 @@ function createWallFaces(room: FlatRoom, edge: Segment, edgeIndex: number): Face
 }
 
 function createBoxFaces(box: Box, viewer: Point): Face[] {
-  const sides = getEdges(getFootprintCorners(box), true)
+  const sides = getEdges(getBoundsCorners(box), true)
     .filter((edge) => !isSeenFromInside(edge, viewer))
     .map((edge) => {
       const side = { minX: 0, minY: box.bottomMm, maxX: getSegmentLength(edge), maxY: box.topMm };
@@ -119,7 +116,7 @@ export function createBackgroundFaces(room: FlatRoom): Face[] {
     return createHorizontalFace(plank, 0, shadeColor(room.floorColor, brightness));
   });
   const shadows = room.furniture.map(({ boxes }) => {
-    const footprint = getBounds(boxes.flatMap(getFootprintCorners));
+    const footprint = getBounds(boxes.flatMap(getBoundsCorners));
     return createHorizontalFace(expandBounds(footprint, 30), 0, SHADOW_COLOR);
   });
   return [createHorizontalFace(bounds, CEILING_HEIGHT_MM, TRIM_COLOR), ...planks, ...shadows];

@@ -1,6 +1,7 @@
 import { expandBounds, getBounds, type Bounds } from '@/domain/geometry/bounds';
 import type { Point } from '@/domain/geometry/point';
 import type { ElementRef } from '@/domain/plan/elementRef';
+import { getNoteLocation } from '@/domain/plan/notes/noteEntries';
 import type { Plan } from '@/domain/plan/schema';
 import { splitPlan } from './splitPlan';
 
@@ -28,9 +29,16 @@ export function getLevelBounds(plan: Plan, levelId: string): Bounds {
   return expandBounds(bounds, plan.project.exteriorWallThicknessMm);
 }
 
+/** A note has no extent, so its room is fitted instead, if it is in one. */
+function getFocusElement(plan: Plan, element: ElementRef): ElementRef {
+  const note = element.kind === 'note' && plan.notes.find(({ id }) => id === element.id);
+  const room = note && getNoteLocation(plan, note).room;
+  return room ? { kind: 'room', id: room.id } : element;
+}
+
 /** Falls back to the bounds of the level when element is on another level. */
 export function getFocusBounds(plan: Plan, levelId: string, element: ElementRef): Bounds {
-  const points = getLevelPoints(splitPlan(plan, element).dragged, levelId);
+  const points = getLevelPoints(splitPlan(plan, getFocusElement(plan, element)).dragged, levelId);
   if (points.length === 0) return getLevelBounds(plan, levelId);
   return expandBounds(getBounds(points), FOCUS_MARGIN_MM);
 }

@@ -1,7 +1,7 @@
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
 import { getRoomGroup } from '@/domain/plan/adjacency/roomContents';
-import { getRecord, mapRecords, removeRecords } from '@/domain/plan/edits/recordLists';
 import type { ElementRef } from '@/domain/plan/elementRef';
+import { getRecord, mapRecords, removeRecords } from '@/domain/plan/recordLists';
 import type { Opening, Plan } from '@/domain/plan/schema';
 
 type PlanRecords = Pick<Plan, 'rooms' | 'dimensions' | 'openings' | 'notes'>;

@@ -1,11 +1,9 @@
 import type { Point } from '@/domain/geometry/point';
-import type { Dimension } from '@/domain/plan/schema';
+import { ANGLE_LOCKS_DEG, type Dimension } from '@/domain/plan/schema';
 import type { Selection } from './selection';
 
 export type ToolId = 'select' | 'draw' | 'dimension' | 'door' | 'window' | 'note';
 
-/** 0 disables the constraint. */
-export const ANGLE_LOCKS_DEG = [0, 15, 45, 90] as const;
 export type AngleLockDeg = (typeof ANGLE_LOCKS_DEG)[number];
 
 /** The points placed so far for a room or dimension that is not yet in the plan. */

@@ -10,8 +10,3 @@ export interface ExportFile {
   mimeType: string;
   writeContents(sink: ByteSink, onProgress: ProgressListener): Promise<void>;
 }
-
-/** Lets pending touches and renders run during a long export. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}

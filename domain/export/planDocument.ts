@@ -1,8 +1,8 @@
 import type { Plan } from '@/domain/plan/schema';
 import type { FontLoader } from '@/domain/text/fontIds';
 import { loadTypesetter, type Typesetter } from '@/domain/text/typesetter';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 import { buildModelDrawing } from './buildModelDrawing';
-import { yieldToEventLoop } from './exportFile';
 import { getExportedLevels, type ExportOptions } from './exportOptions';
 import { centerDrawing } from './layout/centerDrawing';
 import { findFitAlternatives, type FitAlternatives } from './layout/fitAlternatives';

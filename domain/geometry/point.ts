@@ -4,6 +4,9 @@ export interface Point {
   y: number;
 }
 
+/** Lengths and positions that differ by less than this differ only by floating-point error. */
+export const EPSILON_MM = 1e-6;
+
 export const ZERO_VECTOR: Point = { x: 0, y: 0 };
 export const X_AXIS: Point = { x: 1, y: 0 };
 
@@ -34,6 +37,10 @@ export function getCrossProduct(a: Point, b: Point): number {
 
 export function getDistance(a: Point, b: Point): number {
   return Math.hypot(b.x - a.x, b.y - a.y);
+}
+
+export function arePointsEqual(a: Point, b: Point): boolean {
+  return getDistance(a, b) < EPSILON_MM;
 }
 
 export function getMidpoint(a: Point, b: Point): Point {

@@ -37,3 +37,8 @@ export function editEach<Item>(
     plan,
   );
 }
+
+/** Returns one edit that applies edits in order. */
+export function combineEdits(edits: PlanEdit[]): PlanEdit {
+  return (plan) => editEach(plan, edits, (currentPlan, edit) => edit(currentPlan));
+}

@@ -3,3 +3,8 @@ export interface ElementRef {
   kind: 'room' | 'dimension' | 'opening' | 'note';
   id: string;
 }
+
+export interface EdgeRef {
+  roomId: string;
+  edgeIndex: number;
+}

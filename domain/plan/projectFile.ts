@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '@/domain/utils/parseJson';
 import { validateOutline } from './edits/validateOutline';
 import { MAX_NOTE_COUNT, MAX_ROOM_COUNT } from './limits';
 import { normalizePlan } from './normalizePlan';
@@ -56,15 +57,6 @@ function validateDocument(document: unknown): Plan | UnreadableReason {
   const { data: plan, error } = parsePlan(document);
   if (error) return getUnreadableReason(error.issues[0]);
   return plan.rooms.every(hasValidOutline) && hasValidReferences(plan) ? plan : 'damaged';
-}
-
-/** Returns undefined when text is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 export function serializeProjectFile(plan: Plan): string {

@@ -18,6 +18,9 @@ import {
 export const DIMENSION_STYLES = ['arrow', 'offset'] as const;
 export const NOTE_CATEGORIES = ['general', 'defect', 'punch', 'safety', 'progress'] as const;
 
+/** 0 disables the constraint. */
+export const ANGLE_LOCKS_DEG = [0, 15, 45, 90] as const;
+
 /** Exceeds the diagonal of the coordinate range. */
 const MAX_LENGTH_MM = 3 * MAX_COORDINATE_MM;
 
@@ -110,7 +113,7 @@ const dimensionSchema = z.object({
   lineWidthPt: z.number().positive().max(10),
   textBgColor: colorSchema.nullable(),
   auto: z.boolean(),
-  angleLockDeg: z.literal([0, 15, 45, 90]).nullable(),
+  angleLockDeg: z.literal(ANGLE_LOCKS_DEG).nullable(),
 });
 
 const openingSchema = z.object({

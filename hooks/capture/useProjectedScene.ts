@@ -4,7 +4,7 @@ import type { ViewSize } from '@/domain/capture/overlay/projection';
 import {
   projectScene,
   type ProjectedScene,
-  type Scene,
+  type OverlayScene,
   type SceneEdge,
 } from '@/domain/capture/overlay/scene';
 import type { TrackedWorld } from '@/domain/capture/tracking/trackedWorld';
@@ -14,7 +14,7 @@ import type { ArTracker } from '@/services/capture/arTracker';
 const TEXT_UPDATE_INTERVAL_MS = 125;
 
 export interface SceneSource {
-  buildScene: (world: TrackedWorld) => Scene;
+  buildScene: (world: TrackedWorld) => OverlayScene;
   formatLength: (lengthMm: number) => string;
 }
 
@@ -28,7 +28,7 @@ interface SceneContent {
 const EMPTY_GEOMETRY: ProjectedScene = { markers: [], edges: [], liveEdges: [] };
 const EMPTY_CONTENT: SceneContent = { markerCount: 0, edgeLabels: [], liveEdgeLabels: [] };
 
-function getContent(scene: Scene, formatLength: SceneSource['formatLength']): SceneContent {
+function getContent(scene: OverlayScene, formatLength: SceneSource['formatLength']): SceneContent {
   const getLabel = ({ lengthMm }: SceneEdge): string | null =>
     lengthMm === null ? null : formatLength(lengthMm);
   return {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { yieldToEventLoop, type ExportFile } from '@/domain/export/exportFile';
+import type { ExportFile } from '@/domain/export/exportFile';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 import { useShowToast } from '@/hooks/useShowToast';
 import { writeToExportCache } from '@/services/export/exportCache';
 import type { OutgoingFile } from '@/services/transfer/TransferService';

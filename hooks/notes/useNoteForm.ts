@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Point } from '@/domain/geometry/point';
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
-import { applyChanges, getRecord } from '@/domain/plan/edits/recordLists';
 import {
   addNote,
   getNewNoteContent,
   updateNote,
   type NoteContent,
 } from '@/domain/plan/notes/noteEdits';
+import { applyChanges, getRecord } from '@/domain/plan/recordLists';
 import { createNote } from '@/domain/plan/records';
 import type { Note, Plan } from '@/domain/plan/schema';
 import { useActiveLevel, useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/domain/export/exportFile';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 
 const TIME_SLICE_MS = 50;
 

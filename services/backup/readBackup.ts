@@ -1,7 +1,8 @@
 import type { ByteSink, ProgressListener } from '@/domain/export/exportFile';
 import { sumValues } from '@/domain/geometry/scalar';
-import { parseJson, parseProjectFile } from '@/domain/plan/projectFile';
+import { parseProjectFile } from '@/domain/plan/projectFile';
 import type { Plan } from '@/domain/plan/schema';
+import { parseJson } from '@/domain/utils/parseJson';
 import { createPeriodicYield } from '@/services/async/createPeriodicYield';
 import { getPhotoFileNames } from '@/services/projects/projectPhotos';
 import {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseJson } from '@/domain/plan/projectFile';
+import { parseJson } from '@/domain/utils/parseJson';
 import { ignoreFailure } from '@/services/async/ignoreFailure';
 import type { FileStore } from '@/services/files/FileStore';
 import type { KeyValueStore } from '@/services/files/KeyValueStore';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { buildThumbnail, thumbnailSchema } from '@/domain/drawing/thumbnail';
 import { getProjectTotals } from '@/domain/plan/adjacency/levelTotals';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import type { UnreadableReason } from '@/domain/plan/projectFile';
 import { planSchema, type Plan } from '@/domain/plan/schema';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { UnreadableProjectError } from './revisions';
 
 export const projectSummarySchema = planSchema.shape.project

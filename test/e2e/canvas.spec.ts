@@ -1,5 +1,4 @@
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { dragPlan, getScreenPosition, longPressPlan, tapPlan } from './support/canvas';
 import {
   expect,

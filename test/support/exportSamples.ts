@@ -1,6 +1,5 @@
 import { readFontFile } from '@/dev/fakes/readFontFile';
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { getDefaultExportOptions } from '@/domain/export/exportOptions';
 import { layoutPaperDocument } from '@/domain/export/planDocument';
 

@@ -1,6 +1,10 @@
 import { appendCapture } from '@/dev/samples/appendCapture';
-import { buildPlan, getRectangleCorners, type RoomDescription } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import {
+  appendNotes,
+  buildPlan,
+  getRectangleCorners,
+  type RoomDescription,
+} from '@/dev/samples/buildPlan';
 import type { CapturedRoom } from '@/domain/capture/capturedRoom';
 import { convertToWorldPoint } from '@/domain/capture/worldSpace';
 import { getMeanPoint, rotatePoint } from '@/domain/geometry/point';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { Choice } from '@/components/ui/choices';
 import { IconButton } from '@/components/ui/IconButton';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { undoCaptureStep } from '@/domain/capture/room/captureState';
 import {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { COMPACT_MAX_FONT_SCALE } from '@/components/ui/CompactTextScale';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { Typography } from '@/components/ui/Typography';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useAppTheme } from '@/contexts/ThemeContext';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { Notice } from '@/components/ui/Notice';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import { followWall, isDimensionStale } from '@/domain/plan/edits/dimensions';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { joinDetails } from '@/components/ui/joinDetails';
 import { Typography } from '@/components/ui/Typography';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
-import { NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteEntries';
+import { NOTE_CATEGORY_STYLES, NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteLabels';
 import type { Note } from '@/domain/plan/schema';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { formatCount } from '@/domain/units/formatCount';
 import { ElementActions } from '../ElementActions';
 import type { OpenSheet } from '../sheets/EditorSheetRequest';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { Selection } from '@/domain/editor/selection';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';

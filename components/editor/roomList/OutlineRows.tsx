@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/config/theme';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';

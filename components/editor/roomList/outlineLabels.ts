@@ -1,4 +1,4 @@
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { getDotProduct, type Point } from '@/domain/geometry/point';
 import { convertToDegrees } from '@/domain/geometry/scalar';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';

@@ -1,15 +1,10 @@
 import type { Point } from '@/domain/geometry/point';
-import type { ElementRef } from '@/domain/plan/elementRef';
-
-export interface WallRef {
-  roomId: string;
-  edgeIndex: number;
-}
+import type { EdgeRef, ElementRef } from '@/domain/plan/elementRef';
 
 /** Identifies a sheet of the editor. An ElementRef requests that element's properties. */
 export type EditorSheetRequest =
   | ElementRef
-  | { kind: 'wallLength' | 'newOpening'; wall: WallRef }
+  | { kind: 'wallLength' | 'newOpening'; wall: EdgeRef }
   | { kind: 'moveRoom'; roomId: string }
   | { kind: 'moveCorner'; roomId: string; cornerIndex: number }
   | { kind: 'newNote'; position: Point }

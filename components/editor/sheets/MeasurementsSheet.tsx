@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { getChoiceLabel } from '@/components/ui/choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { joinDetails } from '@/components/ui/joinDetails';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { ListRow } from '@/components/ui/ListRow';
 import { MEASUREMENT_KIND_CHOICES } from '@/components/ui/planChoices';
 import { RowGroup } from '@/components/ui/RowGroup';

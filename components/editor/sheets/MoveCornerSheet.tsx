@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { joinDetails } from '@/components/ui/joinDetails';
 import { Sheet } from '@/components/ui/Sheet';
 import { INPUT_RANGES } from '@/config/inputRanges';
 import { addPoints } from '@/domain/geometry/point';
 import { moveCorner } from '@/domain/plan/edits/corners';
-import { getRecord } from '@/domain/plan/edits/recordLists';
+import { getRecord } from '@/domain/plan/recordLists';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { useTranslationInput } from '@/hooks/editor/useTranslationInput';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { formatCornerName } from '../labels';

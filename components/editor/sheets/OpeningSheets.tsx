@@ -7,11 +7,11 @@ import {
   getDrawnOpening,
   updateOpening,
 } from '@/domain/plan/edits/openings';
-import { getRecord } from '@/domain/plan/edits/recordLists';
+import type { EdgeRef } from '@/domain/plan/elementRef';
+import { getRecord } from '@/domain/plan/recordLists';
 import { createOpening, DEFAULT_OPENING_SIZES } from '@/domain/plan/records';
 import { useEditPlan, useOpenPlan } from '@/hooks/useOpenPlan';
 import { OPENING_KIND_LABELS } from '../labels';
-import type { WallRef } from './EditorSheetRequest';
 import { OpeningForm } from './OpeningForm';
 
 const UNSAVED_ID = 'unsaved';
@@ -35,7 +35,7 @@ export function EditOpeningSheet({ openingId, onClose }: EditOpeningSheetProps):
 }
 
 interface NewOpeningSheetProps {
-  wall: WallRef;
+  wall: EdgeRef;
   onClose: () => void;
 }
 

@@ -4,22 +4,22 @@ import { FieldRow } from '@/components/ui/FieldRow';
 import { NumericField } from '@/components/ui/NumericField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useServices } from '@/contexts/ServicesContext';
 import { INPUT_RANGES } from '@/config/inputRanges';
+import { useServices } from '@/contexts/ServicesContext';
 import { getRoomGeometry } from '@/domain/plan/adjacency/roomGeometry';
-import { getRecord } from '@/domain/plan/edits/recordLists';
-import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
+import type { EdgeRef } from '@/domain/plan/elementRef';
+import { needsLengthConfirmation } from '@/domain/plan/measure/lengthPlausibility';
 import { getScaleCorrectionTargets } from '@/domain/plan/measure/scaleCorrection';
 import { removeMeasuredLength, setMeasuredLength } from '@/domain/plan/measure/setMeasuredLength';
+import { getRecord } from '@/domain/plan/recordLists';
 import { formatCount } from '@/domain/units/formatCount';
 import { useLengthInput } from '@/hooks/useNumericInput';
 import { useEditPlan, useLengthFormatter, useOpenPlan } from '@/hooks/useOpenPlan';
 import { getWallAccuracy } from '../labels';
 import { WallSummary } from '../WallSummary';
-import type { WallRef } from './EditorSheetRequest';
 
 interface WallLengthSheetProps {
-  wall: WallRef;
+  wall: EdgeRef;
   onClose: () => void;
 }
 

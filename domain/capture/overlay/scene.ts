@@ -19,7 +19,7 @@ export interface SceneEdge {
 }
 
 /** What is drawn over the camera image, in world coordinates. */
-export interface Scene {
+export interface OverlayScene {
   markers: Vector3[];
   edges: SceneEdge[];
   /** The edges that end at the reticle. */
@@ -34,7 +34,7 @@ interface ProjectedEdge {
   angleRad: number;
 }
 
-/** Indexes correspond to those of the Scene; null is out of view. */
+/** Indexes correspond to those of the OverlayScene; null is out of view. */
 export interface ProjectedScene {
   markers: (Point | null)[];
   edges: (ProjectedEdge | null)[];
@@ -55,7 +55,7 @@ function getLabelCenter(segment: Segment, viewHeightPt: number): Point {
 }
 
 export function projectScene(
-  scene: Scene,
+  scene: OverlayScene,
   matrix: readonly number[],
   viewSize: ViewSize,
 ): ProjectedScene {

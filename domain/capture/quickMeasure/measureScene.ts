@@ -1,9 +1,9 @@
-import { MAX_SCENE_ITEM_COUNT, type Scene } from '../overlay/scene';
+import { MAX_SCENE_ITEM_COUNT, type OverlayScene } from '../overlay/scene';
 import { locatePoint } from '../tracking/anchoredPoint';
 import type { TrackedWorld } from '../tracking/trackedWorld';
 import { getMeasurementLengthMm, type MeasureState } from './measureState';
 
-export function buildMeasureScene(state: MeasureState, world: TrackedWorld): Scene {
+export function buildMeasureScene(state: MeasureState, world: TrackedWorld): OverlayScene {
   const { aimPoint, anchorPositions } = world;
   const edges = state.measurements
     .slice(-MAX_SCENE_ITEM_COUNT)

@@ -2,7 +2,7 @@ import type { Vector3 } from '@/domain/geometry/vector3';
 import {
   createLabeledEdge,
   MAX_SCENE_ITEM_COUNT,
-  type Scene,
+  type OverlayScene,
   type SceneEdge,
 } from '../overlay/scene';
 import { locatePoint, type AnchoredPoint } from '../tracking/anchoredPoint';
@@ -31,7 +31,7 @@ function createMarkEdges(
   ];
 }
 
-export function buildCaptureScene(state: CaptureState, world: TrackedWorld): Scene {
+export function buildCaptureScene(state: CaptureState, world: TrackedWorld): OverlayScene {
   const { aimPoint, anchorPositions, floor } = world;
   if (!floor || state.corners.length === 0) return { markers: [], edges: [], liveEdges: [] };
   const locate = (point: AnchoredPoint): Vector3 => locatePoint(point, anchorPositions);

@@ -3,7 +3,7 @@ import type { Observation } from '../observation';
 import type { AnchorPositions } from '../tracking/anchoredPoint';
 import { locateObservation, type CaptureState, type PlacedCorner } from './captureState';
 import { createWorldCorrection, type SavedRoom } from './savedRoom';
-import { getCeilingHeightMm, getOpenings, type OpeningDefaults } from './wallMarks';
+import { getCeilingHeightMm, getMarkedOpenings, type OpeningDefaults } from './wallMarks';
 
 interface RoomContext {
   latestRoom: SavedRoom | undefined;
@@ -31,7 +31,7 @@ export function resolveRoom(state: CaptureState, context: RoomContext): Captured
     observations: state.corners.map(resolveObservation),
     closingObservation: state.closingCorner && resolveObservation(state.closingCorner),
     isClosed: state.isClosed,
-    openings: getOpenings(state.marks, context.openingDefaults),
+    openings: getMarkedOpenings(state.marks, context.openingDefaults),
     ceilingHeightMm: getCeilingHeightMm(state.marks),
   };
 }

@@ -82,7 +82,7 @@ export function getCeilingHeightMm(marks: readonly WallMark[]): number | null {
   return marks.find((mark) => mark.kind === 'ceiling')?.end.heightMm ?? null;
 }
 
-export function getOpenings(
+export function getMarkedOpenings(
   marks: readonly WallMark[],
   defaults: OpeningDefaults,
 ): CapturedOpening[] {

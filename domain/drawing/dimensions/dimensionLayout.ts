@@ -1,12 +1,12 @@
 import { createBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { getCrossProduct, type Point } from '@/domain/geometry/point';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getEdgePoint, getRoomGeometry, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import type { Dimension, Plan, Room } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { formatLength } from '@/domain/units/formatLength';
 import type { Units } from '@/domain/units/units';
 import { groupByKey } from '@/domain/utils/groupByKey';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { DrawingContext } from '../drawing';
 import { getTextDirection, LINE_HEIGHT_EM } from '../shapes';
 

@@ -1,7 +1,6 @@
 import { expandBounds } from '@/domain/geometry/bounds';
 import { createSegmentBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { getLeftNormal } from '@/domain/geometry/point';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { createBandBox, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import {
   findRoomAtPoint,
@@ -11,6 +10,7 @@ import {
 import { isDimensionStale } from '@/domain/plan/edits/dimensions';
 import type { Dimension } from '@/domain/plan/schema';
 import { formatLength } from '@/domain/units/formatLength';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { isSelected, type DrawingContext } from '../drawing';
 import { getWallBoxes, isBlocked, type Obstacles } from '../labels/obstacles';
 import {

@@ -1,7 +1,6 @@
 import { expandBounds } from '@/domain/geometry/bounds';
 import { expandBox, overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import {
   createBandBox,
   getRoomGeometry,
@@ -11,6 +10,7 @@ import {
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
 import type { Room } from '@/domain/plan/schema';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { DrawingContext } from '../drawing';
 import { addDoorSwings, getLabelCost, LABEL_COSTS } from '../labels/obstacles';
 import type { ObstacleSearch } from '../labels/placeFixedLabels';

@@ -1,9 +1,9 @@
 import { doBoundsOverlap, type Bounds } from '@/domain/geometry/bounds';
 import { overlapsAnyBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { createBandBox, getRoomGeometry, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import type { Plan, Room } from '@/domain/plan/schema';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { getOpeningSymbols } from '../openings/openingSymbols';
 
 /** What a label must avoid in one part of the plan. Placed labels are appended to it. */

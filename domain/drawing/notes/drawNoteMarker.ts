@@ -1,6 +1,6 @@
 import { createBox } from '@/domain/geometry/orientedBox';
 import { X_AXIS, ZERO_VECTOR, type Point } from '@/domain/geometry/point';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
+import { NOTE_CATEGORY_STYLES } from '@/domain/plan/notes/noteLabels';
 import type { Note } from '@/domain/plan/schema';
 import { getLegibleColor } from '../colors';
 import type { DrawingOptions } from '../drawing';

@@ -2,7 +2,7 @@ import { getBoxPoint, getDistanceToBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/point';
 import { clampValue } from '@/domain/geometry/scalar';
 import { getPointAlong } from '@/domain/geometry/segment';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
+import { NOTE_CATEGORY_STYLES } from '@/domain/plan/notes/noteLabels';
 import { getLegibleColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Primitive } from '../primitives';

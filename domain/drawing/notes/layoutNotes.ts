@@ -7,10 +7,10 @@ import {
 import { createBox, type OrientedBox } from '@/domain/geometry/orientedBox';
 import { X_AXIS } from '@/domain/geometry/point';
 import { clampValue } from '@/domain/geometry/scalar';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import type { Note } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { wrapText } from '@/domain/text/wrapText';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { isSelected, type DrawingContext } from '../drawing';
 import { LINE_HEIGHT_EM } from '../shapes';
 import { MARKER_EXTENT_EM, MARKER_RADIUS_EM } from './drawNoteMarker';

@@ -1,9 +1,9 @@
 import { createBox, type OrientedBox } from '@/domain/geometry/orientedBox';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
 import { getEdgePoint, getRoomGeometry, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import { getGapMm, getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
 import type { Opening, Plan, Room } from '@/domain/plan/schema';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { Contour } from '../primitives';
 import { createBoxContour, createPolyline } from '../shapes';
 import { getDoorLeaves, isSlidingDoor, type DoorLeaf } from './doorLeaves';

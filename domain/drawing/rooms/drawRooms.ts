@@ -1,5 +1,4 @@
 import { isClockwise, isPointInPolygon } from '@/domain/geometry/polygon';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import {
   compareRoomsBySize,
   getCoveringRooms,
@@ -15,6 +14,7 @@ import { findNearbyRooms } from '@/domain/plan/adjacency/roomIndex';
 import { getSharedWalls } from '@/domain/plan/adjacency/sharedWalls';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { groupByKey } from '@/domain/utils/groupByKey';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { getFloorColor } from '../colors';
 import type { DrawingContext } from '../drawing';
 import type { Contour, PathPrimitive } from '../primitives';

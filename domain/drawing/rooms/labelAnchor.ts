@@ -1,9 +1,9 @@
 import polylabel from 'polylabel';
 import { getDistanceToBox } from '@/domain/geometry/orientedBox';
 import { getPerpendicular, offsetPoint, X_AXIS, type Point } from '@/domain/geometry/point';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getRoomGeometry, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import type { Room } from '@/domain/plan/schema';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { getTextDirection } from '../shapes';
 
 /** The precision of the pole, as a fraction of the room's area-to-perimeter ratio. */

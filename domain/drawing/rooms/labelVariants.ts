@@ -1,10 +1,10 @@
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import type { Room } from '@/domain/plan/schema';
 import type { TextMeasurer } from '@/domain/text/textMeasurer';
 import { truncateText } from '@/domain/text/truncateText';
 import { wrapText } from '@/domain/text/wrapText';
 import { formatArea } from '@/domain/units/formatQuantity';
 import type { Units } from '@/domain/units/units';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { LINE_HEIGHT_EM } from '../shapes';
 
 const AREA_SIZE_EM = 0.88;

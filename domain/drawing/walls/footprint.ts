@@ -1,11 +1,11 @@
 import { EndType, FillRule, inflatePaths, JoinType, union, type Paths64 } from 'clipper2-ts';
 import { CLIPPER_UNITS_PER_MM } from '@/domain/geometry/clipperPaths';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { getRoomCenter, getRoomClipperPath, hasWalls } from '@/domain/plan/adjacency/roomGeometry';
 import { findNearbyRooms, getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
 import { MAX_COORDINATE_MM, MAX_WALL_THICKNESS_MM } from '@/domain/plan/limits';
 import type { Plan, Room } from '@/domain/plan/schema';
 import { groupByKey } from '@/domain/utils/groupByKey';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 
 /** Rooms that are inflated by this distance merge across any gap that is a shared wall. */
 const CLOSING_RADIUS_MM = MAX_WALL_THICKNESS_MM / 2 + 0.2;

@@ -1,7 +1,6 @@
-import { addPoints, subtractPoints, type Point } from '@/domain/geometry/point';
+import { addPoints, arePointsEqual, subtractPoints, type Point } from '@/domain/geometry/point';
 import { getNearestPoint } from '@/domain/geometry/segment';
 import { findCorner, insertCorner, moveCorner } from '@/domain/plan/edits/corners';
-import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
 import type { Room } from '@/domain/plan/schema';
 import { snapPointToGrid } from '../snapping/grid';
 import { snapCorner } from '../snapping/snapCorner';

@@ -1,7 +1,7 @@
 import { offsetPoint, type Point } from '@/domain/geometry/point';
 import { getDistanceAlong, getPointAlong } from '@/domain/geometry/segment';
 import { clampOpening, updateOpening } from '@/domain/plan/edits/openings';
-import { getRecord } from '@/domain/plan/edits/recordLists';
+import { getRecord } from '@/domain/plan/recordLists';
 import type { Opening } from '@/domain/plan/schema';
 import { snapValueToGrid } from '../snapping/grid';
 import { getSnapToleranceMm } from '../snapping/tolerances';

@@ -1,5 +1,6 @@
 import { getPointBounds } from '@/domain/geometry/bounds';
 import {
+  arePointsEqual,
   getAngleRad,
   getDotProduct,
   offsetPoint,
@@ -8,7 +9,6 @@ import {
   type Point,
 } from '@/domain/geometry/point';
 import { convertToRadians, roundToIncrement } from '@/domain/geometry/scalar';
-import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
 import { findFaceAt } from '../hitTest';
 import type { ToolContext } from '../tool';
 import { snapPoint, type Snap } from './snapPoint';

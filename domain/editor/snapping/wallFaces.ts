@@ -8,10 +8,11 @@ import {
 } from '@/domain/geometry/point';
 import { getEdgeVectors } from '@/domain/geometry/polygon';
 import { findDominantVector } from '@/domain/geometry/skew';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
-import { getRoomGeometry, hasWalls, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
+import { getRoomGeometry, type RoomEdge } from '@/domain/plan/adjacency/roomGeometry';
 import { findRoomsInBounds } from '@/domain/plan/adjacency/roomIndex';
+import { getWallThicknessMm } from '@/domain/plan/adjacency/sharedWalls';
 import type { Project, Room } from '@/domain/plan/schema';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { ToolContext } from '../tool';
 
 /** Rooms within this distance of a dragged element supply its snap targets. */
@@ -40,12 +41,6 @@ export const getRoomAxis = memoizeByIdentity(({ corners, closed }: Room): Point 
 /** Returns the distance from the line of face to point; positive outside the face's room. */
 export function getSignedDistance(face: WallFace, point: Point): number {
   return getDotProduct(subtractPoints(point, face.start), face.normal);
-}
-
-/** Returns the thickness of the wall that separates two adjoining rooms. */
-export function getWallThicknessMm(project: Project, room: Room, neighbor: Room): number {
-  if (hasWalls(room) && hasWalls(neighbor)) return project.interiorWallThicknessMm;
-  return hasWalls(room) || hasWalls(neighbor) ? project.exteriorWallThicknessMm : 0;
 }
 
 /** Moves a neighbor's face to the far side of its wall, where an edge of room adjoins it. */

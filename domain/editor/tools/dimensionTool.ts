@@ -1,8 +1,7 @@
 import { createSegmentBox, getBoxPoint } from '@/domain/geometry/orientedBox';
-import type { Point } from '@/domain/geometry/point';
+import { arePointsEqual, type Point } from '@/domain/geometry/point';
 import { findRoomAtPoint } from '@/domain/plan/adjacency/roomIndex';
 import { addDimension } from '@/domain/plan/edits/dimensions';
-import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
 import { snapNextPoint } from '../snapping/snapNextPoint';
 import type { Drag, DragStep, Tool, ToolContext, ToolResult } from '../tool';
 import { EMPTY_DRAFT } from '../toolState';

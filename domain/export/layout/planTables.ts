@@ -3,10 +3,11 @@ import { PAPER_STYLE } from '@/domain/drawing/styles';
 import { ZERO_VECTOR } from '@/domain/geometry/point';
 import { getLevelTotals } from '@/domain/plan/adjacency/levelTotals';
 import { getLevelRooms } from '@/domain/plan/adjacency/roomIndex';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
 import { getNoteLocation } from '@/domain/plan/notes/noteEntries';
+import { NOTE_CATEGORY_STYLES } from '@/domain/plan/notes/noteLabels';
 import type { Note, Plan, Room } from '@/domain/plan/schema';
 import { isTextRightToLeft } from '@/domain/text/bidiRuns';
+import { DETAIL_SEPARATOR, joinDetails } from '@/domain/text/joinDetails';
 import { formatLength } from '@/domain/units/formatLength';
 import { formatArea } from '@/domain/units/formatQuantity';
 import type { Table, TableRow } from './table';
@@ -25,8 +26,8 @@ function formatKeyNote(plan: Plan, note: Note): string {
     note.assignee && `Assigned to ${note.assignee}`,
   ];
   // Right-to-left text starts its own line, so that it keeps its base direction.
-  const separator = isTextRightToLeft(note.text) ? '\n' : ' · ';
-  return [details.filter(Boolean).join(' · '), note.text.trim()].filter(Boolean).join(separator);
+  const separator = isTextRightToLeft(note.text) ? '\n' : DETAIL_SEPARATOR;
+  return [joinDetails(details), note.text.trim()].filter(Boolean).join(separator);
 }
 
 export function createKeyNotesTable(plan: Plan, levelId: string): Table {

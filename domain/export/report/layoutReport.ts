@@ -4,7 +4,7 @@ import { listNoteGroups, type NoteGrouping } from '@/domain/plan/notes/noteGroup
 import type { Level, Note, Plan } from '@/domain/plan/schema';
 import type { FontLoader } from '@/domain/text/fontIds';
 import { loadTypesetter, type Typesetter } from '@/domain/text/typesetter';
-import { yieldToEventLoop } from '../exportFile';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 import { getDefaultExportOptions, getExportedLevels, type ExportOptions } from '../exportOptions';
 import { convertToMarker } from '../layout/buildFittingDrawing';
 import { findFittingScale } from '../layout/fitAlternatives';

@@ -1,12 +1,9 @@
 import { drawNoteMarker } from '@/domain/drawing/notes/drawNoteMarker';
 import { PAPER_STYLE } from '@/domain/drawing/styles';
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
-import {
-  formatNoteLocation,
-  NOTE_STATUS_LABELS,
-  type NoteEntry,
-} from '@/domain/plan/notes/noteEntries';
+import { formatNoteLocation, type NoteEntry } from '@/domain/plan/notes/noteEntries';
+import { NOTE_CATEGORY_STYLES, NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteLabels';
 import { isTextRightToLeft } from '@/domain/text/bidiRuns';
+import { joinDetails } from '@/domain/text/joinDetails';
 import { wrapText } from '@/domain/text/wrapText';
 import { formatDate } from '@/domain/units/formatDate';
 import type { PageFrame } from '../layout/pageFrame';
@@ -51,7 +48,7 @@ export function layoutNoteHeader(
   const text = layoutParagraphs(
     [
       { text: isContinued ? `${title} (continued)` : title, style: TEXT_STYLES.heading },
-      { text: details.filter(Boolean).join(' · '), style: DETAIL_STYLE },
+      { text: joinDetails(details), style: DETAIL_STYLE },
     ],
     widthPt - INDENT_PT,
     frame.measureText,

@@ -1,6 +1,6 @@
 import { translateBounds } from '@/domain/geometry/bounds';
 import type { NoteGroup } from '@/domain/plan/notes/noteGroups';
-import { yieldToEventLoop } from '../exportFile';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 import type { PageFrame, Sheet } from '../layout/pageFrame';
 import { TEXT_STYLES } from '../layout/pagePrimitives';
 import { getSize } from '../layout/planSize';

@@ -1,11 +1,7 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 import { createFileName } from '../createFileName';
-import {
-  yieldToEventLoop,
-  type ByteSink,
-  type ExportFile,
-  type ProgressListener,
-} from '../exportFile';
+import type { ByteSink, ExportFile, ProgressListener } from '../exportFile';
 
 const MIME_TYPES = { eps: 'application/postscript', svg: 'image/svg+xml', dxf: 'image/vnd.dxf' };
 

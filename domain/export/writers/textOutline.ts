@@ -1,7 +1,7 @@
 import type { TextPrimitive } from '@/domain/drawing/primitives';
-import { memoizeByIdentity } from '@/domain/plan/adjacency/memoizeByIdentity';
 import { UNITS_PER_EM, type ShapedGlyph } from '@/domain/text/fontFace';
 import type { Typesetter } from '@/domain/text/typesetter';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { formatNumbers } from './formatNumber';
 import { formatLineMatrix, positionGlyphs } from './textPlacement';
 

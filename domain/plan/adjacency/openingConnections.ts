@@ -1,8 +1,8 @@
 import { getDistanceAlong } from '@/domain/geometry/segment';
 import { findMinBy } from '@/domain/utils/findMinBy';
 import { groupByKey } from '@/domain/utils/groupByKey';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { Opening, Plan, Room } from '../schema';
-import { memoizeByIdentity } from './memoizeByIdentity';
 import { getEdgePoint, getRoomGeometry, hasWalls } from './roomGeometry';
 import { getSharedWalls, type SharedWall } from './sharedWalls';
 

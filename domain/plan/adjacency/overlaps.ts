@@ -4,8 +4,8 @@ import { convertFromClipperPath, getClipperAreaMm2 } from '@/domain/geometry/cli
 import { expandBox, overlapsAnyBox } from '@/domain/geometry/orientedBox';
 import type { Point } from '@/domain/geometry/point';
 import { isPointInPolygon } from '@/domain/geometry/polygon';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { Plan, Room } from '../schema';
-import { memoizeByIdentity } from './memoizeByIdentity';
 import { getRoomClipperPath, getRoomGeometry } from './roomGeometry';
 import { findNearbyRooms } from './roomIndex';
 

@@ -4,8 +4,8 @@ import { createBox, createSegmentBox, type OrientedBox } from '@/domain/geometry
 import type { Point } from '@/domain/geometry/point';
 import { getEdges, getOutwardNormals, isPointInPolygon } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { Room } from '../schema';
-import { memoizeByIdentity } from './memoizeByIdentity';
 
 export interface RoomEdge extends Segment {
   lengthMm: number;

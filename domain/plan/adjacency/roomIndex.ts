@@ -3,9 +3,9 @@ import type { Point } from '@/domain/geometry/point';
 import { createSpatialSearch } from '@/domain/geometry/spatialIndex';
 import { findMinBy } from '@/domain/utils/findMinBy';
 import { groupByKey } from '@/domain/utils/groupByKey';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { MAX_WALL_THICKNESS_MM } from '../limits';
 import type { Plan, Room } from '../schema';
-import { memoizeByIdentity } from './memoizeByIdentity';
 import { getRoomGeometry, isPointInRoom } from './roomGeometry';
 
 const groupRoomsByLevel = memoizeByIdentity((rooms: Room[]) =>

@@ -1,10 +1,10 @@
 import { doBoundsOverlap, expandBounds } from '@/domain/geometry/bounds';
 import { getDotProduct, subtractPoints } from '@/domain/geometry/point';
 import { convertToRadians } from '@/domain/geometry/scalar';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import { MAX_WALL_THICKNESS_MM } from '../limits';
-import type { Plan, Room } from '../schema';
-import { memoizeByIdentity } from './memoizeByIdentity';
-import { getEdgePoint, getRoomGeometry, hasFloor, type RoomEdge } from './roomGeometry';
+import type { Plan, Project, Room } from '../schema';
+import { getEdgePoint, getRoomGeometry, hasFloor, hasWalls, type RoomEdge } from './roomGeometry';
 import { findNearbyRooms } from './roomIndex';
 
 /** Two edges face each other when their normals are within this angle of being opposite. */
@@ -72,4 +72,10 @@ const findSharedWalls = memoizeByIdentity((room: Room, nearbyRooms: Room[]): Sha
 /** Only interior rooms and outdoor areas share walls. */
 export function getSharedWalls(plan: Plan, room: Room): SharedWall[] {
   return hasFloor(room) ? findSharedWalls(room, findNearbyRooms(plan, room)) : [];
+}
+
+/** Returns the thickness of the wall that separates two adjoining rooms. */
+export function getWallThicknessMm(project: Project, room: Room, neighbor: Room): number {
+  if (hasWalls(room) && hasWalls(neighbor)) return project.interiorWallThicknessMm;
+  return hasWalls(room) || hasWalls(neighbor) ? project.exteriorWallThicknessMm : 0;
 }

@@ -1,12 +1,12 @@
-import { getDistance, type Point } from '@/domain/geometry/point';
+import { arePointsEqual, getDistance, type Point } from '@/domain/geometry/point';
 import { getEdge } from '@/domain/geometry/polygon';
 import { isRejected, type EditResult, type IdFactory } from '../edit';
+import type { EdgeRef } from '../elementRef';
 import { MIN_CORNER_DISTANCE_MM } from '../limits';
+import { getRecord } from '../recordLists';
 import { createAutoDimension } from '../records';
 import type { Plan, Room } from '../schema';
-import { getRecord } from './recordLists';
 import { replaceCorners } from './replaceCorners';
-import { arePointsEqual } from './validateOutline';
 
 interface CornerRef {
   roomId: string;
@@ -48,7 +48,7 @@ export function moveCorner(
 /** The new corner has index edgeIndex + 1. The edge that starts at it gets an auto dimension. */
 export function insertCorner(
   plan: Plan,
-  { roomId, edgeIndex, position }: { roomId: string; edgeIndex: number; position: Point },
+  { roomId, edgeIndex, position }: EdgeRef & { position: Point },
   createId: IdFactory,
 ): EditResult {
   const { corners } = getRecord(plan.rooms, roomId);

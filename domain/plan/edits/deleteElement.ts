@@ -1,7 +1,7 @@
 import type { ElementRef } from '../elementRef';
+import { applyChanges, removeRecords } from '../recordLists';
 import type { Plan } from '../schema';
 import { getCounterpart } from './openings';
-import { applyChanges, removeRecords } from './recordLists';
 
 /**
  * A room is deleted with its openings and dimensions; the notes that lie in it remain. An opening

@@ -1,13 +1,13 @@
+import { arePointsEqual } from '@/domain/geometry/point';
 import { getEdge, getEdges } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
 import { findEnclosingRoom } from '../adjacency/roomContents';
 import { getLevelRooms } from '../adjacency/roomIndex';
 import type { EditRejection, EditResult, IdFactory } from '../edit';
 import { isWithinCoordinateLimit, MAX_COORDINATE_MM } from '../limits';
+import { applyChanges, getRecord, mapRecords, updateRecord } from '../recordLists';
 import { createAutoDimension, createDimension } from '../records';
 import type { Dimension, Plan, Room } from '../schema';
-import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
-import { arePointsEqual } from './validateOutline';
 
 type DimensionChanges = Partial<
   Omit<Dimension, 'id' | 'projectId' | 'levelId' | 'roomId' | 'edgeIndex' | 'auto'>

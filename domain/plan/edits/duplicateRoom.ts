@@ -1,9 +1,9 @@
 import { isRejected, type EditResult, type IdFactory } from '../edit';
+import { getRecord } from '../recordLists';
 import type { Plan } from '../schema';
 import { copyRooms } from './copyRooms';
 import { getFreeTranslation } from './freePosition';
 import { getCopyName } from './names';
-import { getRecord } from './recordLists';
 import { transformRoom } from './transformRoom';
 
 /** Appends a copy with the id copyId beside the existing rooms. */

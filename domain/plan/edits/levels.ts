@@ -1,9 +1,9 @@
 import { getLevelRooms } from '../adjacency/roomIndex';
 import type { EditResult, IdFactory } from '../edit';
+import { applyChanges, getRecord, removeRecords, updateRecord } from '../recordLists';
 import type { Level, Plan } from '../schema';
 import { copyRooms } from './copyRooms';
 import { getCopyName, getNumberedName } from './names';
-import { applyChanges, getRecord, removeRecords, updateRecord } from './recordLists';
 
 function setLevels(plan: Plan, levels: Level[]): Plan {
   return applyChanges(plan, { project: applyChanges(plan.project, { levels }) });

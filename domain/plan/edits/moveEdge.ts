@@ -1,4 +1,5 @@
 import {
+  EPSILON_MM,
   getDirection,
   getDotProduct,
   getLeftNormal,
@@ -8,11 +9,11 @@ import {
 import { getEdge, isWindingReversed } from '@/domain/geometry/polygon';
 import { convertToRadians } from '@/domain/geometry/scalar';
 import type { EditResult } from '../edit';
+import type { EdgeRef } from '../elementRef';
+import { getRecord } from '../recordLists';
 import type { Plan } from '../schema';
 import { findCorner } from './corners';
-import { getRecord } from './recordLists';
 import { replaceCorners } from './replaceCorners';
-import { EPSILON_MM } from './validateOutline';
 
 /** Along an adjacent edge at a smaller angle, a corner would travel much further than the edge. */
 const MIN_SLIDE_SINE = Math.sin(convertToRadians(25));
@@ -33,7 +34,7 @@ function slideCorner(
 /** Moves an edge by the normal component of translation. Adjacent edges keep their angles. */
 export function moveEdge(
   plan: Plan,
-  { roomId, edgeIndex, translation }: { roomId: string; edgeIndex: number; translation: Point },
+  { roomId, edgeIndex, translation }: EdgeRef & { translation: Point },
 ): EditResult {
   const room = getRecord(plan.rooms, roomId);
   const { start, end } = getEdge(room.corners, edgeIndex);

@@ -1,3 +1,4 @@
+import { EPSILON_MM } from '@/domain/geometry/point';
 import { getEdge } from '@/domain/geometry/polygon';
 import { clampValue } from '@/domain/geometry/scalar';
 import {
@@ -11,10 +12,9 @@ import {
   getRoomOpenings,
   type OpeningConnection,
 } from '../adjacency/openingConnections';
+import { applyChanges, getRecord, removeRecords, updateRecord } from '../recordLists';
 import { createOpening } from '../records';
 import type { Opening, Plan } from '../schema';
-import { applyChanges, getRecord, removeRecords, updateRecord } from './recordLists';
-import { EPSILON_MM } from './validateOutline';
 
 const MIRRORED_SWINGS = { left: 'right', right: 'left', none: 'none' } as const;
 

@@ -1,5 +1,5 @@
+import { applyChanges, removeRecords, updateRecord } from '../recordLists';
 import type { Plan, QuickMeasurement } from '../schema';
-import { applyChanges, removeRecords, updateRecord } from './recordLists';
 
 export function addQuickMeasurement(plan: Plan, fields: Omit<QuickMeasurement, 'projectId'>): Plan {
   const measurement = { ...fields, projectId: plan.project.id };

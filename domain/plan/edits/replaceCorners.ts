@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geometry/point';
+import { EPSILON_MM, type Point } from '@/domain/geometry/point';
 import { getEdge, getEdgeLength } from '@/domain/geometry/polygon';
 import {
   getDistanceAlong,
@@ -8,11 +8,11 @@ import {
 } from '@/domain/geometry/segment';
 import { findMinBy } from '@/domain/utils/findMinBy';
 import type { EditResult } from '../edit';
+import { applyChanges, getRecord, mapRecords, updateRecord } from '../recordLists';
 import { measureOutline } from '../records';
 import type { Dimension, MeasuredLength, Opening, Plan, Room } from '../schema';
 import { clampOpening } from './openings';
-import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
-import { EPSILON_MM, validateOutline } from './validateOutline';
+import { validateOutline } from './validateOutline';
 
 /** Returns the edges that replace an edge: two when it is split, none when it is removed. */
 type EdgeMapper = (oldEdgeIndex: number) => number[];

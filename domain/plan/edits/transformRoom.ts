@@ -3,8 +3,8 @@ import { getRoomGroup, type RoomGroup } from '../adjacency/roomContents';
 import { getRoomCenter } from '../adjacency/roomGeometry';
 import type { EditResult } from '../edit';
 import { isWithinCoordinateLimit } from '../limits';
+import { getRecord, mapRecords } from '../recordLists';
 import type { Plan, Room } from '../schema';
-import { getRecord, mapRecords } from './recordLists';
 
 interface RoomTransform {
   roomId: string;

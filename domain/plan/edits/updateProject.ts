@@ -4,8 +4,8 @@ import {
   getNearestScaleDenominator,
 } from '@/domain/units/counterparts';
 import type { Units } from '@/domain/units/units';
+import { applyChanges, mapRecords } from '../recordLists';
 import type { Plan, Project } from '../schema';
-import { applyChanges, mapRecords } from './recordLists';
 
 export type ProjectChanges = Partial<
   Omit<Project, 'id' | 'createdAt' | 'updatedAt' | 'levels' | 'nextNoteNumber'>

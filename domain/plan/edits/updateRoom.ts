@@ -1,6 +1,6 @@
 import { getRoomGroup } from '../adjacency/roomContents';
+import { applyChanges, getRecord, mapRecords, updateRecord } from '../recordLists';
 import type { Plan, Room } from '../schema';
-import { applyChanges, getRecord, mapRecords, updateRecord } from './recordLists';
 
 type RoomChanges = Partial<Pick<Room, 'name' | 'fillColor' | 'kind' | 'ceilingHeightMm'>>;
 

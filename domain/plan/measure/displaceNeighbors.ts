@@ -1,10 +1,9 @@
-import { getDotProduct, scalePoint, type Point } from '@/domain/geometry/point';
+import { EPSILON_MM, getDotProduct, scalePoint, type Point } from '@/domain/geometry/point';
 import { getRoomGeometry, type RoomEdge } from '../adjacency/roomGeometry';
 import { getGapMm, getSharedWalls, type SharedWall } from '../adjacency/sharedWalls';
 import { editEach, type EditResult } from '../edit';
-import { getRecord } from '../edits/recordLists';
 import { translateRooms } from '../edits/transformRoom';
-import { EPSILON_MM } from '../edits/validateOutline';
+import { getRecord } from '../recordLists';
 import type { Plan, Room } from '../schema';
 import { MIN_WALL_THICKNESS_MM } from './separateRooms';
 

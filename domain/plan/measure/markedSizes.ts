@@ -1,9 +1,9 @@
 import type { CapturedRoom } from '@/domain/capture/capturedRoom';
+import { EPSILON_MM } from '@/domain/geometry/point';
 import { getEdgeLength } from '@/domain/geometry/polygon';
 import type { Units } from '@/domain/units/units';
 import { clampOpening } from '../edits/openings';
-import { applyChanges, getRecord, mapRecords, updateRecord } from '../edits/recordLists';
-import { EPSILON_MM } from '../edits/validateOutline';
+import { applyChanges, getRecord, mapRecords, updateRecord } from '../recordLists';
 import { DEFAULT_OPENING_SIZES } from '../records';
 import type { Opening, Plan } from '../schema';
 import { getScaleFactor, hasCapture } from './roomCapture';

@@ -1,10 +1,9 @@
-import { getDotProduct, subtractPoints, type Point } from '@/domain/geometry/point';
+import { EPSILON_MM, getDotProduct, subtractPoints, type Point } from '@/domain/geometry/point';
 import { clampValue } from '@/domain/geometry/scalar';
 import { getOpeningConnections } from '../adjacency/openingConnections';
 import { getEdgePoint, getRoomGeometry, type RoomEdge } from '../adjacency/roomGeometry';
 import { clampOpening } from '../edits/openings';
-import { getRecord, updateRecord } from '../edits/recordLists';
-import { EPSILON_MM } from '../edits/validateOutline';
+import { getRecord, updateRecord } from '../recordLists';
 import type { Opening, Plan } from '../schema';
 
 function locateOpening(plan: Plan, openingId: string): Opening & { edge: RoomEdge; center: Point } {

@@ -3,7 +3,7 @@ import { fitRoom } from '@/domain/capture/fit/fitRoom';
 import type { RoomCapture } from '@/domain/capture/observation';
 import { getPerimeter } from '@/domain/geometry/polygon';
 import { sumValues } from '@/domain/geometry/scalar';
-import { memoizeByIdentity } from '../adjacency/memoizeByIdentity';
+import { memoizeByIdentity } from '@/domain/utils/memoizeByIdentity';
 import type { Plan, Room } from '../schema';
 
 export type RoomWithCapture = Room & { capture: RoomCapture };

@@ -1,7 +1,7 @@
 import { getMeanPoint, offsetPoint, subtractPoints, type Point } from '@/domain/geometry/point';
 import { editEach, isRejected, type EditResult } from '../edit';
-import { getRecord } from '../edits/recordLists';
 import { transformRoom } from '../edits/transformRoom';
+import { getRecord } from '../recordLists';
 import type { Plan } from '../schema';
 import { getPivot, selectFixedEdges } from './alignment';
 import { refitRoom } from './refitRoom';

@@ -1,19 +1,15 @@
 import { getEdgeCount } from '@/domain/geometry/polygon';
 import { isRejected, type EditResult } from '../edit';
-import { getRecord, removeRecords, updateRecord } from '../edits/recordLists';
 import { replaceCorners } from '../edits/replaceCorners';
+import type { EdgeRef } from '../elementRef';
+import { getRecord, removeRecords, updateRecord } from '../recordLists';
 import type { MeasuredLength, Plan, Room } from '../schema';
-import { contradictsCapture } from './needsLengthConfirmation';
+import { contradictsCapture } from './lengthPlausibility';
 import { propagateResize } from './propagateResize';
 import { refitRoom } from './refitRoom';
 import { resizeDrawnRoom } from './resizeDrawnRoom';
 import { hasCapture } from './roomCapture';
 import { applyScaleCorrection, updateScaleCorrection } from './scaleCorrection';
-
-interface EdgeRef {
-  roomId: string;
-  edgeIndex: number;
-}
 
 interface LengthFields extends EdgeRef {
   lengthMm: number;

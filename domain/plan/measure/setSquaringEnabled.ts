@@ -1,5 +1,5 @@
 import type { EditResult } from '../edit';
-import { getRecord } from '../edits/recordLists';
+import { getRecord } from '../recordLists';
 import type { Plan } from '../schema';
 import { propagateResize } from './propagateResize';
 import { refitRoom } from './refitRoom';

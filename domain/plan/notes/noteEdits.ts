@@ -1,6 +1,6 @@
 import type { EditResult } from '../edit';
-import { applyChanges, updateRecord } from '../edits/recordLists';
 import { isWithinCoordinateLimit, MAX_NOTE_COUNT } from '../limits';
+import { applyChanges, updateRecord } from '../recordLists';
 import { createNote } from '../records';
 import type { Note, Plan } from '../schema';
 

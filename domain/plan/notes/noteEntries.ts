@@ -4,7 +4,7 @@ import { getDistanceToOutline } from '@/domain/geometry/polygon';
 import { findMinBy } from '@/domain/utils/findMinBy';
 import { hasWalls } from '../adjacency/roomGeometry';
 import { findRoomAtPoint, findRoomsInBounds } from '../adjacency/roomIndex';
-import { getRecord } from '../edits/recordLists';
+import { getRecord } from '../recordLists';
 import type { Level, Note, Plan, Room } from '../schema';
 
 export interface NoteLocation {
@@ -15,8 +15,6 @@ export interface NoteLocation {
 export interface NoteEntry extends NoteLocation {
   note: Note;
 }
-
-export const NOTE_STATUS_LABELS: Record<Note['status'], string> = { open: 'Open', done: 'Done' };
 
 /** Returns the nearest interior room whose outline is within one wall thickness of position. */
 function findRoomAtWall(plan: Plan, levelId: string, position: Point): Room | undefined {

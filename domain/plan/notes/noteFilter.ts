@@ -1,6 +1,7 @@
-import { NOTE_CATEGORY_STYLES } from '../noteCategories';
+import { joinDetails } from '@/domain/text/joinDetails';
 import type { Note } from '../schema';
-import { NOTE_STATUS_LABELS, type NoteEntry } from './noteEntries';
+import type { NoteEntry } from './noteEntries';
+import { NOTE_CATEGORY_STYLES, NOTE_STATUS_LABELS } from './noteLabels';
 
 /** A null field matches every note. An empty assignee matches unassigned notes. */
 export interface NoteFilter {
@@ -45,5 +46,5 @@ export function formatNoteFilter({ category, status, assignee }: NoteFilter): st
     status && NOTE_STATUS_LABELS[status],
     assignee === '' ? 'Unassigned' : assignee,
   ];
-  return labels.filter(Boolean).join(' · ') || 'All notes';
+  return joinDetails(labels) || 'All notes';
 }

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { getFocusBounds, getLevelBounds } from '@/domain/editor/contentBounds';
 import { isPointInBounds, type Bounds } from '@/domain/geometry/bounds';
-import type { ElementRef } from '@/domain/plan/elementRef';
-import { getNoteLocation } from '@/domain/plan/notes/noteEntries';
-import type { Plan, Room } from '@/domain/plan/schema';
+import type { Room } from '@/domain/plan/schema';
 import { useActiveLevel, useOpenPlan } from '@/hooks/useOpenPlan';
 import { clearFocusRequest } from '@/store/editorSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -20,13 +18,6 @@ function getAddedRooms(rooms: Room[], previousRooms: Room[]): Room[] {
   if (rooms.length <= previousRooms.length) return [];
   const previousIds = new Set(previousRooms.map(({ id }) => id));
   return rooms.filter(({ id }) => !previousIds.has(id));
-}
-
-/** A note has no extent, so its room is fitted instead, if it is in one. */
-function getFocusElement(plan: Plan, element: ElementRef): ElementRef {
-  const note = element.kind === 'note' && plan.notes.find(({ id }) => id === element.id);
-  const room = note && getNoteLocation(plan, note).room;
-  return room ? { kind: 'room', id: room.id } : element;
 }
 
 /** Fits after a level change, a first capture, an off-screen new room or a focus request. */
@@ -54,7 +45,7 @@ export function useAutoFit({ layoutKey, visibleBounds, fitBounds }: AutoFitOptio
   // This effect is last, so that a focus request overrides the fit of a level change.
   const handleFocusRequest = useEffectEvent(() => {
     if (!focusRequest) return;
-    fitBounds(getFocusBounds(plan, levelId, getFocusElement(plan, focusRequest)));
+    fitBounds(getFocusBounds(plan, levelId, focusRequest));
     dispatch(clearFocusRequest());
   });
   useEffect(() => handleFocusRequest(), [focusRequest]);

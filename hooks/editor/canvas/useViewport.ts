@@ -3,7 +3,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { isRenderStale, type Viewport } from '@/domain/editor/viewport';
 import type { Bounds } from '@/domain/geometry/bounds';
-import { arePointsEqual } from '@/domain/plan/edits/validateOutline';
+import { arePointsEqual } from '@/domain/geometry/point';
 
 export interface ViewportControls {
   /** Follows the gesture on the UI thread. */

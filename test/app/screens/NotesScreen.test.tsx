@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
+import { appendNotes } from '@/dev/samples/buildPlan';
+import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { openMenuItem } from '@/test/support/editorActions';
 import { pressButton, pressControl, readSavedPlan, renderEditor } from '@/test/support/renderApp';
 

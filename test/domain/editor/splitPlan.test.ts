@@ -1,5 +1,4 @@
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
 import { splitPlan } from '@/domain/editor/splitPlan';
 import { drawPlan, getPrimitives } from '@/test/domain/drawing/drawingQueries';
 import { NEIGHBOR, ROOM } from '@/test/support/samplePlans';

@@ -1,17 +1,13 @@
 import { strToU8 } from 'fflate';
 import type { TextPrimitive } from '@/domain/drawing/primitives';
 import { createFileName } from '@/domain/export/createFileName';
-import {
-  yieldToEventLoop,
-  type ByteSink,
-  type ExportFile,
-  type ProgressListener,
-} from '@/domain/export/exportFile';
+import type { ByteSink, ExportFile, ProgressListener } from '@/domain/export/exportFile';
 import { drawTextLines, TEXT_STYLES } from '@/domain/export/layout/pagePrimitives';
 import type { Page } from '@/domain/export/page';
 import { getBoundsCenter, type Bounds } from '@/domain/geometry/bounds';
 import { sumValues } from '@/domain/geometry/scalar';
 import type { Typesetter } from '@/domain/text/typesetter';
+import { yieldToEventLoop } from '@/domain/utils/yieldToEventLoop';
 import { formatNumbers } from '../formatNumber';
 import { formatPageOperators, type TextFormatter } from '../graphicsOperators';
 import { createPdfFileWriter, formatHexUtf16, type PdfFileWriter } from './pdfFileWriter';

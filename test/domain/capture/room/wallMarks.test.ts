@@ -1,5 +1,5 @@
 import { undoCaptureStep } from '@/domain/capture/room/captureState';
-import { getCeilingHeightMm, getOpenings } from '@/domain/capture/room/wallMarks';
+import { getCeilingHeightMm, getMarkedOpenings } from '@/domain/capture/room/wallMarks';
 import { matchCloseTo } from '@/test/support/matchers';
 import { closeRectangle, tapAt, trackAim } from '../scriptedCapture';
 
@@ -17,7 +17,7 @@ function markWalls(markKind, ...targets) {
 }
 
 function markOpening(kind, start, end) {
-  return getOpenings(markWalls(kind, start, end).marks, DEFAULTS)[0];
+  return getMarkedOpenings(markWalls(kind, start, end).marks, DEFAULTS)[0];
 }
 
 it('measures a door from two opposite corners', () => {

@@ -1,5 +1,4 @@
-import { buildPlan } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan } from '@/dev/samples/buildPlan';
 import { LIGHT_SCREEN_STYLE } from '@/domain/drawing/styles';
 import { doBoundsOverlap } from '@/domain/geometry/bounds';
 import { getDistance } from '@/domain/geometry/point';

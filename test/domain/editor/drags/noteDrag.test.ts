@@ -1,5 +1,4 @@
-import { buildPlan } from '@/dev/samples/buildPlan';
-import { appendNotes } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan } from '@/dev/samples/buildPlan';
 import { ROOM } from '@/test/support/samplePlans';
 import { createContext, dragPointer, selectRoom } from '../toolHarness';
 

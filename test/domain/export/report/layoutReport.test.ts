@@ -1,5 +1,6 @@
 import { readFontFile } from '@/dev/fakes/readFontFile';
-import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
+import { appendNotes } from '@/dev/samples/buildPlan';
+import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { layoutReport } from '@/domain/export/report/layoutReport';
 import { EMPTY_NOTE_FILTER } from '@/domain/plan/notes/noteFilter';
 import { getPageTexts } from '@/test/support/exportSamples';

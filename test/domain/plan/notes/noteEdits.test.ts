@@ -1,4 +1,5 @@
-import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
+import { appendNotes } from '@/dev/samples/buildPlan';
+import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { deleteElement } from '@/domain/plan/edits/deleteElement';
 import { addNote, getNewNoteContent, updateNote } from '@/domain/plan/notes/noteEdits';
 

@@ -1,4 +1,5 @@
-import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
+import { appendNotes } from '@/dev/samples/buildPlan';
+import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 import { EMPTY_NOTE_FILTER } from '@/domain/plan/notes/noteFilter';
 import { listNoteGroups } from '@/domain/plan/notes/noteGroups';
 

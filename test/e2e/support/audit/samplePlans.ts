@@ -1,5 +1,5 @@
-import { buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
-import { appendNotes, createSampleFlat } from '@/dev/samples/createSampleFlat';
+import { appendNotes, buildPlan, getRectangleCorners } from '@/dev/samples/buildPlan';
+import { createSampleFlat } from '@/dev/samples/createSampleFlat';
 
 export const LONG_NAME =
   'Apartment 1204, Wolverhampton Riverside Conservation Quarter (east wing) survey';

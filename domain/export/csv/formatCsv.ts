@@ -19,7 +19,7 @@ function formatCell(cell: CsvCell, decimalSeparator: DecimalSeparator): string {
 }
 
 /** In a region with a decimal comma, Excel expects semicolons between fields. */
-export function writeCsv(rows: CsvCell[][], decimalSeparator: DecimalSeparator): string {
+export function formatCsv(rows: CsvCell[][], decimalSeparator: DecimalSeparator): string {
   const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalSeparator)));
   const body = unparse(textRows, {
     delimiter: decimalSeparator === ',' ? ';' : ',',

@@ -1,6 +1,6 @@
-import { NOTE_CATEGORY_STYLES } from '@/domain/plan/noteCategories';
-import { NOTE_STATUS_LABELS, type NoteEntry } from '@/domain/plan/notes/noteEntries';
-import { writeCsv, type DecimalSeparator } from './writeCsv';
+import type { NoteEntry } from '@/domain/plan/notes/noteEntries';
+import { NOTE_CATEGORY_STYLES, NOTE_STATUS_LABELS } from '@/domain/plan/notes/noteLabels';
+import { formatCsv, type DecimalSeparator } from './formatCsv';
 
 const HEADER_ROW = [
   'Number',
@@ -14,7 +14,7 @@ const HEADER_ROW = [
   'Photos',
 ];
 
-export function writeNotesCsv(entries: NoteEntry[], decimalSeparator: DecimalSeparator): string {
+export function formatNotesCsv(entries: NoteEntry[], decimalSeparator: DecimalSeparator): string {
   const rows = entries.map(({ note, level, room }) => [
     note.noteNumber,
     NOTE_CATEGORY_STYLES[note.category].label,
@@ -26,5 +26,5 @@ export function writeNotesCsv(entries: NoteEntry[], decimalSeparator: DecimalSep
     new Date(note.createdAt),
     note.photoFileNames.length,
   ]);
-  return writeCsv([HEADER_ROW, ...rows], decimalSeparator);
+  return formatCsv([HEADER_ROW, ...rows], decimalSeparator);
 }

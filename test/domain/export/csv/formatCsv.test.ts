@@ -1,38 +1,38 @@
-import { writeCsv } from '@/domain/export/csv/writeCsv';
+import { formatCsv } from '@/domain/export/csv/formatCsv';
 
-function writeRow(cells, decimalSeparator = '.') {
-  return writeCsv([cells], decimalSeparator).slice(1, -2);
+function formatRow(cells, decimalSeparator = '.') {
+  return formatCsv([cells], decimalSeparator).slice(1, -2);
 }
 
 it('starts with a byte order mark and ends each row with CRLF', () => {
-  expect(writeCsv([['Küche'], ['浴室']], '.')).toBe('\ufeffKüche\r\n浴室\r\n');
+  expect(formatCsv([['Küche'], ['浴室']], '.')).toBe('\ufeffKüche\r\n浴室\r\n');
 });
 
 it('writes numbers unquoted, with at most two decimals', () => {
-  expect(writeRow([1234.567, -3, 2])).toBe('1234.57,-3,2');
+  expect(formatRow([1234.567, -3, 2])).toBe('1234.57,-3,2');
 });
 
 it('uses semicolons with a decimal comma', () => {
-  expect(writeRow(['Hall', 1234.5], ',')).toBe('Hall;1234,5');
+  expect(formatRow(['Hall', 1234.5], ',')).toBe('Hall;1234,5');
 });
 
 it('writes a date in ISO 8601', () => {
-  expect(writeRow([new Date(2027, 0, 7, 23, 30)])).toBe('2027-01-07');
+  expect(formatRow([new Date(2027, 0, 7, 23, 30)])).toBe('2027-01-07');
 });
 
 it('quotes text with a delimiter, a quote or a line break', () => {
-  expect(writeRow(['a,b', '3" gap', 'x\ny'])).toBe('"a,b","3"" gap","x\ny"');
+  expect(formatRow(['a,b', '3" gap', 'x\ny'])).toBe('"a,b","3"" gap","x\ny"');
 });
 
 it.each(['=1+1', '+44 20', '- loose tile', '@SUM(A1)', ' =A1', '＝A1'])(
   'escapes the formula %j',
   (text) => {
-    expect(writeRow([text])).toBe(`'${text}`);
+    expect(formatRow([text])).toBe(`'${text}`);
   },
 );
 
 it('escapes a formula that spans lines', () => {
-  expect(writeRow(['=A1\nB'])).toBe(`"'=A1\nB"`);
+  expect(formatRow(['=A1\nB'])).toBe(`"'=A1\nB"`);
 });
 
 it.each([
@@ -54,7 +54,7 @@ it.each([
   'TRUE',
   '#N/A',
 ])('escapes %j, which a spreadsheet would convert', (text) => {
-  expect(writeRow([text])).toBe(`'${text}`);
+  expect(formatRow([text])).toBe(`'${text}`);
 });
 
 it.each([
@@ -70,5 +70,5 @@ it.each([
   'Fix by Jan 5',
   'False ceiling',
 ])('leaves %j unchanged', (text) => {
-  expect(writeRow([text])).toBe(text);
+  expect(formatRow([text])).toBe(text);
 });

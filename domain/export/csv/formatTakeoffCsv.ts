@@ -6,9 +6,9 @@ import {
   TAKEOFF_COLUMNS,
 } from '@/domain/takeoff/takeoffColumns';
 import { convertQuantity, UNIT_SYMBOLS } from '@/domain/units/formatQuantity';
-import { writeCsv, type CsvCell, type DecimalSeparator } from './writeCsv';
+import { formatCsv, type CsvCell, type DecimalSeparator } from './formatCsv';
 
-export function writeTakeoffCsv(plan: Plan, decimalSeparator: DecimalSeparator): string {
+export function formatTakeoffCsv(plan: Plan, decimalSeparator: DecimalSeparator): string {
   const { units } = plan.project;
   const takeoff = computeTakeoff(plan);
   const getValues = (quantities: Quantities): number[] =>
@@ -34,5 +34,5 @@ export function writeTakeoffCsv(plan: Plan, decimalSeparator: DecimalSeparator):
     if (takeoff.levels.length > 1) rows.push([level.name, 'Level total', '', ...getValues(total)]);
   }
   rows.push(['', 'Project total', '', ...getValues(takeoff.total)]);
-  return writeCsv(rows, decimalSeparator);
+  return formatCsv(rows, decimalSeparator);
 }

@@ -1,5 +1,5 @@
 import { appendCapture } from '@/dev/samples/appendCapture';
-import { needsLengthConfirmation } from '@/domain/plan/measure/needsLengthConfirmation';
+import { needsLengthConfirmation } from '@/domain/plan/measure/lengthPlausibility';
 import { buildRectanglePlan, captureOutline, RECTANGLE_MM } from '@/test/support/samplePlans';
 import { typeLengths } from './typeLengths';
 

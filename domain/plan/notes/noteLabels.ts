@@ -1,4 +1,4 @@
-import type { Note } from './schema';
+import type { Note } from '../schema';
 
 /** Each color has a contrast of at least 4.5:1 with the white number of a marker. */
 export const NOTE_CATEGORY_STYLES: Record<Note['category'], { label: string; color: string }> = {
@@ -8,3 +8,5 @@ export const NOTE_CATEGORY_STYLES: Record<Note['category'], { label: string; col
   safety: { label: 'Safety', color: '#9333EA' },
   progress: { label: 'Progress', color: '#047857' },
 };
+
+export const NOTE_STATUS_LABELS: Record<Note['status'], string> = { open: 'Open', done: 'Done' };
