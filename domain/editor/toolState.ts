@@ -1,10 +1,10 @@
 import type { Point } from '@/domain/geometry/point';
-import { ANGLE_LOCKS_DEG, type Dimension } from '@/domain/plan/schema';
+import type { Dimension } from '@/domain/plan/schema';
 import type { Selection } from './selection';
 
 export type ToolId = 'select' | 'draw' | 'dimension' | 'door' | 'window' | 'note';
 
-export type AngleLockDeg = (typeof ANGLE_LOCKS_DEG)[number];
+export type AngleLockDeg = NonNullable<Dimension['angleLockDeg']>;
 
 /** The points placed so far for a room or dimension that is not yet in the plan. */
 export interface Draft {
