@@ -1,4 +1,4 @@
-import { getOpeningConnections } from '@/domain/plan/adjacency/openingConnections';
+import { getOpeningConnections, getRoomOpenings } from '@/domain/plan/adjacency/openingConnections';
 import { getRoomGroup } from '@/domain/plan/adjacency/roomContents';
 import type { ElementRef } from '@/domain/plan/elementRef';
 import { getRecord, mapRecords, removeRecords } from '@/domain/plan/recordLists';
@@ -10,10 +10,11 @@ export const NO_RECORDS: PlanRecords = { rooms: [], dimensions: [], openings: []
 
 function getRoomRecords(plan: Plan, roomId: string): PlanRecords {
   const { roomIds, noteIds } = getRoomGroup(plan, [roomId]);
+  const rooms = plan.rooms.filter((room) => roomIds.has(room.id));
   return {
-    rooms: plan.rooms.filter((room) => roomIds.has(room.id)),
+    rooms,
     dimensions: plan.dimensions.filter((dimension) => roomIds.has(dimension.roomId)),
-    openings: plan.openings.filter((opening) => roomIds.has(opening.roomId)),
+    openings: rooms.flatMap((room) => getRoomOpenings(plan, room.id)),
     notes: plan.notes.filter((note) => noteIds.has(note.id)),
   };
 }
