@@ -22,6 +22,7 @@ const LAYERS = [
   'domain/text',
   'domain/units',
   'domain/geometry',
+  'domain/utils',
 ];
 
 const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({

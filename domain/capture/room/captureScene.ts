@@ -34,17 +34,17 @@ function createMarkEdges(
 export function buildCaptureScene(state: CaptureState, world: TrackedWorld): OverlayScene {
   const { aimPoint, anchorPositions, floor } = world;
   if (!floor || state.corners.length === 0) return { markers: [], edges: [], liveEdges: [] };
-  const locate = (point: AnchoredPoint): Vector3 => locatePoint(point, anchorPositions);
+  const getWorldPosition = (point: AnchoredPoint): Vector3 => locatePoint(point, anchorPositions);
 
   const outline = state.isClosed ? [...state.corners, state.corners[0]] : state.corners;
-  const corners = outline.slice(-MAX_SCENE_ITEM_COUNT).map(locate);
+  const corners = outline.slice(-MAX_SCENE_ITEM_COUNT).map(getWorldPosition);
   const wallEdges = corners.slice(1).map((end, index) => createLabeledEdge(corners[index], end));
   const markEdges = state.marks
     .flatMap(({ kind, start, end }) =>
-      createMarkEdges(kind, locate(start), locate(end), floor.heightM),
+      createMarkEdges(kind, getWorldPosition(start), getWorldPosition(end), floor.heightM),
     )
     .slice(-MAX_SCENE_ITEM_COUNT);
-  const markStart = state.markStart && locate(state.markStart);
+  const markStart = state.markStart && getWorldPosition(state.markStart);
 
   let liveEdges: SceneEdge[] = [];
   if (aimPoint && !state.isClosed) {
